@@ -1,0 +1,44 @@
+import type { Direction } from './records';
+
+export interface NumberFormatTable {
+  direction: Direction;
+  pattern: string;
+  separator: string;
+  serialPadding: number;
+  hasDirectionPrefix: 0 | 1;
+  sharesSequence: 0 | 1;
+}
+
+export interface SerialCounterTable {
+  direction: Direction;
+  /** 0 for a sequence that does not restart each year. */
+  sequenceYear: number;
+  /** Empty for a sequence that all categories share. */
+  sequenceCategoryCode: string;
+  lastSerial: number;
+}
+
+/** One row for every number ever assigned. It holds none of the record's content. */
+export interface NumberLogTable {
+  direction: Direction;
+  /** `registerNo` without differences of case and Unicode form. */
+  numberKey: string;
+  registerNo: string;
+  year: number;
+  categoryCode: string;
+  /** The three sequence columns are null for a number that does not fit the format. */
+  sequenceYear: number | null;
+  sequenceCategoryCode: string | null;
+  serial: number | null;
+  /** Not a foreign key: the entry outlives its record. */
+  recordId: string;
+  state: 'assigned' | 'deleted' | 'renumbered' | 'lost';
+  replacementNo: string | null;
+  assignedAt: string;
+}
+
+export interface NumberingTables {
+  numberFormats: NumberFormatTable;
+  serialCounters: SerialCounterTable;
+  numberLog: NumberLogTable;
+}

@@ -1,0 +1,28 @@
+import { getSchemaVersion, migrateDatabase } from '../../database/migrateDatabase';
+import { closeDatabase, openDatabase } from '../../database/openDatabase';
+import type { RegisterSchema } from '../../database/schema/registerSchema';
+import { ensureDefaultCategory } from '../categories/ensureDefaultCategory';
+import { findLiveRegisterDirectory, getDatabasePath } from './registerDirectories';
+import type { AppServices, RegisterServices } from './registerServices';
+
+export interface OpenedRegister {
+  services: RegisterServices;
+  /** True when this call created the database. */
+  isNew: boolean;
+}
+
+/** Opens and migrates the live register. A failure leaves its files in place and no connection open. */
+export async function openRegister(appServices: AppServices): Promise<OpenedRegister> {
+  const registerDirectory = await findLiveRegisterDirectory(appServices.files);
+  const database = await openDatabase<RegisterSchema>(appServices.sqlite, getDatabasePath(registerDirectory));
+  try {
+    const isNew = (await getSchemaVersion(database)) === 0;
+    await migrateDatabase(database);
+    const services = { ...appServices, database, registerDirectory };
+    await ensureDefaultCategory(services);
+    return { services, isNew };
+  } catch (error) {
+    await closeDatabase(database);
+    throw error;
+  }
+}

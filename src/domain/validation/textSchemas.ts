@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import type { Translate } from '../../i18n/localization';
+import { DomainError } from '../errors/domainError';
+
+/** Limits count code points, so that an emoji outside the Basic Multilingual Plane counts once. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+export function createOptionalTextSchema(t: Translate, limit: number) {
+  return z
+    .string()
+    .trim()
+    .refine((text) => text.length <= limit || countCodePoints(text) <= limit, {
+      error: (issue) => t('common.errors.tooLong', { limit, length: countCodePoints(String(issue.input)) }),
+    });
+}
+
+export function createRequiredTextSchema(t: Translate, limit: number, requiredMessage: string) {
+  return createOptionalTextSchema(t, limit).refine((text) => text !== '', requiredMessage);
+}
+
+/** A use case's own check of its input. A form runs the same schema first, to place errors by field. */
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: z.input<Schema>,
+): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const reason = result.error.issues.map((issue) => issue.message).join(' ');
+  throw new DomainError('common.errors.invalidInput', { reason }, { cause: result.error });
+}

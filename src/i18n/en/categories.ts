@@ -1,0 +1,1 @@
+export const categories = { defaultName: 'General' } as const;
