@@ -1,5 +1,12 @@
-import type { CalendarDate, DateRange } from '../dates/calendarDates';
+import { addDays, type CalendarDate, type DateRange } from '../dates/calendarDates';
 import type { Direction, RecordStatus } from './record';
+
+export interface RecordSearch {
+  /** From `parseSearchWords`. Each must occur in the record, in any searched field. */
+  words: readonly string[];
+  /** Also searches the notes and the archive location. */
+  isExtended: boolean;
+}
 
 /** The ledger, the overview and the exports all select records with this. An absent property matches all. */
 export interface RecordFilter {
@@ -14,4 +21,10 @@ export interface RecordFilter {
   isOpen?: true;
   /** Matches open records whose deadline is in the inclusive range. */
   dueRange?: { from?: CalendarDate; to: CalendarDate };
+  search?: RecordSearch;
+  recordIds?: readonly string[];
+}
+
+export function createOverdueFilter(today: CalendarDate): RecordFilter {
+  return { dueRange: { to: addDays(today, -1) } };
 }

@@ -1,0 +1,23 @@
+/** The columns of a `RegisterRecord`: all but the search text. */
+export const RECORD_COLUMNS = [
+  'records.registrationOrder',
+  'records.id',
+  'records.direction',
+  'records.registerNo',
+  'records.categoryId',
+  'records.title',
+  'records.organization',
+  'records.documentDate',
+  'records.externalDocNo',
+  'records.letterDate',
+  'records.handler',
+  'records.deadline',
+  'records.signer',
+  'records.status',
+  'records.archiveLocation',
+  'records.notes',
+  'records.voidReason',
+  'records.createdAt',
+  'records.updatedAt',
+  'records.statusChangedAt',
+] as const;
