@@ -1,5 +1,7 @@
 import type { Generated } from 'kysely';
 
+import type { AttachmentTable } from './attachments';
+
 export type Direction = 'in' | 'out';
 export type RecordStatus = 'pending' | 'in_progress' | 'completed' | 'archived';
 
@@ -37,8 +39,11 @@ export interface RecordTable {
   searchText: string;
   /** Normalized notes and archive location. */
   extendedSearchText: string;
+  /** Normalized sender and sender's number, for the duplicate warning. Null without a sender's number. */
+  senderReferenceKey: string | null;
 }
 
+/** Append only: triggers refuse an update, and a delete while the record exists. */
 export interface RecordHistoryTable {
   id: Generated<number>;
   recordId: string;
@@ -65,7 +70,32 @@ export interface RecordLinkTable {
   outgoingRecordId: string;
 }
 
+export type SuggestionField = 'organization' | 'handler' | 'signer' | 'archiveLocation';
+
+/** Each distinct value that records hold in a field with suggestions. */
+export interface SuggestionTable {
+  field: SuggestionField;
+  value: string;
+  /** Normalized `value`. */
+  searchKey: string;
+  recordCount: number;
+  lastUsedAt: string;
+}
+
+/** An open record form that has unsaved changes. */
+export interface DraftTable {
+  id: string;
+  /** JSON. */
+  content: string;
+  createdAt: string;
+}
+
+export type DraftPhotoTable = Omit<AttachmentTable, 'recordId'> & { draftId: string };
+
 export interface RecordTables {
+  drafts: DraftTable;
+  draftPhotos: DraftPhotoTable;
+  suggestions: SuggestionTable;
   records: RecordTable;
   recordHistory: RecordHistoryTable;
   recordLinks: RecordLinkTable;

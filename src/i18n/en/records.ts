@@ -1,1 +1,18 @@
-export const records = {} as const;
+export const records = {
+  errors: {
+    titleRequired: 'Enter a title.',
+    organizationRequired: { in: 'Enter the sender.', out: 'Enter the recipient.' },
+    categoryRequired: 'Choose a category.',
+    invalidDate: 'Choose a valid date.',
+    deadlineBeforeReceived: 'The deadline can’t be before the received date.',
+    voidReasonRequired: 'Say why this record is void.',
+    notFound: 'This record is no longer in the register.',
+    voided: '{{registerNo}} is voided. Reinstate it to change it.',
+    tooFarBack: 'A status moves back one step at a time. Choose the step before the current one first.',
+    sameDirectionLink: 'A link joins one incoming and one outgoing record. Choose one of each.',
+  },
+  skipCauses: {
+    voided: 'It is voided, so it can’t be changed.',
+    tooFarBack: 'Its status can only move back one step at a time.',
+  },
+} as const;

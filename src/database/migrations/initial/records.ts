@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { createStrictTable, requireValue, type MigrationDatabase } from '../createStrictTable';
 
-export async function createRecordTables(database: MigrationDatabase) {
+async function createRecordsTable(database: MigrationDatabase) {
   await createStrictTable(database, 'records')
     .addColumn('registrationOrder', 'integer', (column) => column.primaryKey())
     .addColumn('id', 'text', (column) => column.notNull().unique())
@@ -32,9 +32,18 @@ export async function createRecordTables(database: MigrationDatabase) {
     .addColumn('statusChangedAt', 'text', requireValue)
     .addColumn('searchText', 'text', requireValue)
     .addColumn('extendedSearchText', 'text', requireValue)
+    .addColumn('senderReferenceKey', 'text')
     .addUniqueConstraint('recordNumber', ['direction', 'registerNo'])
     .execute();
+  await database.schema
+    .createIndex('recordsBySenderReference')
+    .on('records')
+    .column('senderReferenceKey')
+    .where('senderReferenceKey', 'is not', null)
+    .execute();
+}
 
+async function createHistoryTable(database: MigrationDatabase) {
   await createStrictTable(database, 'recordHistory')
     .addColumn('id', 'integer', (column) => column.primaryKey())
     .addColumn('recordId', 'text', (column) => column.notNull().references('records.id').onDelete('cascade'))
@@ -46,6 +55,17 @@ export async function createRecordTables(database: MigrationDatabase) {
     .execute();
   await database.schema.createIndex('historyByRecord').on('recordHistory').column('recordId').execute();
 
+  await sql`create trigger refuseHistoryUpdate before update on recordHistory
+    begin select raise(abort, 'recordHistory rows cannot be updated'); end`.execute(database);
+  // The foreign key's cascade runs after the record's row is gone, so it passes.
+  await sql`create trigger refuseHistoryDelete before delete on recordHistory
+    when exists (select 1 from records where id = old.recordId)
+    begin select raise(abort, 'recordHistory rows cannot be deleted while their record exists'); end`.execute(
+    database,
+  );
+}
+
+async function createLinksTable(database: MigrationDatabase) {
   await createStrictTable(database, 'recordLinks')
     .addColumn('incomingRecordId', 'text', (column) =>
       column.notNull().references('records.id').onDelete('cascade'),
@@ -60,4 +80,49 @@ export async function createRecordTables(database: MigrationDatabase) {
     .on('recordLinks')
     .column('outgoingRecordId')
     .execute();
+}
+
+async function createSuggestionsTable(database: MigrationDatabase) {
+  await createStrictTable(database, 'suggestions')
+    .addColumn('field', 'text', requireValue)
+    .addColumn('value', 'text', requireValue)
+    .addColumn('searchKey', 'text', requireValue)
+    .addColumn('recordCount', 'integer', requireValue)
+    .addColumn('lastUsedAt', 'text', requireValue)
+    .addPrimaryKeyConstraint('suggestion', ['field', 'searchKey', 'value'])
+    .execute();
+  await database.schema
+    .createIndex('suggestionsByLastUse')
+    .on('suggestions')
+    .columns(['field', 'lastUsedAt'])
+    .execute();
+}
+
+async function createDraftTables(database: MigrationDatabase) {
+  await createStrictTable(database, 'drafts')
+    .addColumn('id', 'text', (column) => column.primaryKey())
+    .addColumn('content', 'text', (column) => column.notNull().check(sql`json_valid(content)`))
+    .addColumn('createdAt', 'text', requireValue)
+    .execute();
+
+  await createStrictTable(database, 'draftPhotos')
+    .addColumn('id', 'text', (column) => column.primaryKey())
+    .addColumn('draftId', 'text', (column) => column.notNull().references('drafts.id').onDelete('cascade'))
+    .addColumn('filePath', 'text', requireValue)
+    .addColumn('thumbnailPath', 'text', requireValue)
+    .addColumn('kind', 'text', requireValue)
+    .addColumn('caption', 'text', requireValue)
+    .addColumn('width', 'integer', requireValue)
+    .addColumn('height', 'integer', requireValue)
+    .addColumn('byteCount', 'integer', requireValue)
+    .addColumn('createdAt', 'text', requireValue)
+    .execute();
+}
+
+export async function createRecordTables(database: MigrationDatabase) {
+  await createRecordsTable(database);
+  await createHistoryTable(database);
+  await createLinksTable(database);
+  await createSuggestionsTable(database);
+  await createDraftTables(database);
 }
