@@ -1,1 +1,20 @@
-export const history = {} as const;
+export const history = {
+  title: 'History',
+  showAll_one: 'Show {{count, number}} entry',
+  showAll_other: 'Show all {{count, number}} entries',
+  explanation: 'Every change to this record, newest first. History cannot be edited.',
+  events: {
+    created: 'Registered',
+    imported: 'Imported from a spreadsheet',
+    photo_added: 'Photo added',
+    photo_removed: 'Photo removed',
+    voided: 'Voided',
+    reinstated: 'Reinstated',
+    linked: 'Record linked',
+    unlinked: 'Record unlinked',
+  },
+  fields: { photoKind: 'Kind of photo', photoCaption: 'Photo caption' },
+  changeSentence: '{{label}} changed from “{{oldText}}” to “{{newText}}”',
+  eventSentence: '{{title}}: {{note}}',
+  entryLabel: '{{sentence}}, {{time}}',
+} as const;

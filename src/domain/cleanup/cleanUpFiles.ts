@@ -1,0 +1,25 @@
+import { joinPath, TEMPORARY_DIRECTORY } from '../../services/files';
+import { yieldToEventLoop } from '../jobs/jobControl';
+import type { RegisterServices } from '../register/registerServices';
+import { discardFiles } from './discardFiles';
+import { findUnreferencedFiles, selectOlderFiles, type FileAgeLimit } from './findUnreferencedFiles';
+
+async function findStaleTemporaryFiles({ files }: RegisterServices, ageLimit: FileAgeLimit) {
+  const names = await files.listNames(TEMPORARY_DIRECTORY);
+  const paths = names.map((name) => joinPath(TEMPORARY_DIRECTORY, name));
+  return selectOlderFiles(files, paths, ageLimit);
+}
+
+/**
+ * Deletes what an interrupted operation of an earlier launch left behind. Never call it for a new
+ * database: if the old one was lost, its photos are all that remains, and none would be referenced.
+ */
+export async function cleanUpFiles(services: RegisterServices, ageLimit: FileAgeLimit) {
+  // Listed first: a file that the user picks later can carry the modification time of its original.
+  const temporaryFiles = await findStaleTemporaryFiles(services, ageLimit);
+  const unreferencedFiles = await findUnreferencedFiles(services, ageLimit);
+  for (const { path } of [...temporaryFiles, ...unreferencedFiles]) {
+    await discardFiles(services.files, [path]);
+    await yieldToEventLoop();
+  }
+}
