@@ -1,0 +1,63 @@
+import { execFileSync } from 'node:child_process';
+
+import { sql } from 'kysely';
+
+import { writeTestPhoto } from '../../tests/support/testPhotos';
+import {
+  createTestAppServices,
+  createTestServices,
+  restartTestServices,
+} from '../../tests/support/testServices';
+
+test('keeps the database across a restart', async () => {
+  const services = await createTestServices();
+  await sql`create table notes as select 'kept' as text`.execute(services.database);
+
+  const { database } = await restartTestServices(services);
+
+  expect((await sql`select text from notes`.execute(database)).rows).toEqual([{ text: 'kept' }]);
+});
+
+test('enforces foreign keys', async () => {
+  const { database } = await createTestServices();
+
+  expect((await sql`pragma foreign_keys`.execute(database)).rows).toEqual([{ foreign_keys: 1 }]);
+});
+
+test('fails an SQL write while the disk is full', async () => {
+  const { database, disk } = await createTestServices();
+  disk.isFull = true;
+
+  const write = database
+    .transaction()
+    .execute((transaction) => sql`create table notes (text)`.execute(transaction));
+
+  await expect(write).rejects.toThrow('database or disk is full');
+});
+
+test('refuses a path outside the storage root', async () => {
+  const { files } = createTestAppServices();
+
+  await expect(files.getInfo('documents/../../other')).rejects.toThrow('outside the storage root');
+});
+
+test('scales an image down to maxEdgeLength', async () => {
+  const services = createTestAppServices();
+  const source = await writeTestPhoto(services, { width: 400, height: 200 });
+
+  const jpeg = await services.imageConverter.convertToJpeg(source, { maxEdgeLength: 100, quality: 0.8 });
+
+  expect(jpeg).toMatchObject({ width: 100, height: 50 });
+});
+
+test('prints at the requested page size', async () => {
+  const { printer, disk } = createTestAppServices();
+
+  const path = await printer.printToFile({
+    html: '<!doctype html><p>Año</p>',
+    pageWidth: 842,
+    pageHeight: 595,
+  });
+
+  expect(execFileSync('pdfinfo', [disk.getSystemPath(path)]).toString()).toMatch(/84[12][.\d]* x 59[45]/);
+});
