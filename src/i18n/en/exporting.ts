@@ -1,1 +1,64 @@
-export const exporting = {} as const;
+export const exporting = {
+  dateRange: '{{from}} – {{to}}',
+  listSeparator: ', ',
+  titles: {
+    in: 'Incoming, {{period}}',
+    out: 'Outgoing, {{period}}',
+    both: 'Incoming and outgoing, {{period}}',
+    allDates: 'all dates',
+  },
+  directions: { label: 'Direction', both: 'Both' },
+  presets: {
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+    lastYear: 'Last year',
+    allDates: 'All dates',
+  },
+  dates: 'Dates',
+  firstDate: 'First date',
+  lastDate: 'Last date',
+  statuses: 'Statuses',
+  photoAppendix: 'Photo appendix',
+  photoAppendixLimit: 'Up to {{limit, number}} photos',
+  format: 'Format',
+  formats: { pdf: 'PDF', xlsx: 'XLSX', csv: 'CSV' },
+  create: 'Create {{format}}',
+  summary: {
+    recordsAndPhotos: '{{records}} · {{photos}}',
+    noRecords: 'No records match. Change the dates or the filters.',
+    tooManyRecords:
+      '{{recordCount, number}} records match, and one {{format}} file holds up to {{limit, number}}. Narrow the date range.',
+    tooManyOnOneDay:
+      'More than {{limit, number}} records share the first date. Choose one direction, status or category, or another format.',
+    tooManyPhotos:
+      'These records have {{photoCount, number}} photos, and the appendix holds up to {{limit, number}}. Narrow the date range or turn the appendix off.',
+    useRange: 'Use {{range}}',
+  },
+  history: {
+    title: 'History',
+    emptyTitle: 'No exports yet',
+    emptyMessage: 'Files that you create are kept here, on this phone, until you share or delete them.',
+    details: '{{format}} · {{records}} · {{size}} · {{date}}',
+    rowLabel: '{{title}}, {{details}}',
+    shareLabel: 'Share {{title}}',
+    deleteTitle: 'Delete this file?',
+    deleteMessage: '“{{title}}” will be removed from this phone. Your records are not affected.',
+    deleted: 'File deleted',
+  },
+  open: 'Open',
+  job: {
+    runningTitle: 'Creating the file',
+    runningMessage: 'Keep the app open. A large file can take a minute.',
+    failedTitle: 'The file was not created',
+    failed: 'Something went wrong and nothing was saved. Your records are unchanged.',
+    finishedTitle: 'Your file is ready',
+    finishedMessage: 'It is also kept in the history on the Export tab.',
+  },
+  errors: {
+    fileMissing: 'This file is no longer on the phone. Delete it from the history and create it again.',
+    noViewer: 'No app on this phone opens {{format}} files. Share the file instead.',
+    openFailed: 'The file could not be opened. Try again, or share it instead.',
+    shareFailed: 'The file could not be shared. Try again.',
+  },
+} as const;

@@ -1,1 +1,52 @@
-export const pdf = {} as const;
+export const pdf = {
+  created: 'Created {{time}}',
+  pageNumber: 'Page {{pageNumber, number}} of {{pageCount, number}}',
+  continuedRow: 'Continued from the previous page',
+  voidRemark: 'Voided. Reason: {{reason}}',
+  photoMissing: 'Photo missing',
+  ledger: {
+    headings: {
+      in: 'Register of incoming documents',
+      out: 'Register of outgoing documents',
+      both: 'Register of incoming and outgoing documents',
+    },
+    office: 'Office',
+    period: 'Period',
+    records: 'Records',
+    recordsWithVoided: '{{recordCount, number}}, of which {{voidedCount, number}} voided',
+    signatures: { preparedBy: 'Prepared by', checkedBy: 'Checked by', date: 'Place and date' },
+    appendix: 'Photo appendix',
+  },
+  record: {
+    title: 'Record {{registerNo}}',
+    directions: { in: 'Incoming document', out: 'Outgoing document' },
+    details: 'Details',
+    field: 'Field',
+    value: 'Value',
+    linkedRecords: { in: 'Answered by', out: 'In reply to' },
+    statusChanged: 'Status last changed',
+    history: 'History',
+    time: 'Time',
+    event: 'Event',
+    oldValue: 'Before',
+    newValue: 'After',
+    photoHeading: 'Photo {{photoNumber, number}} of {{photoCount, number}}: {{kind}}',
+  },
+  labels: {
+    titleForOne: 'Label {{registerNo}}',
+    title_one: '{{count, number}} label',
+    title_other: '{{count, number}} labels',
+  },
+  errors: {
+    noRecords: 'No records match, so there is nothing to print. Change the dates or the filters.',
+    tooManyRecords: 'A PDF holds up to {{limit, number}} records. Narrow the date range.',
+    tooManyPhotos:
+      'The photo appendix holds up to {{limit, number}} photos. Narrow the date range or turn the appendix off.',
+    tooManyLabels: 'One file holds up to {{limit, number}} labels. Select fewer records.',
+    tooManyPages: 'This PDF would have more than {{limit, number}} pages. Export fewer records at a time.',
+    tooLarge:
+      'This PDF would be too large for the phone to create. Export fewer records or photos at a time.',
+    timeout:
+      'The phone took too long to create the PDF, so nothing was saved. Try again, or export fewer records.',
+  },
+} as const;

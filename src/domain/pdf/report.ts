@@ -1,0 +1,114 @@
+import type { PrintJob } from '../../services/printer';
+import { getCurrentInstant } from '../dates/calendarDates';
+import type { RegisterServices } from '../register/registerServices';
+import { getSettings } from '../settings/settings';
+import {
+  arrangeInRows,
+  createGrid,
+  createRule,
+  createSpacer,
+  createTextBlock,
+  stackBlocks,
+  toPoints,
+} from './blocks';
+import type { Block } from './blocks';
+import { FONTS } from './fonts';
+import { PageFlow } from './pageFlow';
+import { getPageSize, getRegionPaper, type Orientation } from './paper';
+import { PAGE_LIMIT } from './pdfLimits';
+import { createPrintJob } from './printJob';
+
+/**
+ * A landscape report is bound along its top edge and a portrait one along its left. The bottom margin
+ * also takes the extra lines of a font that is wider than estimated.
+ */
+const MARGINS = {
+  landscape: { top: 42, right: 27, bottom: 27, left: 27 },
+  portrait: { top: 36, right: 42, bottom: 30, left: 54 },
+};
+
+const FACT_COLUMN_COUNTS = { landscape: 5, portrait: 3 };
+
+/** A document whose pages carry the office name, the title, the creation time and the page number. */
+export interface Report {
+  flow: PageFlow;
+  orientation: Orientation;
+  toPrintJob: () => PrintJob;
+}
+
+export interface Fact {
+  label: string;
+  value: string;
+}
+
+function createRunningLine(leftText: string, rightText: string, width: number): Block {
+  const grid = createGrid({ width, columnCount: 2, gap: 12 });
+  const textBox = { font: FONTS.small, width: grid.columnWidth };
+  const cells = [
+    createTextBlock(leftText, { ...textBox, modifiers: ['muted'] }),
+    createTextBlock(rightText, { ...textBox, modifiers: ['muted', 'align-right'] }),
+  ];
+  return stackBlocks(arrangeInRows(cells, grid));
+}
+
+export async function createReport(
+  { clock, database, localization }: RegisterServices,
+  { title, orientation }: { title: string; orientation: Orientation },
+): Promise<Report> {
+  const { t, formatInstant, language, regionCode } = localization;
+  const { officeName } = await getSettings(database);
+  const pageSize = getPageSize(getRegionPaper(regionCode), orientation);
+  const margins = MARGINS[orientation];
+  const width = pageSize.width - margins.left - margins.right;
+  const creationText = t('pdf.created', { time: formatInstant(getCurrentInstant(clock)) });
+
+  const header = stackBlocks([
+    createRunningLine(officeName || t('common.appName'), title, width),
+    createSpacer(3),
+    createRule(),
+    createSpacer(12),
+  ]);
+  const createFooter = (pageNumber: number, pageCount: number) =>
+    stackBlocks([
+      createSpacer(6),
+      createRunningLine(creationText, t('pdf.pageNumber', { pageNumber, pageCount }), width),
+    ]);
+  const frameHeight =
+    margins.top + header.height + createFooter(PAGE_LIMIT, PAGE_LIMIT).height + margins.bottom;
+  const flow = new PageFlow({ width, height: pageSize.height - frameHeight });
+
+  function renderPage(content: Block, pageIndex: number) {
+    const padding = [margins.top, margins.right, 0, margins.left].map(toPoints).join(' ');
+    const contentHtml = `<div style="min-height:${toPoints(flow.size.height)}">${content.html}</div>`;
+    const footer = createFooter(pageIndex + 1, flow.pages.length);
+    return `<div style="padding:${padding}">${header.html}${contentHtml}${footer.html}</div>`;
+  }
+
+  return {
+    flow,
+    orientation,
+    toPrintJob: () => createPrintJob({ title, language, pageSize, pages: flow.pages.map(renderPage) }),
+  };
+}
+
+/** Labelled values, side by side. */
+export function appendFacts({ flow, orientation }: Report, facts: Fact[]) {
+  const grid = createGrid({ width: flow.size.width, columnCount: FACT_COLUMN_COUNTS[orientation], gap: 12 });
+  const cells = facts.map(({ label, value }) =>
+    stackBlocks([
+      createTextBlock(label, { font: FONTS.small, width: grid.columnWidth, modifiers: ['muted'] }),
+      createSpacer(1.5),
+      createTextBlock(value, { font: FONTS.body, width: grid.columnWidth }),
+    ]),
+  );
+  for (const row of arrangeInRows(cells, grid)) {
+    flow.appendGap(9);
+    flow.appendBlock(row);
+  }
+}
+
+export function appendTitle({ flow }: Report, title: string) {
+  flow.appendBlock(
+    createTextBlock(title, { font: FONTS.title, width: flow.size.width, modifiers: ['accent'] }),
+  );
+}
