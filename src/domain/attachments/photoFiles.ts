@@ -46,6 +46,15 @@ async function writeJpeg(
   return { width, height, byteCount: fileInfo.byteCount };
 }
 
+/** Makes the thumbnail from the stored photo, which is much cheaper to decode than the original. */
+export async function writeThumbnail(services: RegisterServices, { filePath, thumbnailPath }: PhotoPaths) {
+  await writeJpeg(services, {
+    source: joinPath(services.registerDirectory, filePath),
+    destination: joinPath(services.registerDirectory, thumbnailPath),
+    options: THUMBNAIL_OPTIONS,
+  });
+}
+
 /** Writes the photo and its thumbnail into the register directory, or neither of them. */
 export async function storePhoto(services: RegisterServices, sourcePath: StoragePath): Promise<StoredPhoto> {
   const id = services.cryptography.createId();
@@ -53,19 +62,13 @@ export async function storePhoto(services: RegisterServices, sourcePath: Storage
     filePath: `${PHOTOS_DIRECTORY_NAME}/${id}.jpg`,
     thumbnailPath: `${PHOTOS_DIRECTORY_NAME}/${id}-thumbnail.jpg`,
   };
-  const photoPath = joinPath(services.registerDirectory, paths.filePath);
   try {
     const photo = await writeJpeg(services, {
       source: sourcePath,
-      destination: photoPath,
+      destination: joinPath(services.registerDirectory, paths.filePath),
       options: PHOTO_OPTIONS,
     });
-    // The stored photo is the source, so that the full-size original is decoded only once.
-    await writeJpeg(services, {
-      source: photoPath,
-      destination: joinPath(services.registerDirectory, paths.thumbnailPath),
-      options: THUMBNAIL_OPTIONS,
-    });
+    await writeThumbnail(services, paths);
     return { id, ...paths, ...photo };
   } catch (error) {
     await deletePhotoFiles(services, [paths]);

@@ -1,5 +1,6 @@
 import { joinPath, TEMPORARY_DIRECTORY } from '../../services/files';
 import { yieldToEventLoop } from '../jobs/jobControl';
+import { deleteUnfinishedRegisters } from '../register/registerDirectories';
 import type { RegisterServices } from '../register/registerServices';
 import { discardFiles } from './discardFiles';
 import { findUnreferencedFiles, selectOlderFiles, type FileAgeLimit } from './findUnreferencedFiles';
@@ -15,7 +16,9 @@ async function findStaleTemporaryFiles({ files }: RegisterServices, ageLimit: Fi
  * database: if the old one was lost, its photos are all that remains, and none would be referenced.
  */
 export async function cleanUpFiles(services: RegisterServices, ageLimit: FileAgeLimit) {
-  // Listed first: a file that the user picks later can carry the modification time of its original.
+  // These two steps precede the slow one, so that they end before the user can start a restore or pick
+  // a file, whose copy can carry the modification time of its original.
+  await deleteUnfinishedRegisters(services.files);
   const temporaryFiles = await findStaleTemporaryFiles(services, ageLimit);
   const unreferencedFiles = await findUnreferencedFiles(services, ageLimit);
   for (const { path } of [...temporaryFiles, ...unreferencedFiles]) {

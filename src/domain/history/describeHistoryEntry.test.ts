@@ -1,0 +1,64 @@
+import { createLocalization } from '../../i18n/localization';
+import type { Direction } from '../records/record';
+import type { HistoryEntry } from '../records/recordHistory';
+import { describeHistoryEntry } from './describeHistoryEntry';
+
+const localization = createLocalization({ languageTags: ['en-GB'], regionCode: 'GB' });
+
+function getSentence(overrides: Partial<HistoryEntry>, direction: Direction = 'in') {
+  const entry: HistoryEntry = {
+    id: 1,
+    recordId: 'record',
+    occurredAt: '2026-03-18T09:41:00.000Z',
+    kind: 'field_changed',
+    field: null,
+    oldValue: null,
+    newValue: null,
+    ...overrides,
+  };
+  return describeHistoryEntry(localization, entry, direction).sentence;
+}
+
+test('a status change uses the names of the statuses', () => {
+  expect(getSentence({ field: 'status', oldValue: 'pending', newValue: 'in_progress' })).toBe(
+    'Status changed from “Pending” to “In progress”',
+  );
+});
+
+test('a date is formatted, and an absent value reads as not set', () => {
+  expect(getSentence({ field: 'deadline', newValue: '2026-04-01' })).toBe(
+    'Deadline changed from “Not set” to “1 Apr 2026”',
+  );
+});
+
+test('a field has the label of the record’s direction', () => {
+  expect(getSentence({ field: 'organization', oldValue: 'A', newValue: 'B' }, 'out')).toBe(
+    'Recipient changed from “A” to “B”',
+  );
+});
+
+test('a value that looks like a placeholder stays text', () => {
+  expect(getSentence({ field: 'title', oldValue: '{{newText}}', newValue: '$t(common.save)' })).toBe(
+    'Title changed from “{{newText}}” to “$t(common.save)”',
+  );
+});
+
+test('a change of photo kind uses the names of the kinds', () => {
+  expect(getSentence({ field: 'photoKind', oldValue: 'other', newValue: 'archive_proof' })).toBe(
+    'Kind of photo changed from “Other” to “Archive proof”',
+  );
+});
+
+test('voiding gives its reason', () => {
+  expect(getSentence({ kind: 'voided', newValue: 'Entered twice' })).toBe('Voided: Entered twice');
+});
+
+test('reinstating does not repeat the reason for voiding', () => {
+  expect(getSentence({ kind: 'reinstated', oldValue: 'Entered twice' })).toBe('Reinstated');
+});
+
+test('unlinking names the other record', () => {
+  expect(getSentence({ kind: 'unlinked', oldValue: 'OUT-2026-GEN-0001' })).toBe(
+    'Record unlinked: OUT-2026-GEN-0001',
+  );
+});
