@@ -1,7 +1,5 @@
 import type { Generated } from 'kysely';
 
-import type { AttachmentTable } from './attachments';
-
 export type Direction = 'in' | 'out';
 export type RecordStatus = 'pending' | 'in_progress' | 'completed' | 'archived';
 
@@ -82,19 +80,15 @@ export interface SuggestionTable {
   lastUsedAt: string;
 }
 
-/** An open record form that has unsaved changes. */
+/** The record form's unsaved content: at most one row, whose id is 1. Its photos are attachments without a record. */
 export interface DraftTable {
-  id: string;
+  id: number;
   /** JSON. */
   content: string;
-  createdAt: string;
 }
 
-export type DraftPhotoTable = Omit<AttachmentTable, 'recordId'> & { draftId: string };
-
 export interface RecordTables {
-  drafts: DraftTable;
-  draftPhotos: DraftPhotoTable;
+  draft: DraftTable;
   suggestions: SuggestionTable;
   records: RecordTable;
   recordHistory: RecordHistoryTable;

@@ -98,24 +98,10 @@ async function createSuggestionsTable(database: MigrationDatabase) {
     .execute();
 }
 
-async function createDraftTables(database: MigrationDatabase) {
-  await createStrictTable(database, 'drafts')
-    .addColumn('id', 'text', (column) => column.primaryKey())
+async function createDraftTable(database: MigrationDatabase) {
+  await createStrictTable(database, 'draft')
+    .addColumn('id', 'integer', (column) => column.primaryKey().check(sql`id = 1`))
     .addColumn('content', 'text', (column) => column.notNull().check(sql`json_valid(content)`))
-    .addColumn('createdAt', 'text', requireValue)
-    .execute();
-
-  await createStrictTable(database, 'draftPhotos')
-    .addColumn('id', 'text', (column) => column.primaryKey())
-    .addColumn('draftId', 'text', (column) => column.notNull().references('drafts.id').onDelete('cascade'))
-    .addColumn('filePath', 'text', requireValue)
-    .addColumn('thumbnailPath', 'text', requireValue)
-    .addColumn('kind', 'text', requireValue)
-    .addColumn('caption', 'text', requireValue)
-    .addColumn('width', 'integer', requireValue)
-    .addColumn('height', 'integer', requireValue)
-    .addColumn('byteCount', 'integer', requireValue)
-    .addColumn('createdAt', 'text', requireValue)
     .execute();
 }
 
@@ -124,5 +110,5 @@ export async function createRecordTables(database: MigrationDatabase) {
   await createHistoryTable(database);
   await createLinksTable(database);
   await createSuggestionsTable(database);
-  await createDraftTables(database);
+  await createDraftTable(database);
 }
