@@ -16,6 +16,10 @@ export interface SerialCounterTable {
   /** Empty for a sequence that all categories share. */
   sequenceCategoryCode: string;
   lastSerial: number;
+  /** The latest year in which the sequence was used. */
+  latestYear: number;
+  /** Orders the writes to all counters: the higher revision is the later write. */
+  revision: number;
 }
 
 /** One row for every number ever assigned. It holds none of the record's content. */
@@ -24,6 +28,7 @@ export interface NumberLogTable {
   /** `registerNo` without differences of case and Unicode form. */
   numberKey: string;
   registerNo: string;
+  /** The year and category code that the number contains, or else those of its record. */
   year: number;
   categoryCode: string;
   /** The three sequence columns are null for a number that does not fit the format. */
@@ -33,6 +38,7 @@ export interface NumberLogTable {
   /** Not a foreign key: the entry outlives its record. */
   recordId: string;
   state: 'assigned' | 'deleted' | 'renumbered' | 'lost';
+  /** The number that replaced a renumbered one. */
   replacementNo: string | null;
   assignedAt: string;
 }

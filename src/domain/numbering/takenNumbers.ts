@@ -1,0 +1,47 @@
+import { selectJsonValues } from '../../database/jsonRows';
+import type { NumberLogTable } from '../../database/schema/numbering';
+import type { RegisterDatabase } from '../../database/schema/registerSchema';
+import { DomainError } from '../errors/domainError';
+import type { Direction } from '../records/record';
+import { getNumberKey } from './numberKey';
+
+export interface TakenNumber extends Pick<
+  NumberLogTable,
+  'numberKey' | 'registerNo' | 'state' | 'recordId' | 'replacementNo'
+> {
+  /** Null when the record no longer exists. */
+  title: string | null;
+}
+
+/** The log entries of those `registerNos` that were ever assigned, by number key. */
+export async function findTakenNumbers(
+  database: RegisterDatabase,
+  direction: Direction,
+  registerNos: readonly string[],
+): Promise<Map<string, TakenNumber>> {
+  const takenNumbers = await database
+    .selectFrom('numberLog')
+    .leftJoin('records', 'records.id', 'numberLog.recordId')
+    .select(['numberKey', 'numberLog.registerNo', 'state', 'recordId', 'replacementNo', 'title'])
+    .where('numberLog.direction', '=', direction)
+    .where('numberKey', 'in', selectJsonValues(registerNos.map(getNumberKey)))
+    .execute();
+  return new Map(takenNumbers.map((takenNumber) => [takenNumber.numberKey, takenNumber]));
+}
+
+export function createTakenNumberError({
+  state,
+  registerNo,
+  title,
+  replacementNo,
+}: TakenNumber): DomainError {
+  return new DomainError(`numbering.errors.taken.${state}`, {
+    registerNo,
+    title: title ?? registerNo,
+    replacementNo: replacementNo ?? '',
+  });
+}
+
+export function isTakenNumberError(error: unknown): error is DomainError {
+  return error instanceof DomainError && error.code.startsWith('numbering.errors.taken.');
+}
