@@ -33,8 +33,7 @@ export async function openDatabase<Schema>(sqlite: SqliteEngine, path: StoragePa
   });
 }
 
-/** Waits for queries in flight first, because closing under one crashes expo-sqlite. */
+/** Holds the connection while it closes, because closing under a running query crashes expo-sqlite. */
 export async function closeDatabase<Schema>(database: Kysely<Schema>) {
-  await database.connection().execute(() => Promise.resolve());
-  await database.destroy();
+  await database.connection().execute(() => database.destroy());
 }

@@ -13,7 +13,7 @@ export type { MessageKey };
 /** `values.count` selects between the `_one` and `_other` forms of a message. */
 export type Translate = (key: MessageKey, values?: Record<string, string | number>) => string;
 
-const CATALOGS = { en: englishCatalog };
+export const CATALOGS = { en: englishCatalog };
 
 type Language = keyof typeof CATALOGS;
 

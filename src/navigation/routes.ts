@@ -24,7 +24,8 @@ export type RootStackParamList = {
   RecordDetail: { recordId: string };
   RecordHistory: { recordId: string };
   LinkRecord: { recordId: string };
-  PhotoViewer: { recordId: string; attachmentId: string };
+  /** A null `recordId` shows the photos of the form's draft. */
+  PhotoViewer: { recordId: string | null; attachmentId: string };
   RecordList: { title: string; filter: RecordFilter };
   DueRecords: undefined;
   Overview: undefined;

@@ -1,12 +1,8 @@
 import { z } from 'zod';
 
+import { countCodePoints } from '../../i18n/countCodePoints';
 import type { Translate } from '../../i18n/localization';
 import { DomainError } from '../errors/domainError';
-
-/** Limits count code points, so that an emoji outside the Basic Multilingual Plane counts once. */
-export function countCodePoints(text: string): number {
-  return Array.from(text).length;
-}
 
 export function createOptionalTextSchema(t: Translate, limit: number) {
   return z

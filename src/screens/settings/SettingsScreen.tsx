@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import Building from 'lucide-react-native/icons/building';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import Hash from 'lucide-react-native/icons/hash';
+import Info from 'lucide-react-native/icons/info';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Sheet from 'lucide-react-native/icons/sheet';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Tags from 'lucide-react-native/icons/tags';
+import User from 'lucide-react-native/icons/user';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useLocalization } from '../../i18n/useLocalization';
+import { useSettings } from '../../queries/settings';
+import { Card } from '../../ui/Card';
+import type { IconGlyph } from '../../ui/Icon';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow, type RowContentProps } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { TabScreen } from '../../ui/TabScreen';
+import { screenContent, spacing } from '../../ui/tokens';
+
+function SettingsLink({ icon, ...rowProps }: RowContentProps & { icon: IconGlyph; onPress: () => void }) {
+  return <ListRow leading={<IconTile glyph={icon} />} {...rowProps} />;
+}
+
+export function SettingsScreen() {
+  const { t } = useLocalization();
+  const { navigate } = useNavigation();
+  const { data: settings } = useSettings();
+  return (
+    <TabScreen title={t('common.tabs.settings')}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Section title={t('settings.sections.register')}>
+          <Card>
+            <SettingsLink
+              icon={Tags}
+              title={t('settings.links.categories')}
+              onPress={() => navigate('Categories')}
+            />
+            <SettingsLink
+              icon={Hash}
+              title={t('settings.links.numberingFormat')}
+              onPress={() => navigate('NumberingFormat')}
+            />
+            <SettingsLink
+              icon={ChevronsRight}
+              title={t('settings.links.nextNumbers')}
+              onPress={() => navigate('NextNumbers')}
+            />
+            <SettingsLink
+              icon={User}
+              title={t('settings.defaultHandler.title')}
+              value={settings?.defaultHandler}
+              onPress={() => navigate('TextSetting', { name: 'defaultHandler' })}
+            />
+            <SettingsLink
+              icon={Building}
+              title={t('settings.officeName.title')}
+              value={settings?.officeName}
+              onPress={() => navigate('TextSetting', { name: 'officeName' })}
+            />
+          </Card>
+        </Section>
+        <Section title={t('settings.sections.data')}>
+          <Card>
+            <SettingsLink
+              icon={HardDriveDownload}
+              title={t('settings.links.backup')}
+              onPress={() => navigate('Backup')}
+            />
+            <SettingsLink
+              icon={Sheet}
+              title={t('settings.links.import')}
+              onPress={() => navigate('Import')}
+            />
+            <SettingsLink
+              icon={ListOrdered}
+              title={t('settings.links.numberLog')}
+              onPress={() => navigate('NumberLog')}
+            />
+            <SettingsLink
+              icon={ShieldCheck}
+              title={t('settings.links.checkData')}
+              onPress={() => navigate('CheckData')}
+            />
+          </Card>
+        </Section>
+        <Section title={t('settings.sections.app')}>
+          <Card>
+            <SettingsLink
+              icon={Bell}
+              title={t('settings.links.reminders')}
+              value={settings && t(settings.areRemindersEnabled ? 'settings.on' : 'settings.off')}
+              onPress={() => navigate('Reminders')}
+            />
+            <SettingsLink
+              icon={MessageSquare}
+              title={t('settings.feedback.title')}
+              onPress={() => navigate('Feedback')}
+            />
+            <SettingsLink icon={Info} title={t('settings.about.title')} onPress={() => navigate('About')} />
+          </Card>
+        </Section>
+      </ScrollView>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { ...screenContent, gap: spacing.lg } });

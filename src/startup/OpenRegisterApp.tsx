@@ -1,0 +1,34 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
+
+import type { OpenedRegister } from '../domain/register/openRegister';
+import { RootNavigator } from '../navigation/RootNavigator';
+import { useNavigationTheme } from '../navigation/useNavigationTheme';
+import { RegisterServicesContext } from '../queries/useServices';
+import { AppLinkOpener } from './AppLinkOpener';
+import { QueryProvider } from './QueryProvider';
+import type { PendingAppLink } from './usePendingAppLink';
+
+interface OpenRegisterAppProps {
+  register: OpenedRegister;
+  pendingLink: PendingAppLink;
+}
+
+export function OpenRegisterApp({ register, pendingLink }: OpenRegisterAppProps) {
+  const navigationTheme = useNavigationTheme();
+  const [isNavigatorReady, setIsNavigatorReady] = useState(false);
+  return (
+    <RegisterServicesContext value={register.services}>
+      <QueryProvider>
+        <NavigationContainer theme={navigationTheme} onReady={() => setIsNavigatorReady(true)}>
+          <RootNavigator />
+          {isNavigatorReady && (
+            <>
+              <AppLinkOpener {...pendingLink} />
+            </>
+          )}
+        </NavigationContainer>
+      </QueryProvider>
+    </RegisterServicesContext>
+  );
+}

@@ -1,0 +1,28 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { spacing } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
+
+export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <View style={styles.error}>
+      <View style={styles.icon}>
+        <Icon glyph={CircleAlert} size={14} color="danger" />
+      </View>
+      <Text role="alert" variant="caption" color="danger" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: 'row', gap: 6, paddingTop: spacing.xs },
+  icon: { paddingTop: 2 },
+  message: { flex: 1 },
+});

@@ -1,0 +1,18 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+import type { ColorName } from './colors';
+import { useColors } from './theme';
+
+/** Import each icon from `lucide-react-native/icons/<name>`: the root import bundles all of them. */
+export type IconGlyph = LucideIcon;
+
+interface IconProps {
+  glyph: IconGlyph;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control or text around it carries the label. */
+export function Icon({ glyph: Glyph, size = 20, color = 'textSecondary' }: IconProps) {
+  return <Glyph aria-hidden size={size} color={useColors()[color]} style={{ flexShrink: 0 }} />;
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from './Text';
+import { contentColumn, MIN_TOUCH_SIZE, spacing } from './tokens';
+
+/** The title is already large, and at twice its size it would leave no room for the list. */
+const MAX_TITLE_SCALE = 1.3;
+
+interface TabScreenProps {
+  title: string;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  /** Controls that stay under the title. */
+  controls?: ReactNode;
+  /** A list, or a `ScrollView`, with `screenContent` as its content container style. */
+  children: ReactNode;
+}
+
+export function TabScreen({ title, actions, controls, children }: TabScreenProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={styles.header}>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.title}>
+            {title}
+          </Text>
+          {actions}
+        </View>
+        {controls}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    ...contentColumn,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  titleRow: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+});
