@@ -1,8 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
-import type { RegisterRecord } from '../records/record';
-import { RECORD_COLUMNS } from '../records/recordColumns';
+import { RECORD_COLUMNS, type RegisterRecord } from '../records/record';
 import type { RecordFilter } from '../records/recordFilter';
 import { selectRecords } from './selectRecords';
 

@@ -1,25 +1,66 @@
 import { sql, type SqlBool } from 'kysely';
 
+import { selectJsonValues } from '../../database/jsonRows';
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
-import { OPEN_STATUSES } from '../records/record';
+import { DIRECTIONS, OPEN_STATUSES, RECORD_STATUSES } from '../records/record';
 import type { RecordFilter, RecordSearch } from '../records/recordFilter';
 
 /** Literal values, because SQLite uses a partial index only when the query repeats its condition. */
 const IS_OPEN = sql<SqlBool>`records.status in (${sql.join(OPEN_STATUSES.map((status) => sql.lit(status)))})
   and records.voidReason is null`;
 
-/** `instr` has no wildcards, so every character of `word` is literal. */
+function isLimitedToOpen(filter: RecordFilter): boolean {
+  return filter.isOpen === true || filter.dueRange !== undefined;
+}
+
+/** GLOB scans faster than `instr`. Brackets make its wildcards literal. */
 function matchWord(word: string, { isExtended }: RecordSearch) {
-  const isInMainText = sql<SqlBool>`instr(records.searchText, ${word})`;
+  const pattern = `*${word.replace(/[*?[]/g, '[$&]')}*`;
+  const isInMainText = sql<SqlBool>`records.searchText glob ${pattern}`;
   if (!isExtended) return isInMainText;
-  return sql<SqlBool>`(${isInMainText} or instr(records.extendedSearchText, ${word}))`;
+  return sql<SqlBool>`(${isInMainText} or records.extendedSearchText glob ${pattern})`;
+}
+
+function matchRecordIds(recordIds: readonly string[]) {
+  return sql<SqlBool>`records.registrationOrder in
+    (select registrationOrder from records where id in ${selectJsonValues(recordIds)})`;
+}
+
+/** Kysely has no syntax for an index hint. The expression still names the table `records`. */
+function selectWithHint(database: RegisterDatabase, hint: string) {
+  return database.selectFrom(sql.raw(`records ${hint}`) as unknown as 'records');
+}
+
+/**
+ * For an index whose key has direction, status and category before the date. Listing all values of an
+ * unfiltered column lets SQLite seek to each combination and stop after one page of it.
+ */
+function selectByFilterKey(database: RegisterDatabase, indexName: string, filter: RecordFilter) {
+  let query = selectWithHint(database, `indexed by ${indexName}`);
+  if (!filter.direction) query = query.where('records.direction', 'in', DIRECTIONS);
+  if (!filter.statuses && !isLimitedToOpen(filter))
+    query = query.where('records.status', 'in', RECORD_STATUSES);
+  if (filter.categoryId === undefined) {
+    query = query.where('records.categoryId', 'in', database.selectFrom('categories').select('id'));
+  }
+  return query;
+}
+
+/** Without statistics, SQLite's planner would often prefer an index that scans a whole direction. */
+function selectByBestIndex(database: RegisterDatabase, filter: RecordFilter) {
+  if (filter.recordIds) return selectWithHint(database, 'not indexed');
+  if (filter.archiveLocation !== undefined) return selectWithHint(database, 'indexed by recordsByLocation');
+  if (filter.dueRange) return selectByFilterKey(database, 'openRecordsWithDeadline', filter);
+  if (filter.handler !== undefined) return selectByFilterKey(database, 'recordsByHandler', filter);
+  if (filter.search) return selectWithHint(database, 'indexed by recordsBySearchText');
+  return selectByFilterKey(database, 'recordsByStatus', filter);
 }
 
 /** The one translation of a filter to SQL. The caller adds columns, joins and an order. */
 export function selectRecords(database: RegisterDatabase, filter: RecordFilter) {
   const { direction, statuses, categoryId, dateRange, handler, archiveLocation } = filter;
-  const { isOpen, dueRange, search, recordIds } = filter;
-  let query = database.selectFrom('records');
+  const { dueRange, search, recordIds } = filter;
+  let query = selectByBestIndex(database, filter);
 
   if (direction) query = query.where('records.direction', '=', direction);
   if (statuses) query = query.where('records.status', 'in', statuses);
@@ -29,19 +70,12 @@ export function selectRecords(database: RegisterDatabase, filter: RecordFilter) 
   if (dateRange) {
     query = query.where((where) => where.between('records.documentDate', dateRange.from, dateRange.to));
   }
-  if (isOpen || dueRange) query = query.where(IS_OPEN);
+  if (isLimitedToOpen(filter)) query = query.where(IS_OPEN);
   if (dueRange) query = query.where('records.deadline', '<=', dueRange.to);
   if (dueRange?.from) query = query.where('records.deadline', '>=', dueRange.from);
+  if (recordIds) query = query.where(matchRecordIds(recordIds));
   if (search) {
     for (const word of search.words) query = query.where(matchWord(word, search));
-  }
-  if (recordIds) {
-    // One JSON parameter, because a selection can exceed SQLite's limit on bound parameters.
-    query = query.where(
-      'records.id',
-      'in',
-      sql<string>`(select value from json_each(${JSON.stringify(recordIds)}))`,
-    );
   }
   return query;
 }

@@ -1,8 +1,10 @@
 /**
- * Accents, Hebrew and Arabic vowel points, variation selectors and invisible formatting characters.
+ * Accents, Hebrew and Arabic vowel points, variation selectors, invisible formatting characters, and NUL,
+ * where SQLite ends a text.
  * Other combining marks stay: in Devanagari, Thai and kana they distinguish one letter from another.
  */
-const IGNORED_CHARACTERS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670\ufe00-\ufe0f\p{Cf}]/gu;
+const IGNORED_CHARACTERS =
+  /[\0\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670\ufe00-\ufe0f\p{Cf}]/gu;
 
 /** Lowercase letters without a Unicode decomposition, and the punctuation that keyboards substitute. */
 const REPLACEMENTS: Record<string, string> = {

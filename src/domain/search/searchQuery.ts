@@ -1,4 +1,4 @@
-import { countCodePoints } from '../validation/textSchemas';
+import { countCodePoints } from '../../i18n/countCodePoints';
 import { normalizeSearchText } from './normalizeSearchText';
 
 /** In UTF-16 units. It fits the longest title, and bounds the number of conditions in the SQL. */

@@ -1,1 +1,21 @@
-export const archive = {} as const;
+export const archive = {
+  title: 'Archive locations',
+  browse: 'Browse by archive location',
+  emptyTitle: 'No archive locations yet',
+  emptyDescription:
+    'Touch and hold a record in the Ledger, select the others in its box, and choose Set location.',
+  boxList: {
+    action: 'Create box list PDF',
+    title: 'Box list, {{location}}',
+    records: 'Records',
+    period: 'Period',
+    dateRange: '{{from}} – {{to}}',
+    number: 'Number',
+    date: 'Date',
+    organization: 'Sender or recipient',
+    voidRemark: 'Voided: {{reason}}',
+    empty: 'This location holds no records, so there is nothing to list.',
+    tooMany:
+      'This location holds {{recordCount, number}} records, and one PDF holds up to {{limit, number}}. Export a spreadsheet instead and filter it by location.',
+  },
+} as const;

@@ -1,1 +1,60 @@
-export const ledger = {} as const;
+export const ledger = {
+  direction: 'Direction',
+  addRecord: { in: 'New incoming record', out: 'New outgoing record' },
+  empty: {
+    title: { in: 'No incoming documents yet', out: 'No outgoing documents yet' },
+    description: {
+      in: 'Log a letter and it gets the next register number. Everything stays on this phone.',
+      out: 'Log a document before you send it and it gets the next issue number.',
+    },
+    import: 'Import a spreadsheet',
+  },
+  filters: {
+    overdueCount: 'Overdue {{count, number}}',
+    spokenValue: '{{name}}: {{value}}',
+    statusCount_one: '{{count, number}} status',
+    statusCount_other: '{{count, number}} statuses',
+    allStatuses: 'All statuses',
+    allCategories: 'All categories',
+    allHandlers: 'All handlers',
+    noHandler: 'No handler',
+    emptyTitle: 'No records match these filters',
+    emptyDescription: 'Change a filter, or clear them to see every record.',
+    clear: 'Clear filters',
+  },
+  row: {
+    organization: { in: 'from {{organization}}', out: 'to {{organization}}' },
+    due: 'Due {{date}}',
+    select: 'Select',
+  },
+  list: {
+    emptyTitle: 'No records here',
+    emptyDescription: 'Records appear in this list as soon as they match it.',
+  },
+  due: {
+    title: 'Due today or overdue',
+    emptyTitle: 'Nothing is due',
+    emptyDescription: 'No open record has a deadline of today or earlier.',
+  },
+  selection: {
+    count: '{{count, number}} selected',
+    cancel: 'Cancel selection',
+    selectAll: 'Select all',
+    selectMonth: 'Select month',
+    selectNamedMonth: 'Select {{month}}',
+    setStatus: 'Set status',
+    setLocation: 'Set location',
+    printLabels: 'Print labels',
+    tooMany:
+      'You can select up to {{limit, number}} records at a time. Select a month, or narrow the list with a filter.',
+    moveBackTitle_one: 'Move {{count, number}} record back?',
+    moveBackTitle_other: 'Move {{count, number}} records back?',
+    moveBackMessage: 'The status goes back one step, to “{{status}}”.',
+    moveBack: 'Move back',
+    updated_one: '{{count, number}} record updated',
+    updated_other: '{{count, number}} records updated',
+    unchanged: 'Nothing needed changing',
+    skippedTitle_one: '{{count, number}} record skipped',
+    skippedTitle_other: '{{count, number}} records skipped',
+  },
+} as const;

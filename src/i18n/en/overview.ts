@@ -1,1 +1,13 @@
-export const overview = {} as const;
+export const overview = {
+  title: 'Overview',
+  dueSoon: 'Due in {{dayCount, number}} days',
+  open: 'Open',
+  openList: 'Open incoming',
+  figure: '{{name}}: {{count, number}}',
+  byHandler: 'Open by handler',
+  openCount: '{{count, number}} open',
+  overdueCount: '{{count, number}} overdue',
+  showAllHandlers: 'Show all {{count, number}} handlers',
+  nothingOpen: 'No incoming record is pending or in progress.',
+  perMonth: 'Documents per month',
+} as const;

@@ -1,0 +1,94 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { StyleSheet, View } from 'react-native';
+
+import type { CalendarDate } from '../../domain/dates/calendarDates';
+import type { RecordListItem } from '../../domain/lists/recordPages';
+import { isOverdue, isVoided } from '../../domain/records/statusRules';
+import type { MatchedLine } from '../../domain/search/matchedLines';
+import { useLocalization } from '../../i18n/useLocalization';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { OverdueChip, StatusChip, VoidedChip } from '../StatusChip';
+import { describeMatchedField } from './describeRecord';
+import { HighlightedText } from './HighlightedText';
+
+const MATCH_LEAD_LENGTH = 20;
+
+interface RecordSummaryProps {
+  record: RecordListItem;
+  today: CalendarDate;
+  dateText: string;
+  words: readonly string[] | undefined;
+  matchedLines: MatchedLine[];
+}
+
+/** The lines of a row. A search result is not truncated, because that could hide its match. */
+export function RecordSummary({ record, today, dateText, words, matchedLines }: RecordSummaryProps) {
+  const { t, formatNumber } = useLocalization();
+  const isRecordVoided = isVoided(record);
+  const hasPhotos = record.photoCount > 0;
+  return (
+    <View style={styles.summary}>
+      <View style={styles.line}>
+        <HighlightedText
+          text={record.registerNo}
+          words={words}
+          variant="numberSmall"
+          color={isRecordVoided ? 'textTertiary' : 'accent'}
+          isStruckThrough={isRecordVoided}
+          style={styles.number}
+        />
+        <View style={styles.date}>
+          {hasPhotos && <Icon glyph={Paperclip} size={13} color="textTertiary" />}
+          <Text variant="caption" color="textTertiary">
+            {hasPhotos ? `${formatNumber(record.photoCount)} · ${dateText}` : dateText}
+          </Text>
+        </View>
+      </View>
+      <HighlightedText
+        text={record.title}
+        words={words}
+        variant="bodyStrong"
+        color={isRecordVoided ? 'textTertiary' : 'textPrimary'}
+        isStruckThrough={isRecordVoided}
+        numberOfLines={words ? undefined : 2}
+      />
+      <View style={styles.line}>
+        <HighlightedText
+          text={record.organization}
+          words={words}
+          variant="detail"
+          color={isRecordVoided ? 'textTertiary' : 'textSecondary'}
+          numberOfLines={words ? undefined : 1}
+          style={styles.organization}
+        />
+        <View style={styles.chips}>
+          {isOverdue(record, today) && <OverdueChip />}
+          {isRecordVoided ? <VoidedChip /> : <StatusChip status={record.status} />}
+        </View>
+      </View>
+      {matchedLines.map((line, index) => (
+        <HighlightedText
+          key={index}
+          prefix={describeMatchedField(t, line)}
+          text={line.text}
+          words={words}
+          leadLength={MATCH_LEAD_LENGTH}
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={3}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
+  number: { flexGrow: 1, flexShrink: 1 },
+  date: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  organization: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6 },
+});
