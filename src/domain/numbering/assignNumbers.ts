@@ -1,11 +1,11 @@
 import { insertJsonRows } from '../../database/jsonRows';
 import type { NumberLogTable } from '../../database/schema/numbering';
 import type { RegisterTransaction } from '../../database/schema/registerSchema';
+import { countCodePoints } from '../../i18n/countCodePoints';
 import { loadCategoryCodeLookup } from '../categories/categories';
 import { getYear, type CalendarDate } from '../dates/calendarDates';
 import { DomainError } from '../errors/domainError';
 import { DIRECTIONS, type Direction } from '../records/record';
-import { countCodePoints } from '../validation/textSchemas';
 import { raiseCounters } from './counters';
 import { getNumberFormats, type NumberFormat } from './numberFormats';
 import { getNumberKey, REGISTER_NO_LIMIT } from './numberKey';

@@ -1,6 +1,6 @@
 import type { Translate } from '../../i18n/localization';
 import type { Category } from '../categories/categories';
-import { ALL_CATEGORIES, ALL_YEARS, type Sequence } from './sequences';
+import { ALL_CATEGORIES, type Sequence } from './sequences';
 
 /** "GEN · General". A typed number can contain a code that no category has. */
 export function describeSequenceCategory(
@@ -8,11 +8,7 @@ export function describeSequenceCategory(
   { sequenceCategoryCode: code }: Sequence,
   categories: readonly Category[],
 ): string {
-  if (code === ALL_CATEGORIES) return t('numbering.sequence.allCategories');
+  if (code === ALL_CATEGORIES) return t('numbering.allCategories');
   const category = categories.find((candidate) => candidate.code === code);
   return category ? t('categories.label', { code, name: category.name }) : code;
-}
-
-export function describeSequenceYear(t: Translate, { sequenceYear }: Sequence): string {
-  return sequenceYear === ALL_YEARS ? t('numbering.sequence.allYears') : String(sequenceYear);
 }

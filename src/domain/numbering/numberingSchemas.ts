@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { countCodePoints } from '../../i18n/countCodePoints';
 import type { Translate } from '../../i18n/localization';
-import { countCodePoints, createOptionalTextSchema } from '../validation/textSchemas';
+import { createOptionalTextSchema } from '../validation/textSchemas';
 import { getNumberKey, REGISTER_NO_LIMIT } from './numberKey';
 import { findUnknownToken, toPlaceholder } from './pattern';
 

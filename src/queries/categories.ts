@@ -1,0 +1,25 @@
+import {
+  createCategory,
+  listCategories,
+  renameCategory,
+  setCategoryActive,
+} from '../domain/categories/categories';
+import { useRegisterMutation } from './useRegisterMutation';
+import { useRegisterQuery } from './useRegisterQuery';
+
+/** Active and inactive ones, by code. */
+export function useCategories() {
+  return useRegisterQuery(['categories'], ({ database }) => listCategories(database));
+}
+
+export function useCreateCategory() {
+  return useRegisterMutation(createCategory);
+}
+
+export function useRenameCategory() {
+  return useRegisterMutation(renameCategory);
+}
+
+export function useSetCategoryActive() {
+  return useRegisterMutation(setCategoryActive);
+}
