@@ -44,7 +44,9 @@ function createStyleSheet(pageSize: Size): string {
     th { font-weight: inherit; text-align: left; vertical-align: bottom; background: ${COLORS.tint}; border-color: ${COLORS.accent} }
     .remark { font-style: italic; background: #f3f2ee }
     .photo { display: flex; align-items: center; justify-content: center; border: ${rule} ${COLORS.line} }
+    .label { display: flex; align-items: center }
     img, svg { display: block }
+    svg { width: 100%; shape-rendering: crispEdges }
   `;
 }
 

@@ -16,6 +16,8 @@ export async function savePdf(
 ): Promise<ExportFile> {
   if (new TextEncoder().encode(job.html).length > HTML_BYTE_LIMIT)
     throw new DomainError('pdf.errors.tooLarge');
+  // The layout is complete, and the printer reports no progress of its own.
+  control.onProgress?.({ completedCount: 1, totalCount: 1 });
   const temporaryPath = await enqueuePrintJob(services, job, control);
   if (control.signal?.aborted) {
     await discardFiles(services.files, [temporaryPath]);

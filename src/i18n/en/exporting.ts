@@ -23,14 +23,19 @@ export const exporting = {
   photoAppendixLimit: 'Up to {{limit, number}} photos',
   format: 'Format',
   formats: { pdf: 'PDF', xlsx: 'XLSX', csv: 'CSV' },
+  formatDescriptions: {
+    pdf: 'To print, sign and hand over. Up to {{limit, number}} records.',
+    xlsx: 'A spreadsheet for Excel and similar apps. Up to {{limit, number}} records.',
+    csv: 'Plain text for any other program. Up to {{limit, number}} records.',
+  },
   create: 'Create {{format}}',
   summary: {
     recordsAndPhotos: '{{records}} · {{photos}}',
     noRecords: 'No records match. Change the dates or the filters.',
     tooManyRecords:
-      '{{recordCount, number}} records match, and one {{format}} file holds up to {{limit, number}}. Narrow the date range.',
+      '{{recordCount, number}} records match, and a file in this format holds up to {{limit, number}}. Narrow the date range.',
     tooManyOnOneDay:
-      'More than {{limit, number}} records share the first date. Choose one direction, status or category, or another format.',
+      'More than {{limit, number}} records have the same date. Choose one direction, status or category, or another format.',
     tooManyPhotos:
       'These records have {{photoCount, number}} photos, and the appendix holds up to {{limit, number}}. Narrow the date range or turn the appendix off.',
     useRange: 'Use {{range}}',
@@ -38,7 +43,7 @@ export const exporting = {
   history: {
     title: 'History',
     emptyTitle: 'No exports yet',
-    emptyMessage: 'Files that you create are kept here, on this phone, until you share or delete them.',
+    emptyMessage: 'Files that you create are kept here, on this phone, to open or share later.',
     details: '{{format}} · {{records}} · {{size}} · {{date}}',
     rowLabel: '{{title}}, {{details}}',
     shareLabel: 'Share {{title}}',

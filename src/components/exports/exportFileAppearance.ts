@@ -1,0 +1,25 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import Table from 'lucide-react-native/icons/table';
+
+import { getLocalDate } from '../../domain/dates/calendarDates';
+import type { ExportFile, ExportFormat } from '../../domain/exports/exportFile';
+import type { Localization } from '../../i18n/localization';
+import type { IconGlyph } from '../../ui/Icon';
+
+export const EXPORT_FORMAT_ICONS: Record<ExportFormat, IconGlyph> = {
+  pdf: FileText,
+  xlsx: FileSpreadsheet,
+  csv: Table,
+};
+
+/** For example "PDF · 41 records · 1.2 MB · 2 Mar". */
+export function describeExportFile(localization: Localization, exportFile: ExportFile): string {
+  const { t, formatByteCount, formatDayAndMonth } = localization;
+  return t('exporting.history.details', {
+    format: t(`exporting.formats.${exportFile.format}`),
+    records: t('common.recordCount', { count: exportFile.recordCount }),
+    size: formatByteCount(exportFile.byteCount),
+    date: formatDayAndMonth(getLocalDate(exportFile.createdAt)),
+  });
+}
