@@ -6,7 +6,7 @@ import { createInitialSchema } from './migrations/initial/createInitialSchema';
 type Migration = (database: MigrationDatabase) => Promise<void>;
 
 /** Append only. A database's `user_version` is the number of migrations applied to it. */
-const MIGRATIONS: readonly Migration[] = [createInitialSchema];
+export const MIGRATIONS: readonly Migration[] = [createInitialSchema];
 
 export const LATEST_SCHEMA_VERSION = MIGRATIONS.length;
 

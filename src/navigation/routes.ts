@@ -50,7 +50,7 @@ export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStac
 >;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` through this namespace.
+  // React Navigation types `useNavigation` through this namespace.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
     interface RootParamList extends RootStackParamList {}

@@ -1,0 +1,19 @@
+import { createFormatters } from './formatters';
+
+test.each([
+  ['en-GB', '18 Mar 2026'],
+  ['en-US', 'Mar 18, 2026'],
+  ['zh-Hans-CN', '2026年3月18日'],
+])('formats a date for the locale %s', (localeTag, expectedText) => {
+  expect(createFormatters(localeTag).formatDate('2026-03-18')).toBe(expectedText);
+});
+
+test.each([
+  [0, '0 KB'],
+  [1, '1 KB'],
+  [240_000, '240 KB'],
+  [1_230_000, '1.2 MB'],
+  [2_500_000_000, '2.5 GB'],
+])('formats %d bytes as %s', (byteCount, expectedText) => {
+  expect(createFormatters('en-GB').formatByteCount(byteCount)).toBe(expectedText);
+});
