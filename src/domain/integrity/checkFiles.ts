@@ -1,0 +1,75 @@
+import { joinPath } from '../../services/files';
+import { PHOTOS_DIRECTORY_NAME, type Attachment } from '../attachments/attachment';
+import { ImageConversionError, writeThumbnail } from '../attachments/photoFiles';
+import { findUnreferencedFiles, type FileAgeLimit } from '../cleanup/findUnreferencedFiles';
+import { deleteExportFile, listExportFiles } from '../exports/exportHistory';
+import { reportProgress, type JobControl } from '../jobs/jobControl';
+import type { RegisterServices } from '../register/registerServices';
+import type { Problem } from './problem';
+
+const BATCH_SIZE = 500;
+
+function isFilePresent({ files, registerDirectory }: RegisterServices, relativePath: string) {
+  return files.getInfo(joinPath(registerDirectory, relativePath)).then((fileInfo) => fileInfo !== null);
+}
+
+async function checkAttachment(services: RegisterServices, attachment: Attachment): Promise<Problem[]> {
+  const { recordId, filePath, thumbnailPath } = attachment;
+  if (!(await isFilePresent(services, filePath))) return [{ kind: 'missingPhoto', recordId }];
+  if (await isFilePresent(services, thumbnailPath)) return [];
+  try {
+    await writeThumbnail(services, attachment);
+    return [{ kind: 'missingThumbnail' }];
+  } catch (error) {
+    if (error instanceof ImageConversionError) return [{ kind: 'unreadablePhoto', recordId }];
+    throw error;
+  }
+}
+
+/** Rebuilds missing thumbnails. The row of a missing photo stays: it is the evidence that there was one. */
+export async function checkPhotos(services: RegisterServices, control: JobControl): Promise<Problem[]> {
+  const { database, files, registerDirectory } = services;
+  const names = await files.listNames(joinPath(registerDirectory, PHOTOS_DIRECTORY_NAME));
+  const listedPaths = new Set(names.map((name) => `${PHOTOS_DIRECTORY_NAME}/${name}`));
+  const { totalCount } = await database
+    .selectFrom('attachments')
+    .select(({ fn }) => fn.countAll<number>().as('totalCount'))
+    .executeTakeFirstOrThrow();
+  const problems: Problem[] = [];
+  let lastId = '';
+  for (let completedCount = 0; completedCount < totalCount; completedCount += BATCH_SIZE) {
+    await reportProgress(control, { completedCount, totalCount });
+    const batch = database
+      .selectFrom('attachments')
+      .selectAll()
+      .where('id', '>', lastId)
+      .orderBy('id')
+      .limit(BATCH_SIZE);
+    for (const attachment of await batch.execute()) {
+      const isListed = listedPaths.has(attachment.filePath) && listedPaths.has(attachment.thumbnailPath);
+      if (!isListed) problems.push(...(await checkAttachment(services, attachment)));
+      lastId = attachment.id;
+    }
+  }
+  return problems;
+}
+
+/** Removes history entries whose file is gone. An export can be created again. */
+export async function checkExports(services: RegisterServices): Promise<Problem[]> {
+  const problems: Problem[] = [];
+  for (const exportFile of await listExportFiles(services.database)) {
+    if (await isFilePresent(services, exportFile.filePath)) continue;
+    await deleteExportFile(services, exportFile);
+    problems.push({ kind: 'missingExport' });
+  }
+  return problems;
+}
+
+export async function checkUnreferencedFiles(
+  services: RegisterServices,
+  ageLimit: FileAgeLimit,
+): Promise<Problem[]> {
+  const unreferencedFiles = await findUnreferencedFiles(services, ageLimit);
+  for (const { path } of unreferencedFiles) await services.files.deletePath(path);
+  return unreferencedFiles.map(() => ({ kind: 'unreferencedFile' }));
+}
