@@ -1,0 +1,10 @@
+// A spreadsheet program evaluates a CSV value that starts with = + - or @. A value that already has
+// apostrophes before one of them gets another, so that removing one always restores the original.
+
+export function addFormulaGuard(value: string): string {
+  return /^'*[=+\-@]/.test(value) ? `'${value}` : value;
+}
+
+export function removeFormulaGuard(value: string): string {
+  return value[0] === "'" && /^'+[=+\-@]/.test(value) ? value.slice(1) : value;
+}

@@ -1,0 +1,57 @@
+import Papa from 'papaparse';
+
+import { DomainError } from '../errors/domainError';
+import { yieldToEventLoop } from '../jobs/jobControl';
+import { removeFormulaGuard } from './formulaGuard';
+import { checkRowCount } from './readingLimits';
+import { hasValue, type SheetRow } from './sheet';
+import { SEPARATOR_NAMES, SEPARATORS, type SeparatorName } from './textFormat';
+
+const CHUNK_CHARACTER_COUNT = 128 * 1024;
+/** Title and header rows do not count toward the row limit. The exact check follows header detection. */
+const HEADER_ROW_ALLOWANCE = 100;
+
+export function detectSeparator(text: string): SeparatorName {
+  const { meta } = Papa.parse(text.slice(0, CHUNK_CHARACTER_COUNT), {
+    delimitersToGuess: Object.values(SEPARATORS),
+    skipEmptyLines: true,
+    preview: 1,
+  });
+  return SEPARATOR_NAMES.find((name) => SEPARATORS[name] === meta.delimiter) ?? 'comma';
+}
+
+/** Yields to the UI after each chunk, and stops at the chunk that passes the row limit. */
+export function parseDelimitedText(text: string, separatorName: SeparatorName): Promise<SheetRow[]> {
+  const rows: SheetRow[] = [];
+  let parsedRowCount = 0;
+
+  async function addChunk({ data, errors }: Papa.ParseResult<string[]>) {
+    // An error past `data` belongs to a row that the chunk cut in two. The next chunk parses it again.
+    const errorRowIndex = errors.find(({ row }) => row !== undefined && row < data.length)?.row;
+    if (errorRowIndex !== undefined) {
+      const rowNumber = parsedRowCount + errorRowIndex + 1;
+      throw new DomainError('spreadsheets.errors.unbalancedQuote', { rowNumber });
+    }
+    for (const values of data) {
+      parsedRowCount += 1;
+      const cells = values.map((value) => removeFormulaGuard(value.trim()));
+      if (cells.some(hasValue)) rows.push({ rowNumber: parsedRowCount, cells });
+    }
+    checkRowCount('text', rows.length - HEADER_ROW_ALLOWANCE);
+    await yieldToEventLoop();
+  }
+
+  return new Promise((resolve, reject) => {
+    // The parser takes one line ending for the whole text, and files that were joined have several.
+    Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
+      delimiter: SEPARATORS[separatorName],
+      newline: '\n',
+      chunkSize: CHUNK_CHARACTER_COUNT,
+      chunk: (result: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
+        parser.pause();
+        addChunk(result).then(() => parser.resume(), reject);
+      },
+      complete: () => resolve(rows),
+    });
+  });
+}

@@ -1,0 +1,18 @@
+export interface SheetRow {
+  /** 1-based, as a spreadsheet program shows it. */
+  rowNumber: number;
+  /** Trimmed text. A date cell is `YYYY-MM-DD`. Trailing empty cells may be absent. */
+  cells: string[];
+}
+
+/** The rows of a worksheet or text file that hold at least one value. */
+export interface Sheet {
+  name: string;
+  rows: SheetRow[];
+  /** True when serial dates count from 1904 instead of 1900. */
+  uses1904Dates: boolean;
+}
+
+export function hasValue(cell: string): boolean {
+  return cell !== '';
+}
