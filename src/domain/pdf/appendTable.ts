@@ -4,22 +4,22 @@ import { createSpacer, createTextBlock, stackBlocks, toPoints, type Block } from
 import { FONTS } from './fonts';
 import type { PageFlow } from './pageFlow';
 import type { TableRow, TableSection } from './table';
-import { getTableFonts, layOutColumns } from './tableColumns';
-import {
-  countLines,
-  createBodyRow,
-  createHeaderRow,
-  createRemarkRow,
-  ROW_INSET,
-  wrapCells,
-} from './tableRows';
+import { createColumnLayout, getTableFonts, layOutColumns } from './tableColumns';
+import { countLines, createBodyRow, createHeaderRow, ROW_INSET, wrapCells } from './tableRows';
+import type { CellLines, RowStyle } from './tableRows';
 
-/** A row of up to this many lines stays on one page. A longer row starts only where this many fit. */
+/** A record of up to this many lines stays on one page. A longer one starts only where this many fit. */
 const UNBROKEN_LINE_COUNT = 14;
 
 const ROWS_PER_BATCH = 250;
 
 export const SECTION_GAP = 15;
+
+/** One `<tr>`: a row's cells, its long text or its remark. */
+interface RowPart {
+  cellLines: CellLines;
+  style: RowStyle;
+}
 
 export function createSectionHeading(heading: string, width: number): Block {
   return stackBlocks([createTextBlock(heading, { font: FONTS.heading, width }), createSpacer(4.5)]);
@@ -27,23 +27,28 @@ export function createSectionHeading(heading: string, width: number): Block {
 
 /** Writes one section as a separate `<table>` on each page, each with the heading and column headers. */
 function createTableWriter(flow: PageFlow, section: TableSection, t: Translate) {
-  const columns = layOutColumns(section, flow.size.width);
-  const { className, lineHeight } = getTableFonts(section).regular;
+  const { width } = flow.size;
+  const font = getTableFonts(section).regular;
+  const { lineHeight } = font;
+  const columns = layOutColumns(section, width);
+  const spanningStyle = {
+    columns: [createColumnLayout(width, font)],
+    columnSpan: columns.length,
+    lineHeight,
+  };
+  const labels = section.columns.map((column) => column.label);
   const columnsHtml = columns.map((column) => `<col style="width:${toPoints(column.width)}">`).join('');
   const tableStart = stackBlocks([
-    ...(section.heading ? [createSectionHeading(section.heading, flow.size.width)] : []),
-    { html: `<table class="${className}">${columnsHtml}`, height: 0 },
-    createHeaderRow(
-      section.columns.map((column) => column.label),
-      columns,
-    ),
+    ...(section.heading ? [createSectionHeading(section.heading, width)] : []),
+    { html: `<table class="${font.className}">${columnsHtml}`, height: 0 },
+    createHeaderRow(labels, columns),
   ]);
-  let pendingRows: Block[] = [];
+  let pageRows: Block[] = [];
 
   function flushRows() {
-    if (pendingRows.length === 0) return;
-    flow.appendBlock(stackBlocks([tableStart, ...pendingRows, { html: '</table>', height: 0 }]));
-    pendingRows = [];
+    if (pageRows.length === 0) return;
+    flow.appendBlock(stackBlocks([tableStart, ...pageRows, { html: '</table>', height: 0 }]));
+    pageRows = [];
   }
 
   function breakPage() {
@@ -51,39 +56,64 @@ function createTableWriter(flow: PageFlow, section: TableSection, t: Translate) 
     flow.startPage();
   }
 
-  function countFittingLines(reservedHeight: number) {
-    const usedHeight = pendingRows.reduce((total, row) => total + row.height, tableStart.height);
-    return Math.floor((flow.remainingHeight - usedHeight - reservedHeight - ROW_INSET) / lineHeight);
+  function countFittingLines(rowCount: number) {
+    const usedHeight = pageRows.reduce((total, row) => total + row.height, tableStart.height);
+    return Math.floor((flow.remainingHeight - usedHeight - rowCount * ROW_INSET) / lineHeight);
   }
 
-  function writeRow(row: TableRow) {
-    const rowStyle = { columns, lineHeight, isStruckThrough: row.isStruckThrough };
-    const remark = row.remark ? createRemarkRow(row.remark, columns) : stackBlocks([]);
-    let cellLines = wrapCells(row, columns);
-    if (countFittingLines(remark.height) < Math.min(countLines(cellLines), UNBROKEN_LINE_COUNT)) breakPage();
-    while (countLines(cellLines) > countFittingLines(remark.height)) {
-      const lineCount = Math.max(1, countFittingLines(remark.height));
-      const firstLines = cellLines.map((lines) => lines.slice(0, lineCount));
-      cellLines = cellLines.map((lines) => lines.slice(lineCount));
-      pendingRows.push(createBodyRow(firstLines, rowStyle));
+  function createSpanningPart(text: string, className: string): RowPart {
+    return { cellLines: wrapCells([text], spanningStyle.columns), style: { ...spanningStyle, className } };
+  }
+
+  function writePart({ cellLines, style }: RowPart) {
+    let remainingLines = cellLines;
+    while (countLines(remainingLines) > countFittingLines(1)) {
+      const lineCount = Math.max(0, countFittingLines(1));
+      const fittingLines = remainingLines.map((lines) => lines.slice(0, lineCount));
+      remainingLines = remainingLines.map((lines) => lines.slice(lineCount));
+      if (lineCount > 0) pageRows.push(createBodyRow(fittingLines, style));
       breakPage();
-      pendingRows.push(createRemarkRow(t('pdf.continuedRow'), columns));
+      const marker = createSpanningPart(t('pdf.continuedRow'), 'remark muted joined');
+      pageRows.push(createBodyRow(marker.cellLines, marker.style));
     }
-    pendingRows.push(createBodyRow(cellLines, rowStyle), remark);
+    pageRows.push(createBodyRow(remainingLines, style));
+  }
+
+  function writeRow({ cells, longText, remark, isStruckThrough }: TableRow, reservedHeight: number) {
+    const className = isStruckThrough ? 'struck' : '';
+    const parts: RowPart[] = [
+      { cellLines: wrapCells(cells, columns), style: { columns, lineHeight, className } },
+    ];
+    if (longText) parts.push(createSpanningPart(longText, className));
+    if (remark) parts.push(createSpanningPart(remark, 'remark'));
+    // No line is drawn between the parts of one row.
+    for (const { style } of parts.slice(0, -1)) style.className += ' joined';
+
+    const lineCount = parts.reduce((total, part) => total + countLines(part.cellLines), 0);
+    const requiredLineCount = Math.min(lineCount, UNBROKEN_LINE_COUNT) + reservedHeight / lineHeight;
+    if (countFittingLines(parts.length) < requiredLineCount) breakPage();
+    parts.forEach(writePart);
   }
 
   return { writeRow, flushRows };
 }
 
+interface TableOptions {
+  t: Translate;
+  control: JobControl;
+  /** The height of what follows the table and should share a page with its last row. */
+  closingHeight?: number;
+}
+
 export async function appendTable(
   flow: PageFlow,
   section: TableSection,
-  { t, control }: { t: Translate; control: JobControl },
+  { t, control, closingHeight = 0 }: TableOptions,
 ) {
   const { writeRow, flushRows } = createTableWriter(flow, section, t);
   flow.appendGap(SECTION_GAP);
   for (const [index, row] of section.rows.entries()) {
-    writeRow(row);
+    writeRow(row, index === section.rows.length - 1 ? closingHeight : 0);
     if ((index + 1) % ROWS_PER_BATCH === 0) {
       await reportProgress(control, { completedCount: index + 1, totalCount: section.rows.length });
     }

@@ -13,7 +13,6 @@ import { appendTable } from './appendTable';
 import { arrangeInRows, createGrid, createRule, createSpacer, createTextBlock, stackBlocks } from './blocks';
 import { FONTS } from './fonts';
 import { listLedgerFacts, listLedgerSections, type Ledger } from './ledgerContent';
-import type { PageFlow } from './pageFlow';
 import { APPENDIX_PHOTO_LIMIT, PDF_RECORD_LIMIT } from './pdfLimits';
 import { appendPhotoAppendix } from './photoAppendix';
 import { appendFacts, appendTitle, createReport } from './report';
@@ -38,8 +37,8 @@ async function readAppendixPhotos(database: RegisterDatabase, filter: RecordFilt
   return photos;
 }
 
-function appendSignatureLines(flow: PageFlow, t: Translate) {
-  const grid = createGrid({ width: flow.size.width, columnCount: SIGNATURE_LINES.length, gap: 36 });
+function createSignatureLines(t: Translate, width: number) {
+  const grid = createGrid({ width, columnCount: SIGNATURE_LINES.length, gap: 36 });
   const cells = SIGNATURE_LINES.map((name) =>
     stackBlocks([
       createSpacer(48),
@@ -52,7 +51,7 @@ function appendSignatureLines(flow: PageFlow, t: Translate) {
       }),
     ]),
   );
-  flow.appendBlock(stackBlocks(arrangeInRows(cells, grid)));
+  return stackBlocks(arrangeInRows(cells, grid));
 }
 
 /** Prints the records that match `filter`, oldest first, with every field. */
@@ -71,9 +70,13 @@ export async function exportLedgerPdf(
   const { flow } = report;
   appendTitle(report, t(`pdf.ledger.headings.${filter.direction ?? 'both'}`));
   appendFacts(report, listLedgerFacts(localization, ledger));
-  for (const section of listLedgerSections(localization, ledger))
-    await appendTable(flow, section, { t, control });
-  appendSignatureLines(flow, t);
+  const sections = listLedgerSections(localization, ledger);
+  const signatureLines = createSignatureLines(t, flow.size.width);
+  for (const section of sections) {
+    const closingHeight = section === sections.at(-1) ? signatureLines.height : 0;
+    await appendTable(flow, section, { t, control, closingHeight });
+  }
+  flow.appendBlock(signatureLines);
   await appendPhotoAppendix(services, { flow, photos }, control);
 
   const description = { title, filter, includesPhotos, recordCount: ledger.records.length };

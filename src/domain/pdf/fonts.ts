@@ -10,8 +10,8 @@ export interface Font {
  * the minimum of Android's WebView.
  */
 export const FONTS = {
-  small: { className: 'small', size: 7.5, lineHeight: 9.75, isBold: false },
-  smallBold: { className: 'small-bold', size: 7.5, lineHeight: 9.75, isBold: true },
+  small: { className: 'small', size: 7, lineHeight: 9, isBold: false },
+  smallBold: { className: 'small-bold', size: 7, lineHeight: 9, isBold: true },
   body: { className: 'body', size: 9, lineHeight: 12, isBold: false },
   bodyBold: { className: 'body-bold', size: 9, lineHeight: 12, isBold: true },
   heading: { className: 'heading', size: 11.25, lineHeight: 15, isBold: true },

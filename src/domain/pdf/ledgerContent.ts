@@ -12,7 +12,7 @@ import {
   type FieldName,
 } from './recordFields';
 import type { Fact } from './report';
-import type { TableSection } from './table';
+import type { TableRow, TableSection } from './table';
 
 export interface Ledger {
   filter: RecordFilter;
@@ -21,20 +21,23 @@ export interface Ledger {
   categories: Category[];
 }
 
+/** Longer notes would fill pages in their narrow column, so they are printed across the table. */
+const MAX_COLUMN_NOTES_LENGTH = 80;
+
 const COLUMN_STYLES: Record<FieldName, ({ weight: number } | { maxWidth: number }) & { isBold?: true }> = {
-  registerNo: { maxWidth: 112, isBold: true },
-  documentDate: { maxWidth: 64 },
-  organization: { weight: 5 },
-  externalDocNo: { maxWidth: 64 },
-  letterDate: { maxWidth: 64 },
+  registerNo: { maxWidth: 104, isBold: true },
+  documentDate: { maxWidth: 62 },
+  organization: { weight: 3 },
+  externalDocNo: { maxWidth: 60 },
+  letterDate: { maxWidth: 62 },
   title: { weight: 7 },
-  category: { maxWidth: 66 },
-  handler: { maxWidth: 56 },
+  category: { maxWidth: 62 },
+  handler: { maxWidth: 54 },
   signer: { maxWidth: 80 },
-  deadline: { maxWidth: 64 },
+  deadline: { maxWidth: 62 },
   status: { maxWidth: 56 },
-  archiveLocation: { maxWidth: 56 },
-  notes: { weight: 6 },
+  archiveLocation: { maxWidth: 54 },
+  notes: { weight: 4 },
 };
 
 export function listLedgerFacts(localization: Localization, { filter, records, categories }: Ledger): Fact[] {
@@ -63,28 +66,30 @@ export function listLedgerFacts(localization: Localization, { filter, records, c
 }
 
 /** One section for each direction that has records. */
-export function listLedgerSections(
-  localization: Localization,
-  { records, categories }: Ledger,
-): TableSection[] {
+export function listLedgerSections(localization: Localization, ledger: Ledger): TableSection[] {
   const { t } = localization;
-  const formatField = createFieldFormatter(localization, categories);
-  const sections = DIRECTIONS.map((direction) => {
-    const fieldNames = listFieldNames(direction);
+  const formatField = createFieldFormatter(localization, ledger.categories);
+
+  function createRow(record: RegisterRecord): TableRow {
+    const { notes } = record;
+    const hasLongNotes = notes.length > MAX_COLUMN_NOTES_LENGTH || notes.includes('\n');
     return {
-      heading: t(`common.directions.${direction}`),
-      columns: fieldNames.map((name) => ({
-        label: getFieldLabel(t, name, direction),
-        ...COLUMN_STYLES[name],
-      })),
-      rows: records
-        .filter((record) => record.direction === direction)
-        .map((record) => ({
-          cells: fieldNames.map((name) => formatField(record, name)),
-          isStruckThrough: isVoided(record),
-          remark: getVoidRemark(t, record),
-        })),
+      cells: listFieldNames(record.direction).map((name) =>
+        name === 'notes' && hasLongNotes ? t('pdf.ledger.seeBelow') : formatField(record, name),
+      ),
+      isStruckThrough: isVoided(record),
+      remark: getVoidRemark(t, record),
+      longText: hasLongNotes ? t('pdf.ledger.longNotes', { notes }) : undefined,
     };
-  });
+  }
+
+  const sections = DIRECTIONS.map((direction) => ({
+    heading: t(`common.directions.${direction}`),
+    columns: listFieldNames(direction).map((name) => ({
+      label: getFieldLabel(t, name, direction),
+      ...COLUMN_STYLES[name],
+    })),
+    rows: ledger.records.filter((record) => record.direction === direction).map(createRow),
+  }));
   return sections.filter((section) => section.rows.length > 0);
 }

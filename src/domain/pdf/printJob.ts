@@ -29,8 +29,7 @@ function createStyleSheet(pageSize: Size): string {
     body { width: ${toPoints(pageSize.width)}; margin: 0; color: ${COLORS.ink}; font-family: Helvetica, Roboto, sans-serif }
     section + section { page-break-before: always }
     ${fontRules.join('\n')}
-    .text, th, td { white-space: pre-wrap; overflow-wrap: break-word }
-    .text { text-align: left }
+    .text, th, td { white-space: pre-wrap; overflow-wrap: break-word; text-align: left }
     .align-right { text-align: right }
     .bold { font-weight: 700 }
     .muted { color: ${COLORS.muted} }
@@ -41,8 +40,9 @@ function createStyleSheet(pageSize: Size): string {
     .row { display: flex }
     table { width: 100%; table-layout: fixed; border-spacing: 0 }
     th, td { padding: ${CELL_PADDING}pt; vertical-align: top; border-bottom: ${rule} ${COLORS.line} }
-    th { font-weight: inherit; text-align: left; vertical-align: bottom; background: ${COLORS.tint}; border-color: ${COLORS.accent} }
-    .remark { font-style: italic; background: #f3f2ee }
+    th { font-weight: inherit; vertical-align: bottom; background: ${COLORS.tint}; border-color: ${COLORS.accent} }
+    .remark { font-style: italic }
+    .joined td { border-color: transparent }
     .photo { display: flex; align-items: center; justify-content: center; border: ${rule} ${COLORS.line} }
     .label { display: flex; align-items: center }
     img, svg { display: block }

@@ -23,11 +23,11 @@ import { createPrintJob } from './printJob';
  * also takes the extra lines of a font that is wider than estimated.
  */
 const MARGINS = {
-  landscape: { top: 42, right: 27, bottom: 27, left: 27 },
+  landscape: { top: 42, right: 24, bottom: 27, left: 24 },
   portrait: { top: 36, right: 42, bottom: 30, left: 54 },
 };
 
-const FACT_COLUMN_COUNTS = { landscape: 5, portrait: 3 };
+const FACT_COLUMN_COUNTS = { landscape: 4, portrait: 3 };
 
 /** A document whose pages carry the office name, the title, the creation time and the page number. */
 export interface Report {

@@ -21,6 +21,8 @@ export interface TableRow {
   isStruckThrough?: boolean;
   /** Printed across the table under the row, and never struck through. */
   remark?: string;
+  /** A value that is too long for its column. Printed across the table under the row. */
+  longText?: string;
 }
 
 export interface TableSection {

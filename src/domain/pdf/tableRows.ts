@@ -1,6 +1,5 @@
 import { renderLines, RULE_WIDTH, type Block } from './blocks';
 import { FONTS } from './fonts';
-import type { TableRow } from './table';
 import { CELL_PADDING, type ColumnLayout } from './tableColumns';
 import { wrapText } from './wrapText';
 
@@ -14,7 +13,7 @@ export function countLines(cellLines: CellLines): number {
   return Math.max(...cellLines.map((lines) => lines.length));
 }
 
-export function wrapCells({ cells }: TableRow, columns: ColumnLayout[]): CellLines {
+export function wrapCells(cells: string[], columns: ColumnLayout[]): CellLines {
   return columns.map((column, index) => wrapText(cells[index] ?? '', column.textBox));
 }
 
@@ -28,33 +27,22 @@ export function createHeaderRow(labels: string[], columns: ColumnLayout[]): Bloc
   };
 }
 
-interface RowStyle {
+export interface RowStyle {
   columns: ColumnLayout[];
   lineHeight: number;
-  isStruckThrough?: boolean;
+  className: string;
+  /** For a row of one cell that is as wide as the table. */
+  columnSpan?: number;
 }
 
-export function createBodyRow(
-  cellLines: CellLines,
-  { columns, lineHeight, isStruckThrough }: RowStyle,
-): Block {
+export function createBodyRow(cellLines: CellLines, style: RowStyle): Block {
+  const spanAttribute = style.columnSpan ? ` colspan="${style.columnSpan}"` : '';
   const cellsHtml = cellLines.map((lines, index) => {
-    const classAttribute = columns[index]?.textBox.font.isBold ? ' class="bold"' : '';
-    return `<td dir="auto"${classAttribute}>${renderLines(lines)}</td>`;
+    const classAttribute = style.columns[index]?.textBox.font.isBold ? ' class="bold"' : '';
+    return `<td dir="auto"${classAttribute}${spanAttribute}>${renderLines(lines)}</td>`;
   });
   return {
-    html: `<tr${isStruckThrough ? ' class="struck"' : ''}>${cellsHtml.join('')}</tr>`,
-    height: countLines(cellLines) * lineHeight + ROW_INSET,
-  };
-}
-
-export function createRemarkRow(remark: string, columns: ColumnLayout[]): Block {
-  const font = FONTS.small;
-  const width = columns.reduce((total, column) => total + column.textBox.width, 0);
-  // Line breaks become spaces, so that a remark is always far shorter than a page.
-  const lines = wrapText(remark.replace(/\s+/g, ' '), { font, width });
-  return {
-    html: `<tr class="remark ${font.className}"><td colspan="${columns.length}">${renderLines(lines)}</td></tr>`,
-    height: lines.length * font.lineHeight + ROW_INSET,
+    html: `<tr class="${style.className}">${cellsHtml.join('')}</tr>`,
+    height: countLines(cellLines) * style.lineHeight + ROW_INSET,
   };
 }

@@ -14,6 +14,8 @@ export const pdf = {
     records: 'Records',
     recordsWithVoided: '{{recordCount, number}}, of which {{voidedCount, number}} voided',
     signatures: { preparedBy: 'Prepared by', checkedBy: 'Checked by', date: 'Place and date' },
+    seeBelow: 'See below',
+    longNotes: 'Notes: {{notes}}',
     appendix: 'Photo appendix',
   },
   record: {
