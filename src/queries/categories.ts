@@ -1,9 +1,4 @@
-import {
-  createCategory,
-  listCategories,
-  renameCategory,
-  setCategoryActive,
-} from '../domain/categories/categories';
+import { createCategory, listCategories, updateCategory } from '../domain/categories/categories';
 import { useRegisterMutation } from './useRegisterMutation';
 import { useRegisterQuery } from './useRegisterQuery';
 
@@ -16,10 +11,6 @@ export function useCreateCategory() {
   return useRegisterMutation(createCategory);
 }
 
-export function useRenameCategory() {
-  return useRegisterMutation(renameCategory);
-}
-
-export function useSetCategoryActive() {
-  return useRegisterMutation(setCategoryActive);
+export function useUpdateCategory() {
+  return useRegisterMutation(updateCategory);
 }

@@ -1,15 +1,12 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
+import { getYear } from '../domain/dates/calendarDates';
 import { joinLogPages, listLogPage, type LogCursor, type LogPage } from '../domain/numbering/log/logPages';
-import {
-  listLogSections,
-  listLogYears,
-  type LogScope,
-  type LogSection,
-} from '../domain/numbering/log/logSections';
+import { getLogOutline, type LogSection } from '../domain/numbering/log/logSections';
 import type { Direction } from '../domain/records/record';
 import { useRegisterQuery } from './useRegisterQuery';
 import { useServices } from './useServices';
+import { useToday } from './useToday';
 
 const PAGE_SIZE = 100;
 
@@ -17,12 +14,17 @@ function selectGroups({ pages }: { pages: LogPage[] }) {
   return joinLogPages(pages);
 }
 
-export function useLogYears(direction: Direction) {
-  return useRegisterQuery(['logYears', direction], ({ database }) => listLogYears(database, direction));
-}
-
-export function useLogSections(scope: LogScope) {
-  return useRegisterQuery(['logSections', scope], ({ database }) => listLogSections(database, scope));
+/** `preferredYear` defaults to the current year. */
+export function useLogOutline({
+  direction,
+  preferredYear,
+}: {
+  direction: Direction;
+  preferredYear?: number;
+}) {
+  const currentYear = getYear(useToday());
+  const input = { direction, preferredYear: preferredYear ?? currentYear };
+  return useRegisterQuery(['logOutline', input], ({ database }) => getLogOutline(database, input));
 }
 
 /** The lines of `sections` that are loaded so far, grouped by section. */

@@ -55,26 +55,24 @@ export async function createCategory(services: RegisterServices, input: Category
   return category;
 }
 
-/** A code never changes, because numbers and counters contain it. */
-export async function renameCategory(
-  { database, localization }: RegisterServices,
-  input: { categoryId: string; name: string },
-) {
-  const { name } = parseInput(createCategorySchema(localization.t).pick({ name: true }), input);
-  await database.updateTable('categories').set({ name }).where('id', '=', input.categoryId).execute();
+export function isCodeTakenError(error: unknown): boolean {
+  return error instanceof DomainError && error.code === 'categories.errors.codeTaken';
 }
 
-export async function setCategoryActive(
-  { database }: RegisterServices,
-  { categoryId, isActive }: { categoryId: string; isActive: boolean },
+/** Renames, deactivates or reactivates. A code never changes, because numbers and counters contain it. */
+export async function updateCategory(
+  { database, localization }: RegisterServices,
+  input: { categoryId: string; name: string; isActive: boolean },
 ) {
+  const { categoryId, isActive } = input;
+  const { name } = parseInput(createCategorySchema(localization.t).pick({ name: true }), input);
   await database.transaction().execute(async (transaction) => {
     const categories = await listCategories(transaction);
     const hasOtherActiveCategory = categories.some((other) => other.isActive && other.id !== categoryId);
     if (!isActive && !hasOtherActiveCategory) throw new DomainError('categories.errors.lastActive');
     await transaction
       .updateTable('categories')
-      .set({ isActive: isActive ? 1 : 0 })
+      .set({ name, isActive: isActive ? 1 : 0 })
       .where('id', '=', categoryId)
       .execute();
   });

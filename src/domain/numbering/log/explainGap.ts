@@ -3,10 +3,7 @@ import { sql } from 'kysely';
 import type { RegisterDatabase } from '../../../database/schema/registerSchema';
 import { listCounters, listOverlappingCounters } from '../counters';
 import { getSequenceKey, type Sequence } from '../sequences';
-import type { GapLine } from './logLines';
-
-/** Both ends are inclusive. It is empty when `firstSerial` exceeds `lastSerial`. */
-type SerialRange = Pick<GapLine, 'firstSerial' | 'lastSerial'>;
+import type { GapLine, SerialRange } from './logLines';
 
 async function findAssignedRange(database: RegisterDatabase, sequences: Sequence[], gap: SerialRange) {
   const { rows } = await sql<SerialRange>`

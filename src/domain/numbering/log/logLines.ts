@@ -11,16 +11,30 @@ export interface EntryLine {
   record: { id: string; title: string; voidReason: string | null } | null;
 }
 
-/** A run of serials that its sequence never assigned. */
-export interface GapLine {
-  /** `otherSequence`: numbering ran through these serials under another format. */
-  kind: 'skipped' | 'otherSequence';
-  key: string;
+/** Both ends are inclusive. */
+export interface SerialRange {
   firstSerial: number;
   lastSerial: number;
 }
 
+/** A run of serials that its sequence never assigned. */
+export interface GapLine extends SerialRange {
+  /** `otherSequence`: numbering ran through these serials under another format. */
+  kind: 'skipped' | 'otherSequence';
+  key: string;
+}
+
 export type LogLine = EntryLine | GapLine;
+
+export const LOG_LINE_KINDS: readonly LogLine['kind'][] = [
+  'inUse',
+  'voided',
+  'deleted',
+  'renumbered',
+  'lost',
+  'skipped',
+  'otherSequence',
+];
 
 export function isGapLine(line: LogLine): line is GapLine {
   return 'firstSerial' in line;

@@ -27,7 +27,7 @@ interface UnformattedSection extends LogScope {
 export type LogSection = SequenceSection | UnformattedSection;
 
 /** Latest first. */
-export async function listLogYears(database: RegisterDatabase, direction: Direction): Promise<number[]> {
+async function listLogYears(database: RegisterDatabase, direction: Direction): Promise<number[]> {
   const rows = await database
     .selectFrom('numberLog')
     .select('year')
@@ -72,7 +72,7 @@ async function listSequenceSections(database: RegisterDatabase, { direction, yea
 }
 
 /** The sections that have entries, in display order. */
-export async function listLogSections(database: RegisterDatabase, scope: LogScope): Promise<LogSection[]> {
+async function listLogSections(database: RegisterDatabase, scope: LogScope): Promise<LogSection[]> {
   const sections: LogSection[] = await listSequenceSections(database, scope);
   const unformattedEntry = await selectUnformattedEntries(database, scope)
     .select('year')
@@ -82,4 +82,22 @@ export async function listLogSections(database: RegisterDatabase, scope: LogScop
     sections.push({ key: 'unformatted', sequence: null, direction: scope.direction, year: scope.year });
   }
   return sections;
+}
+
+export interface LogOutline {
+  /** The years that have entries, latest first. */
+  years: number[];
+  year: number;
+  sections: LogSection[];
+}
+
+/** The sections of `preferredYear`, or of the latest year if that has no entries. Null for an empty log. */
+export async function getLogOutline(
+  database: RegisterDatabase,
+  { direction, preferredYear }: { direction: Direction; preferredYear: number },
+): Promise<LogOutline | null> {
+  const years = await listLogYears(database, direction);
+  const year = years.includes(preferredYear) ? preferredYear : years[0];
+  if (year === undefined) return null;
+  return { years, year, sections: await listLogSections(database, { direction, year }) };
 }
