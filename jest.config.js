@@ -8,6 +8,7 @@ const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
 /** Prefixes of the packages that ship ES modules, JSX or Flow. */
 const UNTRANSPILED_PACKAGES = [
+  '@exodus/bytes',
   '@expo',
   '@react-native',
   '@react-navigation',

@@ -1,0 +1,27 @@
+import type { Dialect } from 'kysely';
+
+import type { Services } from '../../../src/services/services';
+
+/**
+ * Runs `intercept` (such as `holdForever` or `rejectCall`) before each statement that matches `pattern`.
+ * Call it before `launchApp`. A held statement blocks every later one, as on a phone.
+ */
+export function interceptSql({ sqlite }: Services, pattern: RegExp, intercept: () => Promise<unknown>) {
+  const { openDialect } = sqlite;
+  sqlite.openDialect = async (path): Promise<Dialect> => {
+    const dialect = await openDialect(path);
+    const driver = dialect.createDriver();
+    const acquireConnection = driver.acquireConnection.bind(driver);
+    driver.acquireConnection = async () => {
+      const connection = await acquireConnection();
+      return {
+        streamQuery: connection.streamQuery.bind(connection),
+        async executeQuery(query) {
+          if (pattern.test(query.sql)) await intercept();
+          return connection.executeQuery(query);
+        },
+      };
+    };
+    return Object.assign(dialect, { createDriver: () => driver });
+  };
+}

@@ -1,0 +1,65 @@
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { AppState, Platform, type AppStateStatus } from 'react-native';
+
+type Name = string | RegExp;
+
+/** System dialogs sit above every sheet, although an open sheet marks its siblings as hidden. */
+const ABOVE_SHEETS = { includeHiddenElements: true };
+
+function matchPrefix(prefix: string): RegExp {
+  return new RegExp(`^${prefix.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}`);
+}
+
+/** Waits for an enabled control with this role and accessible name, then presses it. */
+export async function pressControl(role: string, name: Name) {
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name: Name) {
+  return pressControl('button', name);
+}
+
+export function openTab(name: 'Ledger' | 'Search' | 'Export' | 'Settings') {
+  // React Navigation gives a tab the button role on iOS.
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
+}
+
+/** Focuses the field and replaces its text. The field keeps the focus. */
+export async function fillField(label: Name, text: string) {
+  const field = await screen.findByLabelText(label);
+  fireEvent(field, 'focus');
+  fireEvent.changeText(field, text);
+}
+
+/** Waits for an alert. Assert on it with `toHaveTextContent(/.../)`. */
+export function findDialog() {
+  return screen.findByTestId('dialog', ABOVE_SHEETS);
+}
+
+export function queryDialog() {
+  return screen.queryByTestId('dialog', ABOVE_SHEETS);
+}
+
+/** Waits for an alert, then presses its button `name`. */
+export async function answerDialog(name: Name) {
+  await userEvent.press(within(await findDialog()).getByRole('button', { name, ...ABOVE_SHEETS }));
+}
+
+/** Presses the button whose name starts with `fieldLabel`, then picks `date` (`YYYY-MM-DD`). */
+export async function pickDate(fieldLabel: Name, date: string) {
+  await pressButton(typeof fieldLabel === 'string' ? matchPrefix(fieldLabel) : fieldLabel);
+  const picker = within(await screen.findByTestId('date-picker', ABOVE_SHEETS));
+  fireEvent.changeText(picker.getByLabelText('YYYY-MM-DD', ABOVE_SHEETS), date);
+  await userEvent.press(picker.getByRole('button', { name: 'OK', ...ABOVE_SHEETS }));
+}
+
+/** Sends the app to the background or brings it back, through React Native's `AppState` mock. */
+export function changeAppState(status: AppStateStatus) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = calls.filter(([type], index) => {
+    const subscription = results[index]?.value as { remove: jest.Mock };
+    return type === 'change' && subscription.remove.mock.calls.length === 0;
+  });
+  AppState.currentState = status;
+  act(() => activeCalls.forEach(([, listener]) => listener(status)));
+}
