@@ -31,8 +31,9 @@ export interface HandlerWorkload {
   overdueCount: number;
 }
 
-export interface MonthVolume extends Record<Direction, Figure> {
+export interface MonthVolume {
   dateRange: DateRange;
+  counts: Record<Direction, number>;
 }
 
 export interface Overview {
@@ -72,11 +73,11 @@ async function listWorkloads(database: RegisterDatabase, today: CalendarDate): P
 
 async function getMonthVolume(database: RegisterDatabase, date: CalendarDate): Promise<MonthVolume> {
   const dateRange = getEnclosingRange(date, 'month');
-  return {
-    dateRange,
-    in: await getFigure(database, { direction: 'in', dateRange }),
-    out: await getFigure(database, { direction: 'out', dateRange }),
+  const counts = {
+    in: await countRecords(database, { direction: 'in', dateRange }),
+    out: await countRecords(database, { direction: 'out', dateRange }),
   };
+  return { dateRange, counts };
 }
 
 export async function getOverview(database: RegisterDatabase, today: CalendarDate): Promise<Overview> {

@@ -7,13 +7,9 @@ export const archive = {
   boxList: {
     action: 'Create box list PDF',
     title: 'Box list, {{location}}',
-    records: 'Records',
-    period: 'Period',
-    dateRange: '{{from}} – {{to}}',
     number: 'Number',
     date: 'Date',
     organization: 'Sender or recipient',
-    voidRemark: 'Voided: {{reason}}',
     empty: 'This location holds no records, so there is nothing to list.',
     tooMany:
       'This location holds {{recordCount, number}} records, and one PDF holds up to {{limit, number}}. Export a spreadsheet instead and filter it by location.',

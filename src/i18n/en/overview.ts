@@ -7,7 +7,8 @@ export const overview = {
   byHandler: 'Open by handler',
   openCount: '{{count, number}} open',
   overdueCount: '{{count, number}} overdue',
-  showAllHandlers: 'Show all {{count, number}} handlers',
+  showMoreHandlers: 'Show more handlers',
   nothingOpen: 'No incoming record is pending or in progress.',
+  month: '{{month}}: {{incomingCount, number}} incoming, {{outgoingCount, number}} outgoing',
   perMonth: 'Documents per month',
 } as const;

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BackupReminder } from '../../components/backup/BackupReminder';
+import { RecordList } from '../../components/recordList/RecordList';
+import type { Direction } from '../../domain/records/record';
+import type { RecordFilter } from '../../domain/records/recordFilter';
+import { useLocalization } from '../../i18n/useLocalization';
+import { useRecordCount, useRecordPages } from '../../queries/recordLists';
+import { useToday } from '../../queries/useToday';
+import { IconButton } from '../../ui/IconButton';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { TabScreen } from '../../ui/TabScreen';
+import { spacing } from '../../ui/tokens';
+import { EmptyFilteredLedger, EmptyLedger } from './EmptyLedger';
+import { LedgerFilterBar } from './LedgerFilterBar';
+import { isNarrowed, toRecordFilter, type LedgerFilters } from './ledgerFilters';
+
+export function LedgerScreen() {
+  const { t } = useLocalization();
+  const navigation = useNavigation();
+  const today = useToday();
+  const [direction, setDirection] = useState<Direction>('in');
+  const [filters, setFilters] = useState<LedgerFilters>({});
+  const list = useRecordPages(toRecordFilter(direction, filters, today));
+  const overdueCount = useRecordCount(toRecordFilter('in', { ...filters, isOverdueOnly: true }, today), {
+    isEnabled: list.hasLoadedRows,
+  });
+  const isLedgerEmpty = list.data?.records.length === 0 && !isNarrowed(list.data.filter);
+
+  function renderEmptyState(filter: RecordFilter) {
+    if (isNarrowed(filter)) return <EmptyFilteredLedger onClearFilters={() => setFilters({})} />;
+    return <EmptyLedger direction={filter.direction ?? direction} />;
+  }
+
+  return (
+    <TabScreen
+      title={t('common.tabs.ledger')}
+      actions={
+        <>
+          <IconButton
+            label={t('overview.title')}
+            icon={ChartColumn}
+            variant="outlined"
+            onPress={() => navigation.navigate('Overview')}
+          />
+          <IconButton
+            label={t(`ledger.addRecord.${direction}`)}
+            icon={Plus}
+            variant="filled"
+            onPress={() => navigation.navigate('RecordForm', { mode: 'create', direction })}
+          />
+        </>
+      }
+      controls={
+        <>
+          <SegmentedControl
+            label={t('ledger.direction')}
+            options={[
+              { value: 'in', label: t('common.directions.in'), icon: ArrowDownLeft },
+              { value: 'out', label: t('common.directions.out'), icon: ArrowUpRight },
+            ]}
+            value={direction}
+            onChange={setDirection}
+          />
+          {!isLedgerEmpty && (
+            <LedgerFilterBar
+              direction={direction}
+              filters={filters}
+              overdueCount={overdueCount.data}
+              onChange={(changes) => setFilters({ ...filters, ...changes })}
+            />
+          )}
+        </>
+      }
+    >
+      <RecordList
+        query={list}
+        today={today}
+        dateStyle="dayAndMonth"
+        header={<BackupReminder style={styles.reminder} />}
+        renderEmptyState={renderEmptyState}
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ reminder: { marginTop: spacing.sm } });
