@@ -1,18 +1,11 @@
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
 import { deleteDraftPhotos } from '../attachments/draftPhotos';
-import type { RecordInput } from '../records/record';
 import type { RegisterServices } from '../register/registerServices';
+import type { RecordFormValues } from './formValues';
 
 /** What saving the form does. */
-export type FormTarget =
+type FormTarget =
   { mode: 'create' } | { mode: 'reply'; incomingRecordId: string } | { mode: 'edit'; recordId: string };
-
-export interface RecordFormValues extends RecordInput {
-  /** `current` keeps a stored record's number, and `next` takes the next one of the sequence. */
-  numberSource: 'current' | 'next' | 'manual';
-  /** Used when `numberSource` is `manual`. */
-  manualNumber: string;
-}
 
 /** The record form as the user left it. Its values are not validated. */
 export interface Draft {

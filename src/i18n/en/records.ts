@@ -11,6 +11,7 @@ export const records = {
     tooFarBack: 'A status moves back one step at a time. Choose the step before the current one first.',
     sameDirectionLink: 'A link joins one incoming and one outgoing record. Choose one of each.',
   },
+  useSuggestion: 'Use {{value}}',
   skipCauses: {
     voided: 'It is voided, so it can’t be changed.',
     tooFarBack: 'Its status can only move back one step at a time.',
