@@ -2,7 +2,7 @@ import type { FileStore, StoragePath } from '../../services/files';
 import { discardFiles } from '../cleanup/discardFiles';
 import { getCurrentInstant } from '../dates/calendarDates';
 import { DomainError, isStorageFullError } from '../errors/domainError';
-import { reportProgress, type JobControl } from '../jobs/jobControl';
+import { reportProgress, throwIfCancelled, type JobControl } from '../jobs/jobControl';
 import type { RegisterServices } from '../register/registerServices';
 import type { Attachment } from './attachment';
 import { requireFreePhotoSlots } from './attachmentRules';
@@ -80,6 +80,7 @@ export async function addPhotos(
       await reportProgress(control, { completedCount: photos.length, totalCount: photoCount });
       photos.push(await storePhoto(services, sourcePath));
     }
+    throwIfCancelled(control);
     return await insertAttachments(services, { recordId, photos });
   } catch (error) {
     await deletePhotoFiles(services, photos);

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import type { Translate } from '../../i18n/localization';
 import { getCurrentInstant } from '../dates/calendarDates';
 import type { RegisterServices } from '../register/registerServices';
@@ -15,7 +13,7 @@ interface UpdatePhotoInput {
 }
 
 export function createCaptionSchema(t: Translate) {
-  return z.object({ caption: createOptionalTextSchema(t, CAPTION_LIMIT) });
+  return createOptionalTextSchema(t, CAPTION_LIMIT);
 }
 
 export async function updatePhoto(
@@ -25,9 +23,7 @@ export async function updatePhoto(
   await database.transaction().execute(async (transaction) => {
     const attachment = await getEditableAttachment(transaction, input.attachmentId);
     const kind = input.kind ?? attachment.kind;
-    const { caption } = parseInput(createCaptionSchema(localization.t), {
-      caption: input.caption ?? attachment.caption,
-    });
+    const caption = parseInput(createCaptionSchema(localization.t), input.caption ?? attachment.caption);
     await transaction
       .updateTable('attachments')
       .set({ kind, caption })

@@ -5,10 +5,15 @@ import {
 } from '../../../tests/support/photoFixtures';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
 import { writeTestPhoto } from '../../../tests/support/testPhotos';
-import { createTestServices, type TestServices } from '../../../tests/support/testServices';
+import {
+  createTestServices,
+  restartTestServices,
+  type TestServices,
+} from '../../../tests/support/testServices';
 import { insertJsonRows } from '../../database/jsonRows';
 import { joinPath } from '../../services/files';
 import { saveExportFile } from '../exports/saveExportFile';
+import { getDatabasePath } from '../register/registerDirectories';
 import { cleanUpFiles } from './cleanUpFiles';
 
 const LAUNCH_AFTER_EVERY_FILE = { modifiedBeforeMs: Number.MAX_SAFE_INTEGER };
@@ -108,6 +113,19 @@ test('keeps the photos of the register that a restore replaced', async () => {
   await cleanUpFiles(services, LAUNCH_AFTER_EVERY_FILE);
 
   expect(await services.files.getInfo(replacedPhotoPath)).not.toBeNull();
+});
+
+test('keeps the photos of a database that was lost', async () => {
+  await addTestPhoto(services, (await createIncomingRecord(services)).id);
+  services.sqlite.closeAllConnections();
+  await services.files.deletePath(getDatabasePath(services.registerDirectory));
+  services.clock.setNow(new Date(Date.now() + 60_000).toISOString());
+  services = await restartTestServices(services);
+  await createIncomingRecord(services);
+
+  await cleanUpFiles(services, LAUNCH_AFTER_EVERY_FILE);
+
+  expect(await listPhotoFileNames(services)).toHaveLength(2);
 });
 
 test('deletes no photo when the rows cannot be read', async () => {

@@ -11,10 +11,7 @@ async function findStaleTemporaryFiles({ files }: RegisterServices, ageLimit: Fi
   return selectOlderFiles(files, paths, ageLimit);
 }
 
-/**
- * Deletes what an interrupted operation of an earlier launch left behind. Never call it for a new
- * database: if the old one was lost, its photos are all that remains, and none would be referenced.
- */
+/** Deletes what an interrupted operation of an earlier launch left behind. */
 export async function cleanUpFiles(services: RegisterServices, ageLimit: FileAgeLimit) {
   // These two steps precede the slow one, so that they end before the user can start a restore or pick
   // a file, whose copy can carry the modification time of its original.

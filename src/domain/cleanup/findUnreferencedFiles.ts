@@ -1,5 +1,6 @@
 import { joinPath, type FileInfo, type FileStore, type StoragePath } from '../../services/files';
 import { PHOTOS_DIRECTORY_NAME } from '../attachments/attachment';
+import { EXPORTS_DIRECTORY_NAME } from '../exports/exportFile';
 import { yieldToEventLoop } from '../jobs/jobControl';
 import type { RegisterServices } from '../register/registerServices';
 
@@ -10,9 +11,8 @@ export interface FileAgeLimit {
   modifiedBeforeMs: number;
 }
 
-/** For `exports/a/b.pdf`, returns `a`. */
-function getEntryName(relativePath: string): string {
-  return relativePath.split('/')[1] ?? '';
+function getFileName(relativePath: string): string {
+  return relativePath.slice(relativePath.lastIndexOf('/') + 1);
 }
 
 /** Reads the rows in batches, so that a register with many photos holds neither the UI nor the connection. */
@@ -29,8 +29,8 @@ async function findUnreferencedPhotos({ database, files, registerDirectory }: Re
       .limit(ATTACHMENT_BATCH_SIZE)
       .execute();
     for (const { filePath, thumbnailPath } of batch) {
-      names.delete(getEntryName(filePath));
-      names.delete(getEntryName(thumbnailPath));
+      names.delete(getFileName(filePath));
+      names.delete(getFileName(thumbnailPath));
     }
     lastId = batch.at(-1)?.id;
     await yieldToEventLoop();
@@ -40,10 +40,10 @@ async function findUnreferencedPhotos({ database, files, registerDirectory }: Re
 
 /** Compares normalized names, because iOS lists an accented file name in decomposed form. */
 async function findUnreferencedExports({ database, files, registerDirectory }: RegisterServices) {
-  const directory = joinPath(registerDirectory, 'exports');
+  const directory = joinPath(registerDirectory, EXPORTS_DIRECTORY_NAME);
   const names = await files.listNames(directory);
   const exportFiles = await database.selectFrom('exportFiles').select('filePath').execute();
-  const referencedNames = new Set(exportFiles.map(({ filePath }) => getEntryName(filePath).normalize()));
+  const referencedNames = new Set(exportFiles.map(({ filePath }) => getFileName(filePath).normalize()));
   return names
     .filter((name) => !referencedNames.has(name.normalize()))
     .map((name) => joinPath(directory, name));
@@ -63,12 +63,27 @@ export async function selectOlderFiles(
   return olderFiles;
 }
 
-/** The photos and exports of the live register that no row references. */
+/** A register gets its first category when it is created. */
+async function getRegisterCreationMs({ database }: RegisterServices): Promise<number> {
+  const { createdAt } = await database
+    .selectFrom('categories')
+    .select('createdAt')
+    .orderBy('createdAt')
+    .executeTakeFirstOrThrow();
+  return Date.parse(createdAt);
+}
+
+/**
+ * The photos and exports of the live register that no row references. A file older than the database
+ * is never listed: it belongs to a database that was lost, and may be all that remains of it.
+ */
 export async function findUnreferencedFiles(
   services: RegisterServices,
   ageLimit: FileAgeLimit,
 ): Promise<FileInfo[]> {
   const photoPaths = await findUnreferencedPhotos(services);
   const exportPaths = await findUnreferencedExports(services);
-  return selectOlderFiles(services.files, [...photoPaths, ...exportPaths], ageLimit);
+  const olderFiles = await selectOlderFiles(services.files, [...photoPaths, ...exportPaths], ageLimit);
+  const registerCreationMs = await getRegisterCreationMs(services);
+  return olderFiles.filter((file) => file.modifiedAtMs >= registerCreationMs);
 }

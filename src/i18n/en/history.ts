@@ -1,7 +1,8 @@
 export const history = {
   title: 'History',
-  showAll_one: 'Show {{count, number}} entry',
-  showAll_other: 'Show all {{count, number}} entries',
+  showAll: 'Full history',
+  entryCount_one: '{{count, number}} entry',
+  entryCount_other: '{{count, number}} entries',
   explanation: 'Every change to this record, newest first. History cannot be edited.',
   events: {
     created: 'Registered',

@@ -10,9 +10,7 @@ export const photos = {
   added_other: '{{count, number}} photos added',
   sources: {
     camera: 'Camera',
-    cameraDescription: 'Photograph a cover, receipt or shelf',
     library: 'Photo library',
-    libraryDescription: 'Choose one or several photos',
   },
   denied: {
     camera: {
@@ -32,11 +30,10 @@ export const photos = {
     message: 'It is no longer on this phone. Restore a backup that has it, or delete it and take it again.',
   },
   viewer: {
+    position: '{{position, number}} of {{total, number}}',
     previous: 'Previous photo',
     next: 'Next photo',
-    zoomIn: 'Zoom in',
-    zoomOut: 'Zoom out',
-    kind: 'Kind of photo',
+    captionTitle: 'Describe this photo',
     caption: 'Caption',
     addCaption: 'Add a caption',
     editCaption: 'Edit caption: {{caption}}',

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { GalleryRefType } from 'react-native-zoom-toolkit';
+
+import type { Attachment } from '../../domain/attachments/attachment';
+import { useLocalization } from '../../i18n/useLocalization';
+import { useArePhotosEditable } from '../../queries/attachments';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { createThemedStyles } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
+import { DeletePhotoButton } from './DeletePhotoButton';
+import { PhotoDetails } from './PhotoDetails';
+import { PhotoGallery } from './PhotoGallery';
+
+interface PhotoBrowserProps {
+  recordId: string | null;
+  attachments: Attachment[];
+  initialAttachmentId: string;
+}
+
+export function PhotoBrowser({ recordId, attachments, initialAttachmentId }: PhotoBrowserProps) {
+  const { t } = useLocalization();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const galleryRef = useRef<GalleryRefType>(null);
+  const isEditable = useArePhotosEditable(recordId);
+  const [selectedIndex, setSelectedIndex] = useState(() =>
+    Math.max(
+      0,
+      attachments.findIndex(({ id }) => id === initialAttachmentId),
+    ),
+  );
+  const photoCount = attachments.length;
+  // Deleting the last photo of several shows the one before it.
+  const index = Math.min(selectedIndex, photoCount - 1);
+  const attachment = attachments[index] as Attachment;
+
+  function showPhoto(nextIndex: number) {
+    setSelectedIndex(nextIndex);
+    galleryRef.current?.setIndex(nextIndex);
+  }
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={styles.toolbar}>
+        <IconButton label={t('common.close')} icon={X} color="onPhoto" onPress={navigation.goBack} />
+        <View style={styles.pager}>
+          <IconButton
+            label={t('photos.viewer.previous')}
+            icon={ChevronLeft}
+            color="onPhoto"
+            isDisabled={index === 0}
+            onPress={() => showPhoto(index - 1)}
+          />
+          <Text role="heading" variant="bodyStrong" color="onPhoto" maxFontSizeMultiplier={1.3}>
+            {t('photos.viewer.position', { position: index + 1, total: photoCount })}
+          </Text>
+          <IconButton
+            label={t('photos.viewer.next')}
+            icon={ChevronRight}
+            color="onPhoto"
+            isDisabled={index === photoCount - 1}
+            onPress={() => showPhoto(index + 1)}
+          />
+        </View>
+        <View style={styles.toolbarEnd}>
+          {isEditable && (
+            <DeletePhotoButton
+              attachment={attachment}
+              onDeleted={() => photoCount === 1 && navigation.goBack()}
+            />
+          )}
+        </View>
+      </View>
+      <PhotoGallery
+        ref={galleryRef}
+        attachments={attachments}
+        index={index}
+        onIndexChange={setSelectedIndex}
+      />
+      <PhotoDetails key={attachment.id} attachment={attachment} isEditable={isEditable} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.photoBackground },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: spacing.xs,
+  },
+  pager: { flexDirection: 'row', alignItems: 'center' },
+  toolbarEnd: { width: MIN_TOUCH_SIZE },
+}));
