@@ -30,6 +30,21 @@ export function useConfirmation() {
   };
 }
 
+/** Returns the function that asks whether to throw away what the user typed. */
+export function useDiscardConfirmation() {
+  const { t } = useAppServices().localization;
+  const requestConfirmation = useConfirmation();
+  return function confirmDiscard() {
+    return requestConfirmation({
+      title: t('common.unsavedChanges.title'),
+      message: t('common.unsavedChanges.message'),
+      confirmLabel: t('common.unsavedChanges.discard'),
+      cancelLabel: t('common.unsavedChanges.keepEditing'),
+      isDestructive: true,
+    });
+  };
+}
+
 /** Returns the function that reports a failed action in the platform's alert. */
 export function useErrorDialog() {
   const { dialogs, localization } = useAppServices();

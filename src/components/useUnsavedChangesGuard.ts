@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { useLocalization } from '../i18n/useLocalization';
-import { useConfirmation } from './useDialogs';
+import { useDiscardConfirmation } from './useDialogs';
 
 interface UnsavedChangesGuardOptions {
   hasUnsavedChanges: boolean;
@@ -15,25 +14,16 @@ interface UnsavedChangesGuardOptions {
  * Call `allowLeaving` after a successful save, before navigating away.
  */
 export function useUnsavedChangesGuard({ hasUnsavedChanges, onDiscard }: UnsavedChangesGuardOptions) {
-  const { t } = useLocalization();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const isLeavingAllowed = useRef(false);
 
-  async function confirmDiscard() {
-    const isConfirmed = await requestConfirmation({
-      title: t('common.unsavedChanges.title'),
-      message: t('common.unsavedChanges.message'),
-      confirmLabel: t('common.unsavedChanges.discard'),
-      cancelLabel: t('common.unsavedChanges.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onDiscard?.();
-    return isConfirmed;
-  }
-
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isLeavingAllowed.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return {

@@ -53,7 +53,12 @@ export function RootNavigator() {
       <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
       <Stack.Screen name="RecordHistory" component={RecordHistoryScreen} />
       <Stack.Screen name="LinkRecord" component={LinkRecordScreen} />
-      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        // A full-screen back swipe would take the swipe between photos.
+        options={{ headerShown: false, animation: 'fade', fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="RecordList" component={RecordListScreen} />
       <Stack.Screen name="DueRecords" component={DueRecordsScreen} />
       <Stack.Screen name="Overview" component={OverviewScreen} />

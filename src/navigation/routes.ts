@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Direction } from '../domain/records/record';
+import type { FormRequest } from '../domain/drafts/startDraft';
 import type { RecordFilter } from '../domain/records/recordFilter';
 import type { TextSettingName } from '../domain/settings/settings';
 
@@ -12,15 +12,9 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-export type RecordFormParams =
-  | { mode: 'create'; direction: Direction }
-  | { mode: 'reply'; incomingRecordId: string }
-  | { mode: 'edit'; recordId: string }
-  | { mode: 'resumeDraft' };
-
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  RecordForm: RecordFormParams;
+  RecordForm: FormRequest;
   RecordDetail: { recordId: string };
   RecordHistory: { recordId: string };
   LinkRecord: { recordId: string };

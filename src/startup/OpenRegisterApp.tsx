@@ -1,12 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { RestoreGate } from '../components/backup/RestoreGate';
+import { DraftRecovery } from '../components/drafts/DraftRecovery';
 import type { OpenedRegister } from '../domain/register/openRegister';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { useNavigationTheme } from '../navigation/useNavigationTheme';
 import { RegisterServicesContext } from '../queries/useServices';
 import { AppLinkOpener } from './AppLinkOpener';
 import { QueryProvider } from './QueryProvider';
+import { StartupMaintenance } from './StartupMaintenance';
 import type { PendingAppLink } from './usePendingAppLink';
 
 interface OpenRegisterAppProps {
@@ -20,14 +23,18 @@ export function OpenRegisterApp({ register, pendingLink }: OpenRegisterAppProps)
   return (
     <RegisterServicesContext value={register.services}>
       <QueryProvider>
-        <NavigationContainer theme={navigationTheme} onReady={() => setIsNavigatorReady(true)}>
-          <RootNavigator />
-          {isNavigatorReady && (
-            <>
-              <AppLinkOpener {...pendingLink} />
-            </>
-          )}
-        </NavigationContainer>
+        <RestoreGate>
+          <NavigationContainer theme={navigationTheme} onReady={() => setIsNavigatorReady(true)}>
+            <RootNavigator />
+            {isNavigatorReady && (
+              <>
+                <DraftRecovery />
+                <AppLinkOpener {...pendingLink} />
+                <StartupMaintenance isNewRegister={register.isNew} />
+              </>
+            )}
+          </NavigationContainer>
+        </RestoreGate>
       </QueryProvider>
     </RegisterServicesContext>
   );

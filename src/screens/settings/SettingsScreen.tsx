@@ -13,7 +13,10 @@ import Tags from 'lucide-react-native/icons/tags';
 import User from 'lucide-react-native/icons/user';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { BackupStatusCard } from '../../components/backup/BackupStatusCard';
 import { useLocalization } from '../../i18n/useLocalization';
+import { useCategories } from '../../queries/categories';
+import { useSampleNumber } from '../../queries/numbering';
 import { useSettings } from '../../queries/settings';
 import { Card } from '../../ui/Card';
 import type { IconGlyph } from '../../ui/Icon';
@@ -28,22 +31,28 @@ function SettingsLink({ icon, ...rowProps }: RowContentProps & { icon: IconGlyph
 }
 
 export function SettingsScreen() {
-  const { t } = useLocalization();
+  const { t, formatNumber } = useLocalization();
   const { navigate } = useNavigation();
   const { data: settings } = useSettings();
+  const { data: categories } = useCategories();
+  const { data: sampleNumber } = useSampleNumber();
   return (
     <TabScreen title={t('common.tabs.settings')}>
       <ScrollView contentContainerStyle={styles.content}>
+        <BackupStatusCard />
         <Section title={t('settings.sections.register')}>
           <Card>
             <SettingsLink
               icon={Tags}
               title={t('settings.links.categories')}
+              value={categories && formatNumber(categories.length)}
               onPress={() => navigate('Categories')}
             />
             <SettingsLink
               icon={Hash}
               title={t('settings.links.numberingFormat')}
+              value={sampleNumber}
+              valueVariant="numberSmall"
               onPress={() => navigate('NumberingFormat')}
             />
             <SettingsLink
