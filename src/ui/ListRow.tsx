@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorName } from './colors';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useIsLargeText } from './theme';
 import { spacing, type TextVariant } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -29,30 +28,26 @@ export function RowContent({
   leading,
   trailing,
 }: RowContentProps) {
-  const isLargeText = useIsLargeText();
-  const valueText = value ? (
-    <Text
-      variant={valueVariant}
-      color="textTertiary"
-      numberOfLines={isLargeText ? undefined : 1}
-      style={!isLargeText && styles.value}
-    >
-      {value}
-    </Text>
-  ) : null;
   return (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text color={titleColor}>{title}</Text>
+        <View style={styles.titleLine}>
+          <Text color={titleColor} style={styles.lineText}>
+            {title}
+          </Text>
+          {value ? (
+            <Text variant={valueVariant} color="textTertiary" numberOfLines={2} style={styles.lineText}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {subtitle ? (
           <Text variant="caption" color="textTertiary">
             {subtitle}
           </Text>
         ) : null}
-        {isLargeText && valueText}
       </View>
-      {!isLargeText && valueText}
       {trailing}
     </>
   );
@@ -99,6 +94,14 @@ export const rowStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  texts: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 100, minWidth: 12, maxWidth: '55%' },
+  texts: { flex: 1 },
+  // A value that does not fit beside the title moves under it.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  lineText: { flexShrink: 1 },
 });

@@ -26,7 +26,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'styl
 
 function LengthCounter({ value, limit }: { value: string; limit: number }) {
   const { formatNumber } = useLocalization();
-  const length = countCodePoints(value);
+  const length = countCodePoints(value.trim());
   if (length < limit * COUNTER_THRESHOLD) return null;
   return (
     <Text variant="caption" color={length > limit ? 'danger' : 'textTertiary'}>
