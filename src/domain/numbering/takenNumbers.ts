@@ -9,8 +9,9 @@ export interface TakenNumber extends Pick<
   NumberLogTable,
   'numberKey' | 'registerNo' | 'state' | 'recordId' | 'replacementNo'
 > {
-  /** Null when the record no longer exists. */
+  /** These two are null when the record no longer exists. */
   title: string | null;
+  documentDate: string | null;
 }
 
 /** The log entries of those `registerNos` that were ever assigned, by number key. */
@@ -22,7 +23,15 @@ export async function findTakenNumbers(
   const takenNumbers = await database
     .selectFrom('numberLog')
     .leftJoin('records', 'records.id', 'numberLog.recordId')
-    .select(['numberKey', 'numberLog.registerNo', 'state', 'recordId', 'replacementNo', 'title'])
+    .select([
+      'numberKey',
+      'numberLog.registerNo',
+      'state',
+      'recordId',
+      'replacementNo',
+      'title',
+      'documentDate',
+    ])
     .where('numberLog.direction', '=', direction)
     .where('numberKey', 'in', selectJsonValues(registerNos.map(getNumberKey)))
     .execute();

@@ -1,0 +1,89 @@
+import {
+  createAdmCategory,
+  renumberRecord,
+  saveFormat,
+  setDefaultNextSerial,
+  summarizeLog,
+} from '../../../../tests/support/numberingSetup';
+import { createIncomingRecord } from '../../../../tests/support/recordBuilders';
+import { createTestServices, type TestServices } from '../../../../tests/support/testServices';
+import { deleteRecord } from '../../records/deleteRecord';
+import { voidRecord } from '../../records/voidRecord';
+
+let services: TestServices;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+test('says what became of each number', async () => {
+  await voidRecord(services, {
+    recordId: (await createIncomingRecord(services)).id,
+    reason: 'Entered twice',
+  });
+  await deleteRecord(services, (await createIncomingRecord(services)).id);
+  await renumberRecord(services, (await createIncomingRecord(services)).id);
+
+  expect(await summarizeLog(services)).toEqual([
+    'IN-2026-GEN-0001 voided',
+    'IN-2026-GEN-0002 deleted',
+    'IN-2026-GEN-0003 renumbered IN-2026-GEN-0004',
+    'IN-2026-GEN-0004 inUse',
+  ]);
+});
+
+test('shows each run of skipped serials as one line', async () => {
+  await setDefaultNextSerial(services, 412);
+  await createIncomingRecord(services);
+  await createIncomingRecord(services, { manualNumber: 'IN-2026-GEN-0420' });
+
+  expect(await summarizeLog(services)).toEqual([
+    '1-411 skipped',
+    'IN-2026-GEN-0412 inUse',
+    '413-419 skipped',
+    'IN-2026-GEN-0420 inUse',
+  ]);
+});
+
+test('lists numbers outside the format after the sequences', async () => {
+  await createIncomingRecord(services, { manualNumber: 'Annex 7' });
+  await createIncomingRecord(services);
+
+  expect(await summarizeLog(services)).toEqual(['IN-2026-GEN-0001 inUse', 'Annex 7 inUse']);
+});
+
+test('does not call serials skipped that an earlier format assigned', async () => {
+  await createIncomingRecord(services);
+  await createIncomingRecord(services);
+  await saveFormat(services, { pattern: '{SERIAL}/{YEAR}' });
+  await createIncomingRecord(services, { manualNumber: 'IN-0005/2026' });
+
+  expect((await summarizeLog(services)).slice(0, 3)).toEqual([
+    '1-2 otherSequence',
+    '3-4 skipped',
+    'IN-0005/2026 inUse',
+  ]);
+});
+
+test('starts a sequence that spans years where the previous year ended', async () => {
+  await saveFormat(services, { pattern: '{SERIAL}' });
+  await createIncomingRecord(services, { documentDate: '2025-12-30' });
+  await createIncomingRecord(services, { manualNumber: 'IN-0003' });
+
+  expect(await summarizeLog(services)).toEqual(['2-2 skipped', 'IN-0003 inUse']);
+});
+
+test.each([1, 2, 3])('gives the same lines in pages of %d', async (pageSize) => {
+  await createIncomingRecord(services, { categoryId: await createAdmCategory(services) });
+  for (const manualNumber of [
+    'IN-2026-GEN-0002',
+    'IN-2026-GEN-2',
+    'IN-2026-GEN-0009',
+    'Annex 1',
+    'Annex 2',
+  ]) {
+    await createIncomingRecord(services, { manualNumber });
+  }
+
+  expect(await summarizeLog(services, { pageSize })).toEqual(await summarizeLog(services, { pageSize: 100 }));
+});
