@@ -12,7 +12,7 @@ const ALLOWED_IMPORTS = {
   components: ['navigation/routes.ts', 'queries', 'ui', 'domain', 'i18n', 'services'],
   queries: ['domain', 'database', 'i18n', 'services'],
   domain: ['database', 'i18n', 'services'],
-  device: ['ui', 'i18n', 'services'],
+  device: ['ui', 'domain/dates', 'i18n', 'services'],
   ui: ['i18n'],
   i18n: ['services'],
   database: ['services'],
@@ -88,7 +88,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: ['index.ts', '{src,dev,bench,modules}/**/*.{ts,tsx}'],
+    files: ['index.ts', 'app.config.ts', '{src,dev,bench,modules,plugins}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { projectService: true } },
     plugins: { typed: typescriptEslint.plugin },

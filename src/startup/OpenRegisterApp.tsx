@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { RestoreGate } from '../components/backup/RestoreGate';
 import { DraftRecovery } from '../components/drafts/DraftRecovery';
+import { ReminderScheduler } from '../components/reminders/ReminderScheduler';
 import type { OpenedRegister } from '../domain/register/openRegister';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { useNavigationTheme } from '../navigation/useNavigationTheme';
@@ -29,6 +30,7 @@ export function OpenRegisterApp({ register, pendingLink }: OpenRegisterAppProps)
             {isNavigatorReady && (
               <>
                 <DraftRecovery />
+                <ReminderScheduler />
                 <AppLinkOpener {...pendingLink} />
                 <StartupMaintenance isNewRegister={register.isNew} />
               </>

@@ -17,6 +17,7 @@ import { BackupStatusCard } from '../../components/backup/BackupStatusCard';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useCategories } from '../../queries/categories';
 import { useSampleNumber } from '../../queries/numbering';
+import { useReminderPlan } from '../../queries/reminders';
 import { useSettings } from '../../queries/settings';
 import { Card } from '../../ui/Card';
 import type { IconGlyph } from '../../ui/Icon';
@@ -26,6 +27,12 @@ import { Section } from '../../ui/Section';
 import { TabScreen } from '../../ui/TabScreen';
 import { screenContent, spacing } from '../../ui/tokens';
 
+const REMINDER_STATE_KEYS = {
+  on: 'settings.on',
+  off: 'settings.off',
+  blocked: 'reminders.blocked.status',
+} as const;
+
 function SettingsLink({ icon, ...rowProps }: RowContentProps & { icon: IconGlyph; onPress: () => void }) {
   return <ListRow leading={<IconTile glyph={icon} />} {...rowProps} />;
 }
@@ -34,6 +41,7 @@ export function SettingsScreen() {
   const { t, formatNumber } = useLocalization();
   const { navigate } = useNavigation();
   const { data: settings } = useSettings();
+  const { data: reminderPlan } = useReminderPlan();
   const { data: categories } = useCategories();
   const { data: sampleNumber } = useSampleNumber();
   return (
@@ -103,7 +111,7 @@ export function SettingsScreen() {
             <SettingsLink
               icon={Bell}
               title={t('settings.links.reminders')}
-              value={settings && t(settings.areRemindersEnabled ? 'settings.on' : 'settings.off')}
+              value={reminderPlan && t(REMINDER_STATE_KEYS[reminderPlan.state])}
               onPress={() => navigate('Reminders')}
             />
             <SettingsLink
