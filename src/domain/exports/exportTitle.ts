@@ -11,6 +11,11 @@ export function formatDateRange({ t, formatDate }: Localization, { from, to }: D
   return t('exporting.dateRange', { from: formatDate(from), to: formatDate(to) });
 }
 
+export function describeStatuses({ t }: Localization, statuses: RecordFilter['statuses']): string {
+  if (!statuses) return t('common.all');
+  return statuses.map((status) => t(`common.statuses.${status}`)).join(t('exporting.listSeparator'));
+}
+
 function describePeriod(localization: Localization, range: DateRange): string {
   if (isSameRange(range, getEnclosingRange(range.from, 'year'))) return String(getYear(range.from));
   if (isSameRange(range, getEnclosingRange(range.from, 'month'))) {

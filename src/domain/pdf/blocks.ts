@@ -32,8 +32,9 @@ export function createLinesBlock(lines: string[], { font, modifiers = [] }: Text
   };
 }
 
+/** Line breaks become spaces, because a block cannot continue on the next page as a table cell can. */
 export function createTextBlock(text: string, options: TextOptions): Block {
-  return createLinesBlock(text === '' ? [] : wrapText(text, options), options);
+  return createLinesBlock(text === '' ? [] : wrapText(text.replace(/\s+/g, ' '), options), options);
 }
 
 export function createSpacer(height: number): Block {

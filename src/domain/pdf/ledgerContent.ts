@@ -1,6 +1,6 @@
 import type { Localization } from '../../i18n/localization';
 import type { Category } from '../categories/categories';
-import { formatDateRange } from '../exports/exportTitle';
+import { describeStatuses, formatDateRange } from '../exports/exportTitle';
 import { DIRECTIONS, type RegisterRecord } from '../records/record';
 import type { RecordFilter } from '../records/recordFilter';
 import { isVoided } from '../records/statusRules';
@@ -43,7 +43,6 @@ const COLUMN_STYLES: Record<FieldName, ({ weight: number } | { maxWidth: number 
 export function listLedgerFacts(localization: Localization, { filter, records, categories }: Ledger): Fact[] {
   const { t, formatNumber } = localization;
   const category = categories.find(({ id }) => id === filter.categoryId);
-  const statusNames = filter.statuses?.map((status) => t(`common.statuses.${status}`));
   const counts = { recordCount: records.length, voidedCount: records.filter(isVoided).length };
   return [
     {
@@ -52,10 +51,7 @@ export function listLedgerFacts(localization: Localization, { filter, records, c
         ? formatDateRange(localization, filter.dateRange)
         : t('exporting.presets.allDates'),
     },
-    {
-      label: t('exporting.statuses'),
-      value: statusNames?.join(t('exporting.listSeparator')) ?? t('common.all'),
-    },
+    { label: t('exporting.statuses'), value: describeStatuses(localization, filter.statuses) },
     { label: t('common.fields.category'), value: category?.name ?? t('common.all') },
     {
       label: t('pdf.ledger.records'),

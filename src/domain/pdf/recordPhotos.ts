@@ -45,7 +45,7 @@ export async function appendRecordPhotos(
     const headingText = t('pdf.record.photoHeading', { photoNumber: index + 1, photoCount, kind });
     const heading = stackBlocks([
       createTextBlock(headingText, { font: FONTS.heading, width }),
-      createTextBlock(photo.caption.replace(/\s+/g, ' '), { font: FONTS.body, width, modifiers: ['muted'] }),
+      createTextBlock(photo.caption, { font: FONTS.body, width, modifiers: ['muted'] }),
       createSpacer(6),
     ]);
     const base64 = await readPhotoCopy(services, photo, getCopyOptions(photoCount));

@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+
+import { FONTS } from './fonts';
+import { estimateTextWidth } from './textWidth';
+import { wrapText } from './wrapText';
+
+const font = FONTS.body;
+
+const textArbitrary = fc.string({
+  unit: fc.constantFrom(...'aWi  -/\n\t.预算，ضЖ', 'e\u0301', '🎉', '🇻🇳', '\u00a0', '\u3000'),
+  maxLength: 200,
+  size: 'max',
+});
+const widthArbitrary = fc.integer({ min: 30, max: 300 });
+
+function wrapToWidthOf(text: string, lineSample: string) {
+  return wrapText(text, { font, width: estimateTextWidth(lineSample, font) + 0.01 });
+}
+
+test('drops nothing but white space', () => {
+  const property = fc.property(textArbitrary, widthArbitrary, (text, width) => {
+    expect(wrapText(text, { font, width }).join('').replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
+  });
+  fc.assert(property, { seed: 1 });
+});
+
+test('keeps every line within the width', () => {
+  const property = fc.property(textArbitrary, widthArbitrary, (text, width) =>
+    wrapText(text, { font, width }).every((line) => estimateTextWidth(line, font) <= width + 0.001),
+  );
+  fc.assert(property, { seed: 1 });
+});
+
+test('breaks between words', () => {
+  expect(wrapToWidthOf('Notice of road works', 'Notice of ro')).toEqual(['Notice of', 'road works']);
+});
+
+test('breaks a number after a hyphen', () => {
+  expect(wrapToWidthOf('IN-2026-GEN-0001', 'IN-2026-GE')).toEqual(['IN-2026-', 'GEN-0001']);
+});
+
+test('starts no line with Chinese punctuation', () => {
+  expect(wrapToWidthOf('年度预算，通知', '年度预算')).toEqual(['年度预', '算，通知']);
+});
+
+test('keeps the line breaks of the text', () => {
+  expect(wrapText('One\r\n\nTwo', { font, width: 300 })).toEqual(['One', '', 'Two']);
+});
+
+test.each(['👩‍👩‍👧', '🇻🇳', '👍🏽', 'e\u0301'])('never splits %s', (grapheme) => {
+  expect(wrapText(grapheme.repeat(2), { font, width: 1 })).toEqual([grapheme, grapheme]);
+});
