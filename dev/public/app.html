@@ -42,6 +42,13 @@
       * {
         scrollbar-width: none;
       }
+      /* On a phone, a multiline field grows with its text and the thumb of a switch is white. */
+      textarea {
+        field-sizing: content;
+      }
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
       /* react-native-safe-area-context reads its insets from the padding of this element. */
       body > [style*='safe-area-inset'] {
         padding: var(--top-inset) 0 var(--bottom-inset) !important;

@@ -2,6 +2,7 @@ import { renderAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createOnScreenDialogs } from '../../dev/standIns/onScreenDialogs';
 import { App } from '../../src/App';
+import { expectLabelledControls } from './accessibilityAudit';
 import { registerCleanup } from './testCleanup';
 import {
   createTestServices,
@@ -24,13 +25,17 @@ export async function launchApp(services: TestAppServices) {
   const { dialogs, DialogHost } = createOnScreenDialogs();
   disableActEnvironment();
   services.system.isSplashScreenVisible = true;
-  const { unmountAsync } = await renderAsync(
+  const { toJSON, unmountAsync } = await renderAsync(
     <>
       <App services={{ ...services, dialogs }} />
       <DialogHost />
     </>,
   );
   registerCleanup(unmountAsync);
+  registerCleanup(() => {
+    const isMounted = toJSON() !== null;
+    if (isMounted) expectLabelledControls();
+  });
   await waitFor(() => expect(services.system.isSplashScreenVisible).toBe(false));
 }
 

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 
+import { expectLabelledControls } from './accessibilityAudit';
+
 type Name = string | RegExp;
 
 /** System dialogs sit above every sheet, although an open sheet marks its siblings as hidden. */
@@ -12,7 +14,9 @@ function matchPrefix(prefix: string): RegExp {
 
 /** Waits for an enabled control with this role and accessible name, then presses it. */
 export async function pressControl(role: string, name: Name) {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  expectLabelledControls();
+  await userEvent.press(control);
 }
 
 export function pressButton(name: Name) {

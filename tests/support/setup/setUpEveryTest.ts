@@ -27,7 +27,8 @@ beforeEach(() => {
   }
 });
 
-afterEach(async () => {
-  await runCleanups();
+afterEach(runCleanups);
+
+afterEach(() => {
   if (violations.length > 0) throw new Error(violations.splice(0).join('\n\n'));
 });

@@ -1,0 +1,20 @@
+/** What the system shows on the app's behalf, by language tag. The translations are machine-made. */
+export const NATIVE_STRINGS = {
+  en: {
+    appName: 'Doc Register',
+    cameraPurpose: 'The camera photographs documents for their records. The photos stay on this device.',
+    libraryPurpose: 'Photos that you choose are added to a record. They stay on this device.',
+  },
+  es: {
+    appName: 'Registro',
+    cameraPurpose:
+      'La cámara se usa para fotografiar los documentos del registro. Las fotos se quedan en este dispositivo.',
+    libraryPurpose:
+      'Las fotos que elija se adjuntan a un asiento del registro. Se quedan en este dispositivo.',
+  },
+  'zh-Hans': {
+    appName: '收发文登记',
+    cameraPurpose: '相机用于拍摄文件并附加到登记记录。照片仅保存在本设备上。',
+    libraryPurpose: '您选择的照片将附加到登记记录，且仅保存在本设备上。',
+  },
+};

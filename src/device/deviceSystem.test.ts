@@ -1,0 +1,27 @@
+import { deviceCryptography, deviceSystem } from './deviceSystem';
+
+jest.mock('expo-application', () => ({ nativeApplicationVersion: '1.2.3' }));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digest: (algorithm: string, bytes: Uint8Array<ArrayBuffer>) => crypto.subtle.digest(algorithm, bytes),
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [
+    { languageTag: 'es-MX', regionCode: 'US' },
+    { languageTag: 'en-GB', regionCode: 'GB' },
+  ],
+}));
+
+test('writes a SHA-256 as lowercase hexadecimal with its leading zeros', async () => {
+  const hash = await deviceCryptography.computeSha256(new TextEncoder().encode('abc'));
+
+  expect(hash).toBe('ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad');
+});
+
+test('lists the languages in order, with the region of the first', () => {
+  expect(deviceSystem.getLocale()).toEqual({ languageTags: ['es-MX', 'en-GB'], regionCode: 'US' });
+});
+
+test('reports the version of the installed build', () => {
+  expect(deviceSystem.appVersion).toBe('1.2.3');
+});
