@@ -87,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
-  selectedRow: { backgroundColor: colors.background },
+  selectedRow: { backgroundColor: colors.accentMuted },
   checkbox: {
     width: 22,
     height: 22,

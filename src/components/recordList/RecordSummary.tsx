@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   number: { flexGrow: 1, flexShrink: 1 },
   date: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   organization: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6, marginLeft: 'auto' },
 });

@@ -1,6 +1,6 @@
 export const search = {
   fieldLabel: 'Search records',
-  placeholder: 'Title, number, organization, handler',
+  placeholder: 'Title, number or name',
   clear: 'Clear search',
   scope: 'Search in',
   includeExtended: 'Include notes and locations',

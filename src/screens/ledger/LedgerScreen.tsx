@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BackupReminder } from '../../components/backup/BackupReminder';
+import { DirectionSwitch } from '../../components/DirectionSwitch';
 import { RecordList } from '../../components/recordList/RecordList';
 import type { Direction } from '../../domain/records/record';
 import type { RecordFilter } from '../../domain/records/recordFilter';
@@ -14,7 +13,6 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { useRecordCount, useRecordPages } from '../../queries/recordLists';
 import { useToday } from '../../queries/useToday';
 import { IconButton } from '../../ui/IconButton';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { TabScreen } from '../../ui/TabScreen';
 import { spacing } from '../../ui/tokens';
 import { EmptyFilteredLedger, EmptyLedger } from './EmptyLedger';
@@ -59,15 +57,7 @@ export function LedgerScreen() {
       }
       controls={
         <>
-          <SegmentedControl
-            label={t('ledger.direction')}
-            options={[
-              { value: 'in', label: t('common.directions.in'), icon: ArrowDownLeft },
-              { value: 'out', label: t('common.directions.out'), icon: ArrowUpRight },
-            ]}
-            value={direction}
-            onChange={setDirection}
-          />
+          <DirectionSwitch value={direction} onChange={setDirection} />
           {!isLedgerEmpty && (
             <LedgerFilterBar
               direction={direction}

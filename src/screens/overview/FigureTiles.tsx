@@ -9,18 +9,19 @@ import { radius, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useOpenList } from './useOpenList';
 
-/** From this count on, the display size is wider than a third of a small phone. */
-const MIN_LONG_COUNT = 1000;
+/** From this count on, a figure is wider than a third of a small phone. */
+const MIN_WIDE_COUNT = 1000;
 
 interface FigureTileProps {
   name: string;
   listTitle?: string;
   figure: Figure;
   color?: ColorName;
-  isCompact: boolean;
+  /** Otherwise the tile is as wide as its content, and the row of tiles wraps. */
+  hasEqualWidth: boolean;
 }
 
-function FigureTile({ name, listTitle = name, figure, color, isCompact }: FigureTileProps) {
+function FigureTile({ name, listTitle = name, figure, color, hasEqualWidth }: FigureTileProps) {
   const { t, formatNumber } = useLocalization();
   const styles = useStyles();
   const openList = useOpenList();
@@ -28,9 +29,9 @@ function FigureTile({ name, listTitle = name, figure, color, isCompact }: Figure
     <Touchable
       label={t('overview.figure', { name, count: figure.count })}
       onPress={() => openList(listTitle, figure.filter)}
-      style={styles.tile}
+      style={[styles.tile, hasEqualWidth && styles.equalTile]}
     >
-      <Text variant={isCompact ? 'heading' : 'display'} color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="display" color={color}>
         {formatNumber(figure.count)}
       </Text>
       <Text variant="caption" color="textTertiary">
@@ -43,41 +44,32 @@ function FigureTile({ name, listTitle = name, figure, color, isCompact }: Figure
 export function FigureTiles({ overview: { overdue, dueSoon, open } }: { overview: Overview }) {
   const { t } = useLocalization();
   const styles = useStyles();
-  const isCompact = open.count >= MIN_LONG_COUNT;
-  const cellStyle = useIsLargeText() ? styles.fullCell : styles.thirdCell;
+  const hasEqualWidth = !useIsLargeText() && open.count < MIN_WIDE_COUNT;
   return (
     <View style={styles.tiles}>
-      <View style={cellStyle}>
-        <FigureTile
-          name={t('common.overdue')}
-          figure={overdue}
-          color={overdue.count > 0 ? 'danger' : undefined}
-          isCompact={isCompact}
-        />
-      </View>
-      <View style={cellStyle}>
-        <FigureTile
-          name={t('overview.dueSoon', { dayCount: DUE_SOON_DAY_COUNT })}
-          figure={dueSoon}
-          isCompact={isCompact}
-        />
-      </View>
-      <View style={cellStyle}>
-        <FigureTile
-          name={t('overview.open')}
-          listTitle={t('overview.openList')}
-          figure={open}
-          isCompact={isCompact}
-        />
-      </View>
+      <FigureTile
+        name={t('common.overdue')}
+        figure={overdue}
+        color={overdue.count > 0 ? 'danger' : undefined}
+        hasEqualWidth={hasEqualWidth}
+      />
+      <FigureTile
+        name={t('overview.dueSoon', { dayCount: DUE_SOON_DAY_COUNT })}
+        figure={dueSoon}
+        hasEqualWidth={hasEqualWidth}
+      />
+      <FigureTile
+        name={t('overview.open')}
+        listTitle={t('overview.openList')}
+        figure={open}
+        hasEqualWidth={hasEqualWidth}
+      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  thirdCell: { flex: 1 },
-  fullCell: { width: '100%' },
   tile: {
     flexGrow: 1,
     padding: spacing.md,
@@ -86,4 +78,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  equalTile: { flexBasis: 0 },
 }));

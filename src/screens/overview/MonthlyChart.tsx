@@ -33,7 +33,7 @@ function MonthColumn({ month, maxCount }: { month: MonthVolume; maxCount: number
       <View style={styles.bars}>
         {DIRECTIONS.map((direction) => (
           <View key={direction} style={styles.barColumn}>
-            <Text variant="caption" color="textTertiary" style={styles.count}>
+            <Text variant="caption" color="textTertiary">
               {formatNumber(month.counts[direction])}
             </Text>
             <View
@@ -92,7 +92,6 @@ const useStyles = createThemedStyles((colors) => ({
   column: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xs, paddingHorizontal: 2 },
   bars: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 3 },
   barColumn: { alignItems: 'center' },
-  count: { fontSize: 12 },
   bar: { width: 18, minHeight: 2, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
   in: { backgroundColor: colors.accent },
   out: { backgroundColor: colors.controlOutline },

@@ -1,6 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { RecordList } from '../../components/recordList/RecordList';
 import { SearchField } from '../../components/SearchField';
@@ -24,45 +26,49 @@ export function SearchScreen() {
   const list = useRecordPages(toSearchFilter({ query, direction, isExtended }));
 
   return (
-    <TabScreen
-      title={t('common.tabs.search')}
-      controls={
-        <>
-          <SearchField onSearch={setQuery} />
-          <SegmentedControl
-            label={t('search.scope')}
-            options={[
-              { value: undefined, label: t('common.all') },
-              { value: 'in', label: t('common.directions.in') },
-              { value: 'out', label: t('common.directions.out') },
-            ]}
-            value={direction}
-            onChange={setDirection}
-          />
-          <PillGroup>
-            <Pill
-              label={t('search.includeExtended')}
-              icon={isExtended ? Check : Plus}
-              isSelected={isExtended}
-              onPress={() => setIsExtended(!isExtended)}
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <TabScreen
+        title={t('common.tabs.search')}
+        controls={
+          <>
+            <SearchField onSearch={setQuery} />
+            <SegmentedControl
+              label={t('search.scope')}
+              options={[
+                { value: undefined, label: t('common.all') },
+                { value: 'in', label: t('common.directions.in') },
+                { value: 'out', label: t('common.directions.out') },
+              ]}
+              value={direction}
+              onChange={setDirection}
             />
-          </PillGroup>
-        </>
-      }
-    >
-      <RecordList
-        query={list}
-        today={today}
-        dateStyle="full"
-        header={<SearchListHeader query={list} />}
-        renderEmptyState={(filter) => (
-          <EmptySearch
-            filter={filter}
-            onSearchAll={() => setDirection(undefined)}
-            onSearchExtended={() => setIsExtended(true)}
-          />
-        )}
-      />
-    </TabScreen>
+            <PillGroup>
+              <Pill
+                label={t('search.includeExtended')}
+                icon={isExtended ? Check : Plus}
+                isSelected={isExtended}
+                onPress={() => setIsExtended(!isExtended)}
+              />
+            </PillGroup>
+          </>
+        }
+      >
+        <RecordList
+          query={list}
+          today={today}
+          dateStyle="full"
+          header={<SearchListHeader query={list} />}
+          renderEmptyState={(filter) => (
+            <EmptySearch
+              filter={filter}
+              onSearchAll={() => setDirection(undefined)}
+              onSearchExtended={() => setIsExtended(true)}
+            />
+          )}
+        />
+      </TabScreen>
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
