@@ -27,6 +27,8 @@ export const common = {
   photoCount_one: '{{count, number}} photo',
   photoCount_other: '{{count, number}} photos',
   progress: '{{completedCount, number}} of {{totalCount, number}}',
+  percentage: '{{percentage, number}}%',
+  keepAppOpen: 'Keep the app open.',
   tabs: { ledger: 'Ledger', search: 'Search', export: 'Export', settings: 'Settings' },
   directions: { in: 'Incoming', out: 'Outgoing' },
   statuses: { pending: 'Pending', in_progress: 'In progress', completed: 'Completed', archived: 'Archived' },
