@@ -10,8 +10,8 @@ import { Message } from '../../ui/Message';
 import { Notice } from '../../ui/Notice';
 import { ScrollScreen } from '../../ui/ScrollScreen';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { FailureNotice } from './FailureNotice';
-import { ProgressScreen } from './ProgressScreen';
+import { FailureNotice } from '../FailureNotice';
+import { ProgressScreen } from '../ProgressScreen';
 import { RestoreAssurances } from './RestoreAssurances';
 import { RestoreComparison } from './RestoreComparison';
 

@@ -16,9 +16,9 @@ import { BACKUP_FORMAT_VERSION, createBackupFileTables, type BackupDatabase } fr
 import { getChangeCounts, type SnapshotState } from './backupStatus';
 import { computeContentChecksum } from './contentChecksum';
 import { requireSpaceForCopy } from './freeSpace';
-import { limitProgress } from './progressRange';
+import { limitProgress } from '../jobs/limitProgress';
 import { summarizeRegister, type RegisterSummary } from './registerSummary';
-import { runWithDatabase } from './runWithDatabase';
+import { runWithDatabase } from '../../database/runWithDatabase';
 import { matchesChecksum } from './verifyBackup';
 
 /** Holds the one backup that waits to be saved. */

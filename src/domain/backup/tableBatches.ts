@@ -27,23 +27,19 @@ export async function listTables(
   database: QueryExecutorProvider,
   schemaName = 'main',
 ): Promise<TableLayout[]> {
-  const { rows: tables } = await sql<{ name: string; isWithoutRowid: number }>`
-    select name, wr as isWithoutRowid from pragma_table_list
-    where schema = ${schemaName} and type = 'table' and name not glob 'sqlite_*'
-    order by name`.execute(database);
-  const layouts: TableLayout[] = [];
-  for (const { name, isWithoutRowid } of tables) {
-    const { rows: columns } = await sql<{ name: string; pk: number }>`
-      select name, pk from pragma_table_info(${name}, ${schemaName}) order by cid`.execute(database);
-    const keyColumns = columns.filter(({ pk }) => pk > 0).sort((left, right) => left.pk - right.pk);
-    layouts.push({
-      schemaName,
-      name,
-      columnNames: columns.map((column) => column.name),
-      keyNames: isWithoutRowid ? keyColumns.map((column) => column.name) : ['rowid'],
-    });
-  }
-  return layouts;
+  const { rows } = await sql<{ name: string; isWithoutRowid: number; columnsJson: string; keysJson: string }>`
+    select tables.name, tables.wr as isWithoutRowid,
+      json_group_array(columns.name order by columns.cid) as columnsJson,
+      json_group_array(columns.name order by columns.pk) filter (where columns.pk > 0) as keysJson
+    from pragma_table_list as tables, pragma_table_info(tables.name, tables.schema) as columns
+    where tables.schema = ${schemaName} and tables.type = 'table' and tables.name not glob 'sqlite_*'
+    group by tables.name order by tables.name`.execute(database);
+  return rows.map(({ name, isWithoutRowid, columnsJson, keysJson }) => ({
+    schemaName,
+    name,
+    columnNames: JSON.parse(columnsJson) as string[],
+    keyNames: isWithoutRowid ? (JSON.parse(keysJson) as string[]) : ['rowid'],
+  }));
 }
 
 async function listBatchesOfTable(

@@ -10,8 +10,8 @@ import { BACKUP_FORMAT_VERSION, BACKUP_TABLE_NAMES, type BackupDatabase } from '
 import { verifyBackupHeader } from './backupHeader';
 import { computeContentChecksum } from './contentChecksum';
 import { processFiles, requireSafePhotoPaths } from './photoPaths';
-import { limitProgress } from './progressRange';
-import { runWithDatabase } from './runWithDatabase';
+import { limitProgress } from '../jobs/limitProgress';
+import { runWithDatabase } from '../../database/runWithDatabase';
 import { listTables } from './tableBatches';
 
 /** Far above any stored photo. A larger entry is refused before it is read into memory. */

@@ -1,5 +1,5 @@
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
-import { limitProgress } from '../backup/progressRange';
+import { limitProgress } from '../jobs/limitProgress';
 import type { FileAgeLimit } from '../cleanup/findUnreferencedFiles';
 import type { JobControl } from '../jobs/jobControl';
 import { listRecordsById } from '../records/getRecord';

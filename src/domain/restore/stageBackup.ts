@@ -5,7 +5,7 @@ import { verifyBackupHeader } from '../backup/backupHeader';
 import { getChangeCounts, recordBackup } from '../backup/backupStatus';
 import { requireSpaceForCopy } from '../backup/freeSpace';
 import { listPhotoPaths, requireSafePhotoPaths } from '../backup/photoPaths';
-import { limitProgress } from '../backup/progressRange';
+import { limitProgress } from '../jobs/limitProgress';
 import { verifyBackup } from '../backup/verifyBackup';
 import { discardFiles } from '../cleanup/discardFiles';
 import type { JobControl } from '../jobs/jobControl';

@@ -3,8 +3,8 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 
 import { BackupStatusLine } from '../../components/backup/BackupStatusLine';
-import { FailureNotice } from '../../components/backup/FailureNotice';
-import { ProgressScreen } from '../../components/backup/ProgressScreen';
+import { FailureNotice } from '../../components/FailureNotice';
+import { ProgressScreen } from '../../components/ProgressScreen';
 import { RestoreFailureNotice, RestoreSteps } from '../../components/backup/RestoreSteps';
 import { useScreenHeader } from '../../components/useScreenHeader';
 import { stageReplacedData, type ReplacedData } from '../../domain/restore/replacedData';

@@ -5,8 +5,8 @@ import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 
-import { FailureNotice } from '../../components/backup/FailureNotice';
-import { ProgressScreen } from '../../components/backup/ProgressScreen';
+import { FailureNotice } from '../../components/FailureNotice';
+import { ProgressScreen } from '../../components/ProgressScreen';
 import { useConfirmation } from '../../components/useDialogs';
 import type { BackupFile } from '../../domain/backup/createBackup';
 import { discardBackupFile } from '../../domain/backup/saveBackup';

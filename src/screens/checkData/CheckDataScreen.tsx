@@ -4,8 +4,8 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Search from 'lucide-react-native/icons/search';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
-import { FailureNotice } from '../../components/backup/FailureNotice';
-import { ProgressScreen } from '../../components/backup/ProgressScreen';
+import { FailureNotice } from '../../components/FailureNotice';
+import { ProgressScreen } from '../../components/ProgressScreen';
 import { useScreenHeader } from '../../components/useScreenHeader';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useCheckData } from '../../queries/integrity';

@@ -1,8 +1,8 @@
-import { describeError } from '../../domain/errors/domainError';
-import { JobCancelledError } from '../../domain/jobs/jobControl';
-import type { MessageKey } from '../../i18n/localization';
-import { useLocalization } from '../../i18n/useLocalization';
-import { Notice } from '../../ui/Notice';
+import { describeError } from '../domain/errors/domainError';
+import { JobCancelledError } from '../domain/jobs/jobControl';
+import type { MessageKey } from '../i18n/localization';
+import { useLocalization } from '../i18n/useLocalization';
+import { Notice } from '../ui/Notice';
 
 interface FailureNoticeProps {
   error: Error | null;

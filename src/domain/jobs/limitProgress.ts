@@ -1,4 +1,4 @@
-import type { JobControl } from '../jobs/jobControl';
+import type { JobControl } from './jobControl';
 
 /** The control for one phase of a job. Maps the phase's progress to a range of the job's 100 percent. */
 export function limitProgress(control: JobControl, range: { from: number; to: number }): JobControl {

@@ -1,11 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { JobProgress } from '../../domain/jobs/jobControl';
-import { useLocalization } from '../../i18n/useLocalization';
-import type { IconGlyph } from '../../ui/Icon';
-import { IconTile } from '../../ui/IconTile';
-import { spacing } from '../../ui/tokens';
-import { JobProgressView } from '../JobProgressView';
+import type { JobProgress } from '../domain/jobs/jobControl';
+import { useLocalization } from '../i18n/useLocalization';
+import type { IconGlyph } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { spacing } from '../ui/tokens';
+import { JobProgressView } from './JobProgressView';
 
 interface ProgressScreenProps {
   icon: IconGlyph;
