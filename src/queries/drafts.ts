@@ -2,7 +2,8 @@ import { useIsMutating } from '@tanstack/react-query';
 
 import { commitDraft } from '../domain/drafts/commitDraft';
 import { startDraft, type FormRequest } from '../domain/drafts/startDraft';
-import { useRecordMutation } from './useRecordMutation';
+import { refreshRecordQueries } from './refreshRecordQueries';
+import { useRegisterMutation } from './useRegisterMutation';
 import { useRegisterQuery } from './useRegisterQuery';
 
 /** The data is null when the record or the draft that `request` names does not exist. */
@@ -16,5 +17,12 @@ export function useHasPendingWrite(): boolean {
 }
 
 export function useCommitDraft() {
-  return useRecordMutation(commitDraft, (_draft, record) => [record.id]);
+  return useRegisterMutation(commitDraft, {
+    refreshQueries: ({ queryClient, services, result }) => {
+      // The next form mounts before the refresh ends. It must not start from the saved one's number and photos.
+      queryClient.removeQueries({ queryKey: ['numberPreview'] });
+      queryClient.removeQueries({ queryKey: ['attachments', null] });
+      return refreshRecordQueries(queryClient, services.database, [result.id]);
+    },
+  });
 }

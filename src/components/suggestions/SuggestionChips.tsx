@@ -1,7 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+
 import type { SuggestionQuery } from '../../domain/suggestions/listSuggestions';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useSuggestions } from '../../queries/suggestions';
 import { Pill, PillRow } from '../../ui/Pill';
+import { spacing } from '../../ui/tokens';
 
 interface SuggestionChipsProps extends SuggestionQuery {
   onSelect: (value: string) => void;
@@ -13,15 +16,19 @@ export function SuggestionChips({ field, text, onSelect }: SuggestionChipsProps)
   const { data: values = [] } = useSuggestions({ field, text });
   if (values.length === 0) return null;
   return (
-    <PillRow>
-      {values.map((value) => (
-        <Pill
-          key={value}
-          label={value}
-          spokenLabel={t('records.useSuggestion', { value })}
-          onPress={() => onSelect(value)}
-        />
-      ))}
-    </PillRow>
+    <View style={styles.chips}>
+      <PillRow>
+        {values.map((value) => (
+          <Pill
+            key={value}
+            label={value}
+            spokenLabel={t('records.useSuggestion', { value })}
+            onPress={() => onSelect(value)}
+          />
+        ))}
+      </PillRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ chips: { paddingTop: spacing.xs } });

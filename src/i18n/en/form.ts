@@ -11,8 +11,8 @@ export const form = {
   },
   number: {
     assignedOnSave: 'Assigned when you save',
-    replaces: 'Replaces {{registerNo}} when you save',
-    keptAfterChange: 'Stays the same unless you renumber',
+    replaces: 'It replaces {{registerNo}}, which is never used again.',
+    keptAfterChange: 'The number stays the same unless you renumber.',
     override: 'Change number',
     overrideTitle: 'Type the number yourself?',
     overrideMessage:
@@ -35,7 +35,7 @@ export const form = {
   },
   saveAndAddAnother: 'Save and add another',
   saved: {
-    heading: 'Saved “{{title}}” as',
+    heading: 'Saved: {{title}}',
     announcement: 'Saved as {{registerNo}}',
   },
   reply: {
@@ -50,8 +50,8 @@ export const form = {
   draftRestored: 'The app closed before this was saved. Here is what you had entered.',
   unavailable: { title: 'Record not found', action: 'Go back' },
   otherFormOpen: {
-    title: 'Another record is still open',
+    title: 'Another form is still open',
     description: 'Save or cancel it first, so that nothing you entered there is lost.',
-    action: 'Go to that record',
+    action: 'Back to that form',
   },
 } as const;

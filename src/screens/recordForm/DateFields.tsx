@@ -65,7 +65,7 @@ function DateRow({ form, name, label, isClearable = false, children }: DateRowPr
         />
       </View>
       <FieldError message={fieldState.error?.message} />
-      {children}
+      {children ? <View style={styles.shortcuts}>{children}</View> : null}
     </View>
   );
 }
@@ -123,4 +123,5 @@ const styles = StyleSheet.create({
   field: { paddingHorizontal: rowStyles.row.paddingHorizontal, paddingVertical: spacing.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   label: { flexGrow: 1, paddingRight: spacing.md },
+  shortcuts: { paddingVertical: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NumberStamp } from '../../components/NumberStamp';
 import { REGISTER_NO_LIMIT } from '../../domain/numbering/numberKey';
+import { useLocalization } from '../../i18n/useLocalization';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
@@ -11,22 +12,23 @@ import type { RecordFormControl } from './recordFormControl';
 
 interface NumberRowProps {
   label: string;
-  caption: string | undefined;
+
   /** Undefined while it loads. */
   registerNo: string | undefined;
   isPreview: boolean;
 }
 
-export function NumberRow({ label, caption, registerNo, isPreview }: NumberRowProps) {
+export function NumberRow({ label, registerNo, isPreview }: NumberRowProps) {
+  const { t } = useLocalization();
   return (
     <View accessible style={styles.row}>
       <View style={styles.labels}>
         <Text variant="caption" color="textTertiary">
           {label}
         </Text>
-        {caption !== undefined && (
+        {isPreview && (
           <Text variant="caption" color="textTertiary">
-            {caption}
+            {t('form.number.assignedOnSave')}
           </Text>
         )}
       </View>

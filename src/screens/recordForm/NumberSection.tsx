@@ -11,6 +11,7 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { useNumberPreview } from '../../queries/numbering';
 import { useRecord } from '../../queries/records';
 import { Pill, PillGroup } from '../../ui/Pill';
+import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { ManualNumberField, NumberRow } from './NumberDisplays';
 import type { RecordFormControl } from './recordFormControl';
@@ -37,8 +38,8 @@ export function NumberSection({ form, draft: { target, initialValues } }: Number
   const shownNumber = takesNextNumber ? nextNumber : currentNumber;
   const isOverridden = isManual || takesNextNumber !== initialValues.takesNextNumber;
 
-  function getCaption() {
-    if (!isEditing) return t('form.number.assignedOnSave');
+  function getHint() {
+    if (!isEditing || isManual) return undefined;
     if (takesNextNumber) return t('form.number.replaces', { registerNo: currentNumber ?? '' });
     const isSameSequence =
       getYear(documentDate) === getYear(initialValues.documentDate) &&
@@ -60,6 +61,7 @@ export function NumberSection({ form, draft: { target, initialValues } }: Number
     form.setValue('takesNextNumber', initialValues.takesNextNumber);
   }
 
+  const hint = getHint();
   const label = t(`common.fields.registerNo.${direction}`);
   return (
     <View style={styles.section}>
@@ -68,10 +70,15 @@ export function NumberSection({ form, draft: { target, initialValues } }: Number
       ) : (
         <NumberRow
           label={label}
-          caption={getCaption()}
+
           registerNo={shownNumber}
           isPreview={takesNextNumber}
         />
+      )}
+      {hint !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
       )}
       {(isEditing || direction === 'out') && (
         <PillGroup>

@@ -79,11 +79,11 @@ export function RecordForm({ draft, banner, focusesTitle = false, onAddAnother }
     }
   }
 
-  async function openSavedRecord(record: RegisterRecord) {
+  function openSavedRecord(record: RegisterRecord) {
     // An edit that was restored at start-up has no detail screen beneath it, and `popTo` then adds one.
     if (target.mode === 'edit') return navigation.popTo('RecordDetail', { recordId: record.id });
-    if (target.mode === 'reply') await offerCompletion(record, target.incomingRecordId);
     navigation.replace('RecordDetail', { recordId: record.id });
+    if (target.mode === 'reply') void offerCompletion(record, target.incomingRecordId);
   }
 
   useScreenHeader({

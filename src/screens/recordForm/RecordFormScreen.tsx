@@ -14,7 +14,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { RecordForm } from './RecordForm';
-import { SavedRecordCard } from './SavedRecordCard';
+import { SavedRecordBanner } from './SavedRecordBanner';
 
 interface FormSequenceProps {
   request: FormRequest;
@@ -41,7 +41,7 @@ function FormSequence({ request, startingDraft, onBack }: FormSequenceProps) {
       <RecordForm
         key={savedRecord.id}
         draft={startFollowingDraft(savedRecord)}
-        banner={<SavedRecordCard record={savedRecord} />}
+        banner={<SavedRecordBanner record={savedRecord} />}
         onAddAnother={setSavedRecord}
       />
     );

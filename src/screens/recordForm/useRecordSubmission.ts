@@ -21,8 +21,6 @@ interface RecordSubmissionOptions {
   onInvalid: (errors: FieldErrors<RecordFormValues>) => void;
 }
 
-type SavedRecordHandler = (record: RegisterRecord) => void | Promise<void>;
-
 /** Validates the form, confirms a suspicious number, and saves it at most once. */
 export function useRecordSubmission({ form, draft, draftStorage, onInvalid }: RecordSubmissionOptions) {
   const services = useServices();
@@ -58,7 +56,7 @@ export function useRecordSubmission({ form, draft, draftStorage, onInvalid }: Re
   }
 
   /** After a successful save the form stays locked, because `onSaved` replaces it. */
-  async function submit(onSaved: SavedRecordHandler) {
+  async function submit(onSaved: (record: RegisterRecord) => void) {
     if (isLocked.current) return;
     isLocked.current = true;
     setIsSaving(true);
@@ -74,7 +72,7 @@ export function useRecordSubmission({ form, draft, draftStorage, onInvalid }: Re
     }
     Keyboard.dismiss();
     services.system.playHaptic();
-    await onSaved(record);
+    onSaved(record);
   }
 
   return { submit, isSaving, saveError };

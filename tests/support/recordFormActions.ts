@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Direction, RegisterRecord } from '../../src/domain/records/record';
+import type { RegisterServices } from '../../src/domain/register/registerServices';
+import { createTestPhoto } from './testPhotos';
+import type { TestServices } from './testServices';
+import { fillField, pressButton, pressControl } from './userActions';
+
+/** From the Ledger. */
+export async function openNewRecordForm(direction: Direction) {
+  if (direction === 'out') await pressControl('radio', 'Outgoing');
+  await pressButton(direction === 'in' ? 'New incoming record' : 'New outgoing record');
+  await screen.findByLabelText('Title');
+}
+
+/** From the Ledger. */
+export async function openRecordDetail({ direction, registerNo }: RegisterRecord) {
+  if (direction === 'out') await pressControl('radio', 'Outgoing');
+  await pressButton(new RegExp(registerNo));
+}
+
+/** From the Ledger. */
+export async function openEditForm(record: RegisterRecord) {
+  await openRecordDetail(record);
+  await pressButton('Edit');
+  await screen.findByLabelText('Title');
+}
+
+export async function fillRequiredFields(direction: Direction) {
+  await fillField('Title', 'Meter replacement');
+  await fillField(direction === 'in' ? 'Sender' : 'Recipient', 'Water Board');
+}
+
+/** Record detail is the only screen with this button. */
+export function waitForRecordDetail() {
+  return screen.findByRole('button', { name: 'More actions' });
+}
+
+export async function saveRecordForm() {
+  await pressButton('Save');
+  await waitForRecordDetail();
+}
+
+/** In registration order. */
+export function listStoredRecords({ database }: RegisterServices) {
+  return database.selectFrom('records').selectAll().orderBy('registrationOrder').execute();
+}
+
+/** Takes the open form's first photo and waits until it is in the strip. */
+export async function addCameraPhoto(services: TestServices) {
+  services.photoPicker.queuedPhotos.push(await createTestPhoto());
+  await pressButton('Add photo');
+  await pressButton('Camera');
+  await screen.findByText('Photos · 1 of 20');
+}
