@@ -53,15 +53,15 @@ function createTextCell(text: string): CellObject {
   return { t: 's', v: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_') };
 }
 
-function createCell(value: string, column: OutputColumn | undefined): CellObject | undefined {
-  if (value === '') return undefined;
+function createCell(value: string, column: OutputColumn | undefined): CellObject {
+  if (value === '') return { t: 'z' };
   if (!column?.isDate || value < FIRST_SERIAL_DATE) return createTextCell(value);
   return { t: 'n', v: convertDateToSerial(value), z: 'yyyy-mm-dd' };
 }
 
 function createXlsxWriter(files: FileStore, output: SpreadsheetOutput): SpreadsheetWriter {
   const { path, sheetName, columns } = output;
-  const cellRows: (CellObject | undefined)[][] = [columns.map(({ header }) => createTextCell(header))];
+  const cellRows: CellObject[][] = [columns.map(({ header }) => createTextCell(header))];
   return {
     async appendRows(rows) {
       for (const row of rows) cellRows.push(row.map((value, index) => createCell(value, columns[index])));

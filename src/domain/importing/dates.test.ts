@@ -1,0 +1,123 @@
+import { describeReports, openFile, planFile } from '../../../tests/support/importRuns';
+import { buildTextFile, buildWorkbookFile, buildWorksheet } from '../../../tests/support/spreadsheetFiles';
+import { createTestServices } from '../../../tests/support/testServices';
+import { parseDateText } from './parseDateText';
+import { surveyValues } from './surveyValues';
+
+function buildDateFile(rows: string[]) {
+  return buildTextFile([
+    'From;Subject;Received;Due',
+    ...rows.map((row, index) => `Board;Letter ${index};${row}`),
+  ]);
+}
+
+async function planDates(rows: string[]) {
+  const { records } = await planFile(await createTestServices(), buildDateFile(rows));
+  return records.map(({ values }) => values.documentDate);
+}
+
+async function listOfferedOrders(rows: string[]) {
+  const { dateQuestions } = await surveyValues(
+    await openFile(await createTestServices(), buildDateFile(rows)),
+  );
+  return dateQuestions.map(({ choices }) => choices.map(({ order }) => order));
+}
+
+test.each([
+  '2026-03-02',
+  '2026/3/2',
+  '2026.03.02',
+  '20260302',
+  '2026-03-02 23:59:59',
+  '2026-03-02T23:30:00-08:00',
+  '2026-03-02T00:00:00.000Z',
+  '2 March 2026',
+  '2nd of March, 2026',
+  '02-Mar-26',
+  '02MAR2026',
+  'March 2, 2026 3:05 PM',
+  'Mar. 2nd 2026 at 9 am',
+  'Monday, 2 March 2026',
+  '2 de marzo de 2026',
+  'lunes, 2 de marzo del 2026',
+  '2026年3月2日',
+  '26年3月2日',
+  '2026年03月02日 下午3:05',
+  '2026年3月2日星期一',
+  '２０２６－０３－０２',
+  '46083',
+  '46083.75',
+])('%s is 2 March 2026 in every order', (text) => {
+  expect(parseDateText(text, { uses1904Dates: false })).toEqual({
+    dayFirst: '2026-03-02',
+    monthFirst: '2026-03-02',
+    yearFirst: '2026-03-02',
+  });
+});
+
+test.each(['ASAP', 'March 2026', '2 March', '3/4', '2026', '10 working days', '2 March 2026 or later'])(
+  '%s is not a date',
+  (text) => {
+    expect(parseDateText(text, { uses1904Dates: false })).toBeNull();
+  },
+);
+
+test('one date past the 12th decides the order of the whole column', async () => {
+  expect(await planDates(['03/04/2026', '25/04/2026'])).toEqual(['2026-04-03', '2026-04-25']);
+});
+
+test('another date column decides the order of a column that leaves it open', async () => {
+  expect(await planDates(['03/04/2026;04/25/2026'])).toEqual(['2026-03-04']);
+});
+
+test('dates that read alike in both orders need no question', async () => {
+  expect(await planDates(['03/03/2026', '2026-04-05'])).toEqual(['2026-03-03', '2026-04-05']);
+});
+
+test('two-digit years are read as the nearest past century', async () => {
+  expect(await planDates(['25.03.98', '26.03.05'])).toEqual(['1998-03-25', '2005-03-26']);
+});
+
+test('asks when the two-digit year may come first', async () => {
+  expect(await listOfferedOrders(['26/03/02', '26/03/25'])).toEqual([['dayFirst', 'yearFirst']]);
+});
+
+test('asks when a column mixes both orders', async () => {
+  expect(await listOfferedOrders(['25/04/2026', '04/26/2026'])).toEqual([['dayFirst', 'monthFirst']]);
+});
+
+test('rejects the rows that contradict the chosen order', async () => {
+  const services = await createTestServices();
+
+  const plan = await planFile(services, buildDateFile(['25/04/2026', '04/26/2026']), {
+    dateOrders: { 2: 'dayFirst' },
+  });
+
+  expect(describeReports(services, plan, 'rejected')).toEqual([
+    '3: There is no such date as 04/26/2026 (Received).',
+  ]);
+});
+
+test.each(['-', '—', 'N/A', 'n.a.', '无'])('%s is an empty deadline', async (text) => {
+  const { records } = await planFile(await createTestServices(), buildDateFile([`2026-03-02;${text}`]));
+
+  expect(records[0]?.values).toMatchObject({ deadline: null, notes: '' });
+});
+
+test('a deadline in words moves to the notes', async () => {
+  const { records } = await planFile(await createTestServices(), buildDateFile(['2026-03-02;ASAP']));
+
+  expect(records[0]?.values).toMatchObject({ deadline: null, notes: 'Due: ASAP' });
+});
+
+test('a workbook with the 1904 date system gives the dates that it shows', async () => {
+  const worksheet = buildWorksheet([
+    ['Received', 'From', 'Subject', 'Due'],
+    [{ t: 'n', v: 44621, z: 'd-mmm-yy' }, 'Board', 'Notice', 44622],
+  ]);
+  const file = buildWorkbookFile({ Mail: worksheet }, { uses1904Dates: true });
+
+  const { records } = await planFile(await createTestServices(), file);
+
+  expect(records[0]?.values).toMatchObject({ documentDate: '2026-03-02', deadline: '2026-03-03' });
+});

@@ -1,0 +1,92 @@
+import type { Direction } from '../records/record';
+import type { HeaderMeaning } from './headerWordings';
+import { DATE_FIELDS, type ColumnTarget, type ColumnTargets, type ImportField } from './importFields';
+import { matchesMostValues, type ImportTable, type TableColumn } from './importTable';
+import { parseDateText } from './parseDateText';
+import { isBlankValue } from './valueWordings';
+
+type FieldMeanings = [ImportField, HeaderMeaning[]][];
+
+const SHARED_FIELD_MEANINGS: FieldMeanings = [
+  ['title', ['title', 'description']],
+  ['notes', ['notes']],
+  ['status', ['status']],
+  ['archiveLocation', ['archiveLocation']],
+  ['category', ['category']],
+  ['categoryName', ['categoryName']],
+  ['voided', ['voided']],
+  ['voidReason', ['voidReason']],
+];
+
+/** The fields choose in this order. Each takes the free column whose meaning it lists first. */
+const FIELD_MEANINGS: Record<Direction, FieldMeanings> = {
+  in: [
+    ['registerNo', ['incomingNumber', 'ownNumber', 'plainNumber', 'reference']],
+    ['externalDocNo', ['senderNumber', 'documentNumber', 'outgoingNumber', 'reference']],
+    ['documentDate', ['receivedDate', 'registrationDate', 'date', 'letterDate', 'issueDate']],
+    ['letterDate', ['letterDate', 'issueDate']],
+    ['deadline', ['deadline']],
+    ['organization', ['sender', 'organization']],
+    ['handler', ['handler', 'department']],
+    ...SHARED_FIELD_MEANINGS,
+  ],
+  out: [
+    ['registerNo', ['outgoingNumber', 'ownNumber', 'documentNumber', 'reference', 'plainNumber']],
+    ['documentDate', ['issueDate', 'date', 'letterDate', 'registrationDate']],
+    ['organization', ['recipient', 'organization']],
+    ['signer', ['signer']],
+    ...SHARED_FIELD_MEANINGS,
+  ],
+};
+
+function holdsDates(table: ImportTable, { sampleValues }: TableColumn): boolean {
+  const values = sampleValues.filter((value) => !isBlankValue(value));
+  return matchesMostValues(values, (value) => parseDateText(value, table));
+}
+
+function findColumn(
+  table: ImportTable,
+  freeColumns: TableColumn[],
+  [field, meanings]: FieldMeanings[number],
+) {
+  const candidates = meanings.flatMap((meaning) =>
+    freeColumns.filter(({ headerMatch }) => headerMatch?.meaning === meaning),
+  );
+  const hasFittingValues = (column: TableColumn) => holdsDates(table, column) === DATE_FIELDS.includes(field);
+  return candidates.find(({ headerMatch }) => headerMatch?.isExact) ?? candidates.find(hasFittingValues);
+}
+
+/** True for a column that counts the rows, beside another that holds the register number. */
+function isRowIndex({ headerMatch, sampleValues }: TableColumn): boolean {
+  if (headerMatch?.meaning !== 'rowIndex' && headerMatch?.meaning !== 'plainNumber') return false;
+  const isNextIndex = (value: string) =>
+    Number(value) === sampleValues.indexOf(value) + Number(sampleValues[0]);
+  return headerMatch.meaning === 'rowIndex'
+    ? matchesMostValues(sampleValues, (value) => /^\d+\.?$/.test(value))
+    : matchesMostValues(sampleValues, isNextIndex);
+}
+
+function chooseTargetOfFreeColumn(table: ImportTable, column: TableColumn): ColumnTarget {
+  const holdsNoContent =
+    column.sampleValues.length === 0 ||
+    column === table.directionColumn ||
+    column.headerMatch?.meaning === 'importProblem' ||
+    isRowIndex(column);
+  return holdsNoContent ? 'ignore' : 'appendToNotes';
+}
+
+export function matchColumns(table: ImportTable, direction: Direction): ColumnTargets {
+  const targets: ColumnTargets = {};
+  const listFreeColumns = () => table.columns.filter(({ index }) => !targets[index]);
+
+  for (const fieldMeanings of FIELD_MEANINGS[direction]) {
+    const column = findColumn(table, listFreeColumns(), fieldMeanings);
+    if (column) targets[column.index] = fieldMeanings[0];
+  }
+  if (!Object.values(targets).includes('documentDate')) {
+    const dateColumn = listFreeColumns().find((column) => holdsDates(table, column));
+    if (dateColumn) targets[dateColumn.index] = 'documentDate';
+  }
+  for (const column of listFreeColumns()) targets[column.index] = chooseTargetOfFreeColumn(table, column);
+  return targets;
+}
