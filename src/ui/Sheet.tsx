@@ -106,13 +106,13 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps) {
       onRequestClose={panelProps.onClose}
     >
       <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable
-          role="button"
-          aria-label={t('common.closeSheet')}
-          onPress={() => panelProps.onClose()}
-          style={StyleSheet.absoluteFill}
-        />
         <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+          <Pressable
+            role="button"
+            aria-label={t('common.closeSheet')}
+            onPress={() => panelProps.onClose()}
+            style={StyleSheet.absoluteFill}
+          />
           <SheetPanel {...panelProps} />
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -122,7 +122,7 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { flex: 1, backgroundColor: colors.scrim },
-  keyboardArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  keyboardArea: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     ...contentColumn,
     flexShrink: 1,

@@ -4,9 +4,15 @@ import { countCodePoints } from '../../i18n/countCodePoints';
 import type { Translate } from '../../i18n/localization';
 import { DomainError } from '../errors/domainError';
 
+/** Pasted text can hold carriage returns, which a workbook does not keep, and NUL, at which SQLite's text functions stop. */
+function unifyControlCharacters(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replaceAll('\0', '');
+}
+
 export function createOptionalTextSchema(t: Translate, limit: number) {
   return z
     .string()
+    .overwrite(unifyControlCharacters)
     .trim()
     .refine((text) => text.length <= limit || countCodePoints(text) <= limit, {
       error: (issue) => t('common.errors.tooLong', { limit, length: countCodePoints(String(issue.input)) }),
