@@ -3,14 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { listFeedback } from '../../src/domain/feedback/feedback';
 import { getSettings } from '../../src/domain/settings/settings';
 import { renderApp } from '../support/renderApp';
+import { openSettingsScreen } from '../support/settingsActions';
 import { fillField, openTab, pressButton, pressControl } from '../support/userActions';
-
-async function openSettingsScreen(name) {
-  const services = await renderApp();
-  await openTab('Settings');
-  await pressButton(name);
-  return services;
-}
 
 describe('feedback', () => {
   // Any use of a network API fails the test: see setUpEveryTest.ts.
