@@ -63,7 +63,7 @@ export function NextNumberSheet({ nextNumber, onClosed }: NextNumberSheetProps) 
       isOpen={isOpen}
       onClose={() => setIsOpen(false)}
       onClosed={onClosed}
-      title={t('numbering.nextNumber')}
+      title={t('numbering.nextNumbers.sheetTitle')}
       footer={<Button label={t('common.save')} isBusy={setNextSerial.isPending} onPress={submitForm} />}
     >
       <SaveErrorNotice error={setNextSerial.error} />

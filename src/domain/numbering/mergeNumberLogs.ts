@@ -45,6 +45,21 @@ async function insertMissingEntries(target: RegisterTransaction, entriesJson: st
     on conflict do nothing`.execute(target);
 }
 
+/** Returns the number of entries added. */
+async function mergeEntries({ source, target }: MergeInput, control: JobControl): Promise<number> {
+  const totalCount = await countEntries(source);
+  const initialTargetCount = await countEntries(target);
+  let completedCount = 0;
+  let batch = await readBatch(source, 0);
+  while (batch?.lastRowId) {
+    await insertMissingEntries(target, batch.entriesJson);
+    completedCount = Math.min(completedCount + BATCH_SIZE, totalCount);
+    await reportProgress(control, { completedCount, totalCount });
+    batch = await readBatch(source, batch.lastRowId);
+  }
+  return (await countEntries(target)) - initialTargetCount;
+}
+
 async function mergeCounters({ source, target }: MergeInput) {
   const targetCounters = await listCounters(target);
   const sourceCounters = await listCounters(source);
@@ -59,19 +74,13 @@ async function mergeCounters({ source, target }: MergeInput) {
  * only the source has are added as lost. Category ids can differ between the two, so only codes are used.
  */
 export async function mergeNumberLogs(
-  { source, target }: MergeInput,
+  input: MergeInput,
   control: JobControl = {},
 ): Promise<{ lostCount: number }> {
-  const totalCount = await countEntries(source);
-  const initialTargetCount = await countEntries(target);
-  let completedCount = 0;
-  let batch = await readBatch(source, 0);
-  while (batch?.lastRowId) {
-    await insertMissingEntries(target, batch.entriesJson);
-    completedCount = Math.min(completedCount + BATCH_SIZE, totalCount);
-    await reportProgress(control, { completedCount, totalCount });
-    batch = await readBatch(source, batch.lastRowId);
+  try {
+    return { lostCount: await mergeEntries(input, control) };
+  } finally {
+    // A damaged source can have an unreadable log and readable counters, which still prevent repeats.
+    await mergeCounters(input);
   }
-  await mergeCounters({ source, target });
-  return { lostCount: (await countEntries(target)) - initialTargetCount };
 }

@@ -1,5 +1,4 @@
 export const numbering = {
-  nextNumber: 'Next number',
   allCategories: 'All categories',
   format: {
     title: 'Numbering format',
@@ -35,9 +34,10 @@ export const numbering = {
     sharedSequenceForced: 'Always on while the pattern has no category.',
     restartsEachYear: 'The serial starts again at 1 each year.',
     neverRestarts: 'The pattern has no year, so the serial never starts again.',
-    previewLabel: 'Next number, {{registerNo}}',
-    previewInvalid: 'Correct the pattern to see the next number.',
-    previewFailed: 'The next number could not be loaded.',
+    preview: 'Preview',
+    previewLabel: 'Preview, {{registerNo}}',
+    previewInvalid: 'Correct the pattern to see a preview.',
+    previewFailed: 'The preview could not be loaded.',
     saved: 'Numbering format saved',
   },
   nextNumbers: {
@@ -46,6 +46,7 @@ export const numbering = {
     groupTitle: { in: 'Incoming, {{year}}', out: 'Outgoing, {{year}}' },
     rowLabel: '{{registerNo}}, next number for {{categoryLabel}}, {{groupTitle}}',
     showEarlierYears: 'Show earlier years',
+    sheetTitle: 'Next number',
     serialLabel: 'Next serial',
     serialHint: 'Numbers that were already used are skipped, so none repeats.',
     saved: 'Next number saved',
@@ -53,7 +54,7 @@ export const numbering = {
       title: 'Lower the next number?',
       message:
         'Numbering goes back from {{from}} to {{to}}. Numbers in the number log are skipped. Make sure that no others were used on paper or on another phone.',
-      confirm: 'Lower',
+      confirm: 'Lower number',
     },
   },
   log: {
@@ -64,7 +65,7 @@ export const numbering = {
     allSequences: 'All sequences',
     continuousSequence: '{{categoryLabel}} (continues across years)',
     unformatted: 'Outside the format',
-    exportPdf: 'Export PDF',
+    exportPdf: 'Export',
     empty: {
       in: 'No incoming numbers yet',
       out: 'No outgoing numbers yet',

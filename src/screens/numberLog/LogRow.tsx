@@ -63,7 +63,7 @@ export const LogRow = memo(function LogRow({ line, isFirst, isLast }: LogRowProp
       <Text
         variant={isInUse ? 'detailMedium' : 'detail'}
         color={isInUse ? 'textPrimary' : 'textSecondary'}
-        numberOfLines={2}
+        numberOfLines={isInUse ? 2 : undefined}
       >
         {detail}
       </Text>
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  number: { flexShrink: 1 },
+  number: { maxWidth: '100%' },
 });

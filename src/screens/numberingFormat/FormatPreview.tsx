@@ -15,14 +15,14 @@ function Remark({ children }: { children: string }) {
   );
 }
 
-function NextNumberPreview({ format }: { format: NumberFormat }) {
+function SampleNumber({ format }: { format: NumberFormat }) {
   const { t } = useLocalization();
   const { data: registerNo, isError } = useFormatPreview(format);
   if (isError) return <Remark>{t('numbering.format.previewFailed')}</Remark>;
   if (registerNo === undefined) return null;
   return (
     <View accessible aria-label={t('numbering.format.previewLabel', { registerNo })} style={styles.preview}>
-      <Remark>{t('numbering.nextNumber')}</Remark>
+      <Remark>{t('numbering.format.preview')}</Remark>
       <NumberStamp registerNo={registerNo} appearance="preview" />
     </View>
   );
@@ -33,11 +33,7 @@ export function FormatPreview({ format }: { format: NumberFormat | undefined }) 
   const { t } = useLocalization();
   return (
     <View style={styles.container}>
-      {format ? (
-        <NextNumberPreview format={format} />
-      ) : (
-        <Remark>{t('numbering.format.previewInvalid')}</Remark>
-      )}
+      {format ? <SampleNumber format={format} /> : <Remark>{t('numbering.format.previewInvalid')}</Remark>}
     </View>
   );
 }

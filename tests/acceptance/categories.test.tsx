@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+
+import { updateCategory } from '../../src/domain/categories/categories';
+import { createAdmCategory } from '../support/numberingSetup';
+import { openSettingsScreen, toggleSwitch } from '../support/settingsActions';
+import { createTestServices } from '../support/testServices';
+import { fillField, findDialog, pressButton } from '../support/userActions';
+
+async function submitNewCategory(code: string, name: string) {
+  await pressButton('Add category');
+  await fillField('Code', code);
+  await fillField('Name', name);
+  await pressButton('Save');
+}
+
+function findRow(name: string) {
+  return screen.findByRole('button', { name });
+}
+
+test('an added category appears in the list', async () => {
+  await openSettingsScreen('Categories');
+
+  await submitNewCategory('fin', 'Finance');
+
+  expect(await findRow('FIN · Finance')).toBeOnTheScreen();
+});
+
+test('a code that is taken gets an error that names its category', async () => {
+  await openSettingsScreen('Categories');
+
+  await submitNewCategory('GEN', 'Genealogy');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^GEN is already the code of “General”/);
+});
+
+test('a failed save says why and keeps the text', async () => {
+  const services = await openSettingsScreen('Categories');
+  services.disk.isFull = true;
+
+  await submitNewCategory('FIN', 'Finance');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/out of storage/);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Finance');
+});
+
+test('closing the sheet with typed text asks first', async () => {
+  await openSettingsScreen('Categories');
+  await pressButton('Add category');
+  await fillField('Name', 'Finance');
+
+  await pressButton('Dismiss');
+
+  expect(await findDialog()).toHaveTextContent(/Discard changes\?/);
+});
+
+test('a category can be renamed', async () => {
+  await openSettingsScreen('Categories');
+
+  await pressButton('GEN · General');
+  await fillField('Name', 'Correspondence');
+  await pressButton('Save');
+
+  expect(await findRow('GEN · Correspondence')).toBeOnTheScreen();
+});
+
+test('a category can be deactivated', async () => {
+  const services = await createTestServices();
+  await createAdmCategory(services);
+  await openSettingsScreen('Categories', services);
+
+  await pressButton('ADM · Administration');
+  await toggleSwitch('Active');
+  await pressButton('Save');
+
+  expect(await findRow('ADM · Administration, deactivated')).toBeOnTheScreen();
+});
+
+test('a category can be reactivated', async () => {
+  const services = await createTestServices();
+  const categoryId = await createAdmCategory(services);
+  await updateCategory(services, { categoryId, name: 'Administration', isActive: false });
+  await openSettingsScreen('Categories', services);
+
+  await pressButton('ADM · Administration, deactivated');
+  await toggleSwitch('Active');
+  await pressButton('Save');
+
+  expect(await findRow('ADM · Administration')).toBeOnTheScreen();
+});
+
+test('the last active category cannot be deactivated, and says why', async () => {
+  await openSettingsScreen('Categories');
+
+  await pressButton('GEN · General');
+
+  expect(await screen.findByRole('switch', { name: 'Active' })).toHaveProp('disabled', true);
+  expect(screen.getByText(/^The last active category cannot be deactivated/)).toBeOnTheScreen();
+});
