@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import { describeError } from '../../domain/errors/domainError';
 import type { ExportFile } from '../../domain/exports/exportFile';
 import { useLocalization } from '../../i18n/useLocalization';
+import { useToday } from '../../queries/useToday';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
@@ -44,6 +45,7 @@ function ExportFailure({ error, onRetry, onClose }: ExportFailureProps) {
 function ExportResult({ exportFile, onClose }: { exportFile: ExportFile; onClose: () => void }) {
   const localization = useLocalization();
   const { t } = localization;
+  const today = useToday();
   const { openFile, shareFile } = useExportFileActions();
   const title = t('exporting.job.finishedTitle');
   useAnnouncement(title);
@@ -52,7 +54,7 @@ function ExportResult({ exportFile, onClose }: { exportFile: ExportFile; onClose
       <Card>
         <ListRow
           title={exportFile.title}
-          subtitle={describeExportFile(localization, exportFile)}
+          subtitle={describeExportFile(localization, exportFile, today)}
           leading={<IconTile glyph={EXPORT_FORMAT_ICONS[exportFile.format]} size="medium" />}
         />
       </Card>

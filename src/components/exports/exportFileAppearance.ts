@@ -2,7 +2,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Table from 'lucide-react-native/icons/table';
 
-import { getLocalDate } from '../../domain/dates/calendarDates';
+import { getLocalDate, getYear, type CalendarDate } from '../../domain/dates/calendarDates';
 import type { ExportFile, ExportFormat } from '../../domain/exports/exportFile';
 import type { Localization } from '../../i18n/localization';
 import type { IconGlyph } from '../../ui/Icon';
@@ -14,12 +14,17 @@ export const EXPORT_FORMAT_ICONS: Record<ExportFormat, IconGlyph> = {
 };
 
 /** For example "PDF · 41 records · 1.2 MB · 2 Mar". */
-export function describeExportFile(localization: Localization, exportFile: ExportFile): string {
-  const { t, formatByteCount, formatDayAndMonth } = localization;
+export function describeExportFile(
+  localization: Localization,
+  exportFile: ExportFile,
+  today: CalendarDate,
+): string {
+  const { t, formatByteCount, formatDate, formatDayAndMonth } = localization;
+  const date = getLocalDate(exportFile.createdAt);
   return t('exporting.history.details', {
     format: t(`exporting.formats.${exportFile.format}`),
     records: t('common.recordCount', { count: exportFile.recordCount }),
     size: formatByteCount(exportFile.byteCount),
-    date: formatDayAndMonth(getLocalDate(exportFile.createdAt)),
+    date: getYear(date) === getYear(today) ? formatDayAndMonth(date) : formatDate(date),
   });
 }

@@ -47,6 +47,7 @@ export const exporting = {
     details: '{{format}} · {{records}} · {{size}} · {{date}}',
     rowLabel: '{{title}}, {{details}}',
     shareLabel: 'Share {{title}}',
+    showOlder: 'Show older files',
     deleteTitle: 'Delete this file?',
     deleteMessage: '“{{title}}” will be removed from this phone. Your records are not affected.',
     deleted: 'File deleted',
@@ -58,7 +59,7 @@ export const exporting = {
     failedTitle: 'The file was not created',
     failed: 'Something went wrong and nothing was saved. Your records are unchanged.',
     finishedTitle: 'Your file is ready',
-    finishedMessage: 'It is also kept in the history on the Export tab.',
+    finishedMessage: 'It stays in the Export tab’s history.',
   },
   errors: {
     fileMissing: 'This file is no longer on the phone. Delete it from the history and create it again.',

@@ -38,7 +38,7 @@ export function DateRangeRow({ range: { from, to }, onChange }: DateRangeProps) 
   const { t } = useLocalization();
   return (
     <View style={[rowStyles.row, styles.row]}>
-      <Text>{t('exporting.dates')}</Text>
+      <Text style={styles.label}>{t('exporting.dates')}</Text>
       <View style={styles.dates}>
         <DateButton
           name={t('exporting.firstDate')}
@@ -60,6 +60,7 @@ export function DateRangeRow({ range: { from, to }, onChange }: DateRangeProps) 
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0, paddingVertical: spacing.xs },
+  label: { paddingVertical: 6 },
   dates: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeExportFile, EXPORT_FORMAT_ICONS } from '../../components/exports/exportFileAppearance';
 import { useExportFileActions } from '../../components/exports/useExportFileActions';
 import { useConfirmation, useErrorDialog } from '../../components/useDialogs';
+import type { CalendarDate } from '../../domain/dates/calendarDates';
 import type { ExportFile } from '../../domain/exports/exportFile';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useDeleteExportFile } from '../../queries/exports';
@@ -18,7 +19,7 @@ import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useSheet } from '../../ui/useSheet';
 
-export function ExportFileRow({ exportFile }: { exportFile: ExportFile }) {
+export function ExportFileRow({ exportFile, today }: { exportFile: ExportFile; today: CalendarDate }) {
   const localization = useLocalization();
   const { t } = localization;
   const sheet = useSheet();
@@ -28,7 +29,7 @@ export function ExportFileRow({ exportFile }: { exportFile: ExportFile }) {
   const deletion = useDeleteExportFile();
   const { openFile, shareFile } = useExportFileActions();
   const { title } = exportFile;
-  const details = describeExportFile(localization, exportFile);
+  const details = describeExportFile(localization, exportFile, today);
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({

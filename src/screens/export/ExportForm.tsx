@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { ExportJobSheet } from '../../components/exports/ExportJobSheet';
 import { useExportJob } from '../../components/exports/useExportJob';
 import { QueryContent } from '../../components/QueryContent';
-import { getEnclosingRange, type DateRange } from '../../domain/dates/calendarDates';
+import { getEnclosingRange, type CalendarDate, type DateRange } from '../../domain/dates/calendarDates';
 import type { ExportFormat } from '../../domain/exports/exportFile';
 import { exportRecords } from '../../domain/exports/exportRecords';
 import { APPENDIX_PHOTO_LIMIT } from '../../domain/pdf/pdfLimits';
 import { DIRECTIONS, type Direction, type RecordStatus } from '../../domain/records/record';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useExportPlan } from '../../queries/exports';
-import { useToday } from '../../queries/useToday';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -21,9 +20,8 @@ import { DatePresetRow, DateRangeRow } from './DateRangeControls';
 import { CategoryRow, FormatRow, StatusesRow } from './ExportOptionRows';
 import { ExportPlanSummary } from './ExportPlanSummary';
 
-export function ExportForm() {
+export function ExportForm({ today }: { today: CalendarDate }) {
   const { t } = useLocalization();
-  const today = useToday();
   const exportJob = useExportJob();
   const [direction, setDirection] = useState<Direction | undefined>('in');
   const [chosenRange, setChosenRange] = useState<DateRange>();
