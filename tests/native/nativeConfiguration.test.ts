@@ -8,6 +8,9 @@ import { dependencies } from '../../package.json';
 import { NATIVE_STRINGS } from '../../plugins/nativeStrings';
 import { typography } from '../../src/ui/tokens';
 
+// The tokens read only the platform's name.
+jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
+
 const PROJECT_FILES = ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins', 'src/ui/colors.ts'];
 const MAIN_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const RELEASE_MANIFEST = 'android/app/src/release/AndroidManifest.xml';

@@ -14,10 +14,12 @@ import type { Translate } from '../../../src/i18n/localization';
 
 const FIRST_LOAD_TIMEOUT_MS = 240_000;
 
-export interface PreviewFixtures {
+interface PreviewFixtures {
   /** The very stand-ins that the page calls: seed through them, set their controls or replace a method. */
   services: NodeServices & RegisterServices;
   t: Translate;
+  /** The port of this test's own stand-in server. */
+  standInPort: number;
   /** Loads the app, or loads it again, and waits until its splash screen is hidden. */
   launchApp: () => Promise<void>;
 }
@@ -52,17 +54,21 @@ export const test = baseTest.extend<PreviewFixtures>({
 
   t: ({ services }, provide) => provide(services.localization.t),
 
-  async launchApp({ page, services }, provide) {
+  async standInPort({ services }, provide) {
     const server = await startStandInServer({
       port: 0,
       allowedOrigin: PREVIEW_ORIGIN,
       createDevice: () => ({ services, isClockFixed: true }),
     });
+    await provide(server.port);
+    server.close();
+  },
+
+  async launchApp({ page, services, standInPort }, provide) {
     await provide(async () => {
       services.system.isSplashScreenVisible = true;
-      await Promise.all([waitForBundle(page), page.goto(`/app.html?standInPort=${server.port}`)]);
+      await Promise.all([waitForBundle(page), page.goto(`/app.html?standInPort=${standInPort}`)]);
       await expect.poll(() => services.system.isSplashScreenVisible, { timeout: 60_000 }).toBe(false);
     });
-    server.close();
   },
 });

@@ -1,0 +1,25 @@
+import { once } from 'node:events';
+
+import { expect } from '@playwright/test';
+import { WebSocket } from 'ws';
+
+import { getDatabasePath } from '../../src/domain/register/registerDirectories';
+import { test } from '../support/browser/previewTest';
+
+test('the stand-in server refuses a page of another origin', async ({ standInPort }) => {
+  const socket = new WebSocket(`ws://127.0.0.1:${standInPort}`, { origin: 'http://localhost:1' });
+
+  await expect(once(socket, 'open')).rejects.toThrow('401');
+});
+
+test('the stand-in server serves no file without the token of a page', async ({
+  request,
+  services,
+  standInPort,
+}) => {
+  const path = getDatabasePath(services.registerDirectory);
+
+  const response = await request.get(`http://127.0.0.1:${standInPort}/unknown-token/${path}`);
+
+  expect(response.status()).toBe(404);
+});
