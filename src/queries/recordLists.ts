@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { listHandlers } from '../domain/lists/handlers';
@@ -59,15 +59,16 @@ export function useRecordPages(filter: RecordFilter) {
   };
 }
 
-export function useRecordCount(filter: RecordFilter, { isEnabled = true } = {}) {
-  return useRegisterQuery(['recordCount', filter], ({ database }) => countRecords(database, filter), {
-    enabled: isEnabled,
-  });
+export function useRecordCount(
+  filter: RecordFilter,
+  options?: Pick<UseQueryOptions<number>, 'enabled' | 'placeholderData'>,
+) {
+  return useRegisterQuery(['recordCount', filter], ({ database }) => countRecords(database, filter), options);
 }
 
 /** The number of records in the whole list. Undefined until it is known. */
 export function useListTotal({ data, hasNextPage, hasLoadedRows }: RecordPagesQuery): number | undefined {
-  const count = useRecordCount(data?.filter ?? {}, { isEnabled: hasLoadedRows && hasNextPage });
+  const count = useRecordCount(data?.filter ?? {}, { enabled: hasLoadedRows && hasNextPage });
   if (!hasLoadedRows) return undefined;
   return hasNextPage ? count.data : data?.records.length;
 }

@@ -5,6 +5,7 @@ import { buildAppLink } from '../../src/domain/links/appLinks';
 import { updateRecord } from '../../src/domain/records/updateRecord';
 import { voidRecord } from '../../src/domain/records/voidRecord';
 import type { RegisterServices } from '../../src/domain/register/registerServices';
+import type { Translate } from '../../src/i18n/localization';
 import {
   fillField,
   getControl,
@@ -15,13 +16,18 @@ import {
 } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
 import { interceptSql } from '../support/browser/sqlFaults';
-import { createNumberedRecords } from '../support/listFixtures';
+import { insertLetters } from '../support/listFixtures';
 import { createIncomingRecord } from '../support/recordBuilders';
 
 const LIST_PAGE_SQL = /"photoCount"/;
 
 function longPressRow(page: Page, name: RegExp) {
   return getControl(page, 'button', name).click({ delay: 800 });
+}
+
+async function openOverview(page: Page, t: Translate) {
+  await pressButton(page, t('overview.title'));
+  await page.getByText(t('overview.perMonth')).waitFor();
 }
 
 async function createLongestRecords(services: RegisterServices) {
@@ -64,7 +70,7 @@ test('first launch', async ({ page, launchApp, capture, t }) => {
   await openTab(page, t('common.tabs.search'));
   await capture('search-no-records');
   await openTab(page, t('common.tabs.ledger'));
-  await pressButton(page, t('overview.title'));
+  await openOverview(page, t);
   await capture('overview-empty');
   await pressButton(page, t('overview.figure', { name: t('common.overdue'), count: 0 }));
   await capture('record-list-empty');
@@ -109,7 +115,7 @@ test('selection', async ({ page, services, launchApp, capture, t }) => {
   await capture('selection');
   await pressButton(page, t('ledger.selection.setLocation'));
   await capture('selection-location');
-  await getControl(page, 'button', t('common.closeSheet')).click({ position: { x: 8, y: 8 } });
+  await page.keyboard.press('Escape');
   await getControl(page, 'checkbox', /^Lease renewal/).click();
   await pressButton(page, t('ledger.selection.setStatus'));
   await capture('selection-status');
@@ -139,7 +145,7 @@ test('search', async ({ page, services, launchApp, capture, t }) => {
 test('overview and archive', async ({ page, services, launchApp, capture, t }) => {
   await seedSampleData(services);
   await launchApp();
-  await pressButton(page, t('overview.title'));
+  await openOverview(page, t);
   await capture('overview');
   await pressButton(page, t('archive.browse'));
   await capture('archive-locations');
@@ -148,13 +154,13 @@ test('overview and archive', async ({ page, services, launchApp, capture, t }) =
 });
 
 test('large overview', async ({ page, services, launchApp, capture, t }) => {
-  await createNumberedRecords(services, 12_000, (index) => ({
+  await insertLetters(services, 12_000, (index) => ({
     handler: `Handler ${index % 9}`,
     documentDate: `2026-0${(index % 3) + 1}-05`,
     deadline: index % 4 === 0 ? '2026-03-10' : null,
   }));
   await launchApp();
-  await pressButton(page, t('overview.title'));
+  await openOverview(page, t);
   await capture('overview-large');
   await pressButton(page, t('archive.browse'));
   await capture('archive-locations-empty');
@@ -178,7 +184,7 @@ test('longest text', async ({ page, services, launchApp, capture, t }) => {
   await fillField(page, t('search.fieldLabel'), 'budget gen-0004 stack');
   await capture('search-longest');
   await openTab(page, t('common.tabs.ledger'));
-  await pressButton(page, t('overview.title'));
+  await openOverview(page, t);
   await capture('overview-longest');
   await pressButton(page, t('archive.browse'));
   await capture('archive-locations-longest');

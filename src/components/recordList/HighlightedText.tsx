@@ -1,4 +1,4 @@
-import { splitByMatches, trimToFirstMatch } from '../../domain/search/textSegments';
+import { splitByMatches, shortenContext } from '../../domain/search/textSegments';
 import { Text, type TextProps } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 
@@ -8,21 +8,16 @@ interface HighlightedTextProps extends TextProps {
   words?: readonly string[];
   /** Shown before the text, and never highlighted. */
   prefix?: string;
-  /** Drops all but this many characters before the first match, so that `numberOfLines` cannot hide it. */
-  leadLength?: number;
+  /** Keeps only this many characters on each side of a match. */
+  contextLength?: number;
 }
 
-export function HighlightedText({
-  text,
-  words,
-  prefix,
-  leadLength = Infinity,
-  ...textProps
-}: HighlightedTextProps) {
+export function HighlightedText({ text, words, prefix, contextLength, ...textProps }: HighlightedTextProps) {
   const styles = useStyles();
   if (!words) return <Text {...textProps}>{text}</Text>;
   const { variant, isStruckThrough } = textProps;
-  const segments = trimToFirstMatch(splitByMatches(text, words), leadLength);
+  const allSegments = splitByMatches(text, words);
+  const segments = contextLength ? shortenContext(allSegments, contextLength) : allSegments;
   return (
     <Text {...textProps}>
       {prefix}

@@ -13,7 +13,7 @@ import { OverdueChip, StatusChip, VoidedChip } from '../StatusChip';
 import { describeMatchedField } from './describeRecord';
 import { HighlightedText } from './HighlightedText';
 
-const MATCH_LEAD_LENGTH = 20;
+const MATCH_CONTEXT_LENGTH = 24;
 
 interface RecordSummaryProps {
   record: RecordListItem;
@@ -37,7 +37,7 @@ export function RecordSummary({ record, today, dateText, words, matchedLines }: 
           variant="numberSmall"
           color={isRecordVoided ? 'textTertiary' : 'accent'}
           isStruckThrough={isRecordVoided}
-          style={styles.number}
+          style={styles.fill}
         />
         <View style={styles.date}>
           {hasPhotos && <Icon glyph={Paperclip} size={13} color="textTertiary" />}
@@ -61,7 +61,7 @@ export function RecordSummary({ record, today, dateText, words, matchedLines }: 
           variant="detail"
           color={isRecordVoided ? 'textTertiary' : 'textSecondary'}
           numberOfLines={words ? undefined : 1}
-          style={styles.organization}
+          style={[styles.fill, !words && styles.truncatedOrganization]}
         />
         <View style={styles.chips}>
           {isOverdue(record, today) && <OverdueChip />}
@@ -74,10 +74,10 @@ export function RecordSummary({ record, today, dateText, words, matchedLines }: 
           prefix={describeMatchedField(t, line)}
           text={line.text}
           words={words}
-          leadLength={MATCH_LEAD_LENGTH}
+          contextLength={MATCH_CONTEXT_LENGTH}
           variant="caption"
           color="textSecondary"
-          numberOfLines={3}
+          numberOfLines={4}
         />
       ))}
     </View>
@@ -87,8 +87,8 @@ export function RecordSummary({ record, today, dateText, words, matchedLines }: 
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
-  number: { flexGrow: 1, flexShrink: 1 },
+  fill: { flexGrow: 1, flexShrink: 1 },
   date: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  organization: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  truncatedOrganization: { flexBasis: 104 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6, marginLeft: 'auto' },
 });

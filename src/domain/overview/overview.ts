@@ -46,10 +46,6 @@ export interface Overview {
   months: MonthVolume[];
 }
 
-async function getFigure(database: RegisterDatabase, filter: RecordFilter): Promise<Figure> {
-  return { count: await countRecords(database, filter), filter };
-}
-
 function countByHandler(database: RegisterDatabase, filter: RecordFilter) {
   return selectRecords(database, filter)
     .select(({ fn }) => ['handler', fn.countAll<number>().as('count')])
@@ -71,24 +67,33 @@ async function listWorkloads(database: RegisterDatabase, today: CalendarDate): P
   }));
 }
 
-async function getMonthVolume(database: RegisterDatabase, date: CalendarDate): Promise<MonthVolume> {
-  const dateRange = getEnclosingRange(date, 'month');
-  const counts = {
-    in: await countRecords(database, { direction: 'in', dateRange }),
-    out: await countRecords(database, { direction: 'out', dateRange }),
-  };
-  return { dateRange, counts };
+async function listMonthVolumes(database: RegisterDatabase, today: CalendarDate): Promise<MonthVolume[]> {
+  const getMonthRange = (index: number) =>
+    getEnclosingRange(addMonths(today, index + 1 - CHART_MONTH_COUNT), 'month');
+  const chartRange = { from: getMonthRange(0).from, to: getEnclosingRange(today, 'month').to };
+  const rows = await selectRecords(database, { dateRange: chartRange })
+    .select(({ fn }) => ['direction', fn.countAll<number>().as('count')])
+    .select(sql<string>`date(documentDate, 'start of month')`.as('firstDate'))
+    .groupBy(['direction', 'firstDate'])
+    .execute();
+  return Array.from({ length: CHART_MONTH_COUNT }, (_, index) => {
+    const dateRange = getMonthRange(index);
+    const getCount = (direction: Direction) =>
+      rows.find((row) => row.direction === direction && row.firstDate === dateRange.from)?.count ?? 0;
+    return { dateRange, counts: { in: getCount('in'), out: getCount('out') } };
+  });
 }
 
 export async function getOverview(database: RegisterDatabase, today: CalendarDate): Promise<Overview> {
-  const monthDates = Array.from({ length: CHART_MONTH_COUNT }, (_, index) =>
-    addMonths(today, index + 1 - CHART_MONTH_COUNT),
-  );
+  const workloads = await listWorkloads(database, today);
+  const overdueCount = workloads.reduce((total, workload) => total + workload.overdueCount, 0);
+  const openCount = workloads.reduce((total, workload) => total + workload.open.count, 0);
+  const dueSoonFilter = { dueRange: { from: today, to: addDays(today, DUE_SOON_DAY_COUNT) } };
   return {
-    overdue: await getFigure(database, createOverdueFilter(today)),
-    dueSoon: await getFigure(database, { dueRange: { from: today, to: addDays(today, DUE_SOON_DAY_COUNT) } }),
-    open: await getFigure(database, OPEN_FILTER),
-    workloads: await listWorkloads(database, today),
-    months: await Promise.all(monthDates.map((date) => getMonthVolume(database, date))),
+    overdue: { count: overdueCount, filter: createOverdueFilter(today) },
+    dueSoon: { count: await countRecords(database, dueSoonFilter), filter: dueSoonFilter },
+    open: { count: openCount, filter: OPEN_FILTER },
+    workloads,
+    months: await listMonthVolumes(database, today),
   };
 }

@@ -43,14 +43,15 @@ export function splitByMatches(text: string, words: readonly string[]): TextSegm
   return segments;
 }
 
-/** Drops the start of a long text, so that its first match is within `leadLength` characters of the start. */
-export function trimToFirstMatch(segments: TextSegment[], leadLength: number): TextSegment[] {
-  const [lead, ...otherSegments] = segments;
-  if (!lead || lead.isMatch || otherSegments.length === 0) return segments;
-  const characters = lead.text.match(CHARACTER) ?? [];
-  if (characters.length <= leadLength) return segments;
-  return [
-    { text: `…${characters.slice(-leadLength).join('').trimStart()}`, isMatch: false },
-    ...otherSegments,
-  ];
+/** Replaces the text that is more than `contextLength` characters from a match with an ellipsis. */
+export function shortenContext(segments: TextSegment[], contextLength: number): TextSegment[] {
+  return segments.map((segment, index) => {
+    const characters = segment.text.match(CHARACTER) ?? [];
+    const headLength = index === 0 ? 0 : contextLength;
+    const tailLength = index === segments.length - 1 ? 0 : contextLength;
+    if (segment.isMatch || characters.length <= headLength + tailLength) return segment;
+    const head = characters.slice(0, headLength).join('');
+    const tail = characters.slice(characters.length - tailLength).join('');
+    return { text: `${head.trimEnd()}…${tail.trimStart()}`, isMatch: false };
+  });
 }

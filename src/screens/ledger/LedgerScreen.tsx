@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData } from '@tanstack/react-query';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -27,7 +28,9 @@ export function LedgerScreen() {
   const [filters, setFilters] = useState<LedgerFilters>({});
   const list = useRecordPages(toRecordFilter(direction, filters, today));
   const overdueCount = useRecordCount(toRecordFilter('in', { ...filters, isOverdueOnly: true }, today), {
-    isEnabled: list.hasLoadedRows,
+    enabled: list.hasLoadedRows,
+    // The pill would otherwise lose its count, and its width, for a moment.
+    placeholderData: keepPreviousData,
   });
   const isLedgerEmpty = list.data?.records.length === 0 && !isNarrowed(list.data.filter);
 
@@ -63,7 +66,7 @@ export function LedgerScreen() {
               direction={direction}
               filters={filters}
               overdueCount={overdueCount.data}
-              onChange={(changes) => setFilters({ ...filters, ...changes })}
+              onChange={(changes) => setFilters((current) => ({ ...current, ...changes }))}
             />
           )}
         </>
