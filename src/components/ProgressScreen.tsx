@@ -18,10 +18,10 @@ interface ProgressScreenProps {
 export function ProgressScreen({ icon, title, progress, onCancel }: ProgressScreenProps) {
   const { t } = useLocalization();
   const description = progress
-    ? t('backup.percentage', {
+    ? t('common.percentage', {
         percentage: Math.floor((100 * progress.completedCount) / progress.totalCount),
       })
-    : t('backup.pleaseWait');
+    : t('common.keepAppOpen');
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <IconTile glyph={icon} size="large" />

@@ -52,8 +52,8 @@ function RestoreConfirmation({ restore, source, preview }: RestoreProps & { prev
     <ScrollScreen footer={footer}>
       <RestoreFailureNotice error={restore.commit.error} />
       <Message icon={ShieldCheck} tone="success" title={title} description={t('backup.restore.verified')} />
-      <RestoreComparison preview={preview} sourceName={t(`backup.restore.sources.${source}.name`)} />
       <LossWarning preview={preview} />
+      <RestoreComparison preview={preview} sourceName={t(`backup.restore.sources.${source}.name`)} />
       <RestoreAssurances />
     </ScrollScreen>
   );

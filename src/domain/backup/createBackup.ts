@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { DateTime } from 'luxon';
 
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
 import { joinPath, TEMPORARY_DIRECTORY, type StoragePath } from '../../services/files';
@@ -33,14 +32,6 @@ export interface BackupFile extends SnapshotState {
   summary: RegisterSummary;
   /** Attachments whose photo is not on this phone, and so not in the backup. */
   missingPhotoCount: number;
-}
-
-function getBackupFileName(createdAt: string) {
-  const localTime = DateTime.fromISO(createdAt).toFormat('HHmmss', {
-    locale: 'en-US',
-    numberingSystem: 'latn',
-  });
-  return `register-backup-${getLocalDate(createdAt)}-${localTime}.sqlar`;
 }
 
 async function requireSpaceForBackup(services: RegisterServices) {
@@ -84,7 +75,7 @@ async function writeArchive(
 async function writeBackup(services: RegisterServices, control: JobControl): Promise<BackupFile> {
   const { clock, database, files, sqlite } = services;
   const createdAt = getCurrentInstant(clock);
-  const name = getBackupFileName(createdAt);
+  const name = `register-backup-${getLocalDate(createdAt)}.sqlar`;
   const path = joinPath(BACKUP_DIRECTORY, name);
   await files.createDirectory(BACKUP_DIRECTORY);
   await sql`vacuum into ${sqlite.getSystemPath(path)}`.execute(database);

@@ -1,7 +1,5 @@
 export const backup = {
   title: 'Backup and restore',
-  percentage: '{{percentage, number}}%',
-  pleaseWait: 'Keep the app open.',
   status: {
     action: 'Back up',
     never: 'No backup yet',
@@ -119,7 +117,7 @@ export const backup = {
   },
   errors: {
     foreign:
-      'This file is not a backup from this app. Choose a file named like register-backup-2026-03-18-094100.sqlar.',
+      'This file is not a backup from this app. Choose a file named like register-backup-2026-03-18.sqlar.',
     truncated: 'This backup is incomplete: its end is missing. Copy or download it again.',
     altered: 'This backup was changed or damaged after it was made. Choose another copy.',
     newer: 'This backup was made by a newer version of the app. Update the app, then try again.',

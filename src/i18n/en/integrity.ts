@@ -18,7 +18,7 @@ export const integrity = {
   results: {
     clean: { title: 'No problems found', description: 'Your records, numbers and photos are in order.' },
     repaired: { title: 'All problems repaired', description: 'You do not need to do anything.' },
-    unresolved: { title: 'Some problems need you', description: 'Each one below says what to do.' },
+    unresolved: { title: 'Problems found', description: 'Each one below says what to do.' },
   },
   unresolved: 'Needs your attention',
   repaired: 'Repaired',

@@ -106,6 +106,9 @@ export function SaveBackupStep({ backupFile, onSaved }: { backupFile: BackupFile
         title={t('backup.save.title')}
         description={t('backup.save.description')}
       />
+      {missingPhotoCount > 0 && (
+        <Notice tone="warning" message={t('backup.save.missingPhotos', { count: missingPhotoCount })} />
+      )}
       <Card>
         <ListRow
           leading={<IconTile glyph={FileArchive} size="medium" />}
@@ -114,9 +117,6 @@ export function SaveBackupStep({ backupFile, onSaved }: { backupFile: BackupFile
         />
       </Card>
       <Notice icon={LockOpen} message={t('backup.save.notEncrypted')} />
-      {missingPhotoCount > 0 && (
-        <Notice tone="warning" message={t('backup.save.missingPhotos', { count: missingPhotoCount })} />
-      )}
     </ScrollScreen>
   );
 }

@@ -1,0 +1,134 @@
+import { addTestExport } from '../../../tests/support/backupExports';
+import {
+  ANY_AGE,
+  damageRootPage,
+  executeScript,
+  seedSmallRegister,
+} from '../../../tests/support/backupFixtures';
+import { createIncomingRecord } from '../../../tests/support/recordBuilders';
+import { createTestServices, restartTestServices } from '../../../tests/support/testServices';
+import { joinPath } from '../../services/files';
+import { JobCancelledError } from '../jobs/jobControl';
+import { updateRecord } from '../records/updateRecord';
+import { getDatabasePath } from '../register/registerDirectories';
+import { checkData } from './checkData';
+
+async function createRegister() {
+  const services = await createTestServices();
+  const { record, attachments } = await seedSmallRegister(services);
+  const exportFile = await addTestExport(services);
+  const getPath = (relativePath: string) => joinPath(services.registerDirectory, relativePath);
+  const databasePath = getDatabasePath(services.registerDirectory);
+  return {
+    services,
+    record,
+    databasePath,
+    photoPath: getPath(attachments[0].filePath),
+    thumbnailPath: getPath(attachments[0].thumbnailPath),
+    exportPath: getPath(exportFile.filePath),
+    strayPath: getPath('photos/stray.jpg'),
+    runScript: (script: string) => executeScript(services, databasePath, script),
+  };
+}
+
+type Register = Awaited<ReturnType<typeof createRegister>>;
+
+/** Points an index at another column, so that its entries no longer match the table. */
+const MISMATCH_INDEX = `pragma writable_schema = on;
+  update sqlite_schema set sql = 'create index historyByRecord on recordHistory (kind)' where name = 'historyByRecord'`;
+
+test('finds nothing in an intact register', async () => {
+  const { services, record } = await createRegister();
+  await updateRecord(services, { recordId: record.id, input: {}, numberChange: { kind: 'renumber' } });
+
+  expect(await checkData(services, ANY_AGE)).toEqual([]);
+});
+
+test.each<[string, (register: Register) => unknown]>([
+  ['damagedIndex', ({ runScript }) => runScript(MISMATCH_INDEX)],
+  ['unloggedNumber', ({ runScript }) => runScript('delete from numberLog where serial = 2')],
+  [
+    'staleSearchText',
+    ({ runScript }) => runScript("update records set searchText = '' where registrationOrder = 2"),
+  ],
+  ['missingThumbnail', ({ services, thumbnailPath }) => services.files.deletePath(thumbnailPath)],
+  ['missingExport', ({ services, exportPath }) => services.files.deletePath(exportPath)],
+  ['unreferencedFile', ({ services, strayPath }) => services.files.writeBytes(strayPath, new Uint8Array(1))],
+])('repairs %s, so that a second check is clean', async (kind, introduceProblem) => {
+  const register = await createRegister();
+  await introduceProblem(register);
+  const services = await restartTestServices(register.services);
+
+  expect(await checkData(services, ANY_AGE)).toMatchObject([{ kind, count: 1, isRepaired: true }]);
+  expect(await checkData(services, ANY_AGE)).toEqual([]);
+});
+
+test('a repaired number log continues after the repaired number', async () => {
+  const { services, runScript } = await createRegister();
+  runScript('delete from numberLog; delete from serialCounters');
+
+  await checkData(services, ANY_AGE);
+
+  expect((await createIncomingRecord(services)).registerNo).toBe('IN-2026-GEN-0004');
+});
+
+test('names the record of a missing photo', async () => {
+  const { services, record, photoPath } = await createRegister();
+  await services.files.deletePath(photoPath);
+
+  expect(await checkData(services, ANY_AGE)).toMatchObject([
+    { kind: 'missingPhoto', isRepaired: false, records: [{ id: record.id }] },
+  ]);
+});
+
+test('reports a photo from which no thumbnail can be made', async () => {
+  const { services, photoPath, thumbnailPath } = await createRegister();
+  await services.files.deletePath(thumbnailPath);
+  await services.files.writeBytes(photoPath, new Uint8Array(10));
+
+  expect(await checkData(services, ANY_AGE)).toMatchObject([{ kind: 'unreadablePhoto', isRepaired: false }]);
+});
+
+test('reports a number that the log gives to another record', async () => {
+  const { services, record, runScript } = await createRegister();
+  runScript("update numberLog set recordId = 'other' where serial = 1");
+
+  expect(await checkData(services, ANY_AGE)).toMatchObject([
+    { kind: 'conflictingNumber', isRepaired: false, records: [{ id: record.id }] },
+  ]);
+});
+
+test('reports a row whose record is gone', async () => {
+  const { services, runScript } = await createRegister();
+  runScript('delete from records where registrationOrder = 2');
+
+  expect(await checkData(services, ANY_AGE)).toMatchObject([{ kind: 'brokenReference', isRepaired: false }]);
+});
+
+test('keeps an unreferenced file that is newer than the age limit', async () => {
+  const { services, strayPath } = await createRegister();
+  await services.files.writeBytes(strayPath, new Uint8Array(1));
+
+  await checkData(services, { modifiedBeforeMs: 0 });
+
+  expect(await services.files.getInfo(strayPath)).not.toBeNull();
+});
+
+test('deletes no file when a table is damaged', async () => {
+  const { services, databasePath, strayPath } = await createRegister();
+  await services.files.writeBytes(strayPath, new Uint8Array(1));
+  damageRootPage(services, databasePath, 'attachments');
+
+  const findings = await checkData(await restartTestServices(services), ANY_AGE);
+
+  expect(findings).toMatchObject([{ kind: 'damagedDatabase', isRepaired: false }]);
+  expect(await services.files.getInfo(strayPath)).not.toBeNull();
+});
+
+test('stops when cancelled', async () => {
+  const { services } = await createRegister();
+
+  await expect(checkData(services, ANY_AGE, { signal: AbortSignal.abort() })).rejects.toThrow(
+    JobCancelledError,
+  );
+});

@@ -1,0 +1,33 @@
+import { commitRestore } from '../../src/domain/restore/commitRestore';
+import { listReplacedData, stageReplacedData } from '../../src/domain/restore/replacedData';
+import { createBackupBytes, restoreBackupBytes, seedSmallRegister } from '../support/backupFixtures';
+import { expectAtomicUnderFaults, FAULT_MODES, type FaultScenario } from '../support/faultScenario';
+import { createIncomingRecord } from '../support/recordBuilders';
+import { restartTestServices } from '../support/testServices';
+
+/** A restore has several hundred operations, and each one costs a restore and a restart. */
+const TIMEOUT_MS = 600_000;
+
+const restoreScenario: FaultScenario = async (template) => {
+  await seedSmallRegister(template);
+  const bytes = await createBackupBytes(template);
+  await createIncomingRecord(template, { title: 'After the backup' });
+  return (services) => restoreBackupBytes(services, bytes);
+};
+
+const undoScenario: FaultScenario = async (template) => {
+  const restoreBackup = await restoreScenario(template);
+  await restoreBackup(template);
+  await createIncomingRecord(await restartTestServices(template), { title: 'After the restore' });
+  const [replacedData] = await listReplacedData(template);
+  return async (services) => {
+    await stageReplacedData(services, replacedData);
+    await commitRestore(services);
+  };
+};
+
+describe.each(FAULT_MODES)('when $name', (mode) => {
+  test('restoring is all or nothing', () => expectAtomicUnderFaults(restoreScenario, mode), TIMEOUT_MS);
+
+  test('undoing a restore is all or nothing', () => expectAtomicUnderFaults(undoScenario, mode), TIMEOUT_MS);
+});

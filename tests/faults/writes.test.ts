@@ -1,0 +1,45 @@
+import { deletePhoto } from '../../src/domain/attachments/deletePhoto';
+import { addPhotos } from '../../src/domain/attachments/addPhotos';
+import { createBackup } from '../../src/domain/backup/createBackup';
+import { saveBackup } from '../../src/domain/backup/saveBackup';
+import { exportLedgerPdf } from '../../src/domain/pdf/exportLedgerPdf';
+import { deleteRecord } from '../../src/domain/records/deleteRecord';
+import { updateRecord } from '../../src/domain/records/updateRecord';
+import { exportSpreadsheet } from '../../src/domain/spreadsheets/exportSpreadsheet';
+import { seedSmallRegister } from '../support/backupFixtures';
+import { expectAtomicUnderFaults, FAULT_MODES } from '../support/faultScenario';
+import { createIncomingRecord } from '../support/recordBuilders';
+import { writeTestPhoto } from '../support/testPhotos';
+import type { TestServices } from '../support/testServices';
+
+type Seed = Awaited<ReturnType<typeof seedSmallRegister>>;
+
+const ACTIONS: Record<string, (services: TestServices, seed: Seed) => Promise<unknown>> = {
+  'saving a new record': (services) => createIncomingRecord(services),
+  'saving a renumbered record': (services, { record }) =>
+    updateRecord(services, {
+      recordId: record.id,
+      input: { title: 'Edited' },
+      numberChange: { kind: 'renumber' },
+    }),
+  'deleting a record with photos': (services, { record }) => deleteRecord(services, record.id),
+  'adding photos': async (services, { record }) =>
+    addPhotos(services, {
+      recordId: record.id,
+      sourcePaths: [await writeTestPhoto(services), await writeTestPhoto(services)],
+    }),
+  'deleting a photo': (services, { attachments }) => deletePhoto(services, attachments[0].id),
+  'exporting a PDF': (services) => exportLedgerPdf(services, { filter: {}, includesPhotos: true }),
+  'exporting a spreadsheet': (services) =>
+    exportSpreadsheet(services, { filter: {}, format: 'csv', title: 'All' }),
+  'backing up': async (services) => saveBackup(services, await createBackup(services)),
+};
+
+describe.each(FAULT_MODES)('when $name', (mode) => {
+  test.each(Object.entries(ACTIONS))('%s is all or nothing', async (_, runAction) => {
+    await expectAtomicUnderFaults(async (template) => {
+      const seed = await seedSmallRegister(template);
+      return (services) => runAction(services, seed);
+    }, mode);
+  });
+});
