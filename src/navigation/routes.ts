@@ -2,11 +2,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { FormRequest } from '../domain/drafts/startDraft';
+import type { Direction } from '../domain/records/record';
 import type { RecordFilter } from '../domain/records/recordFilter';
 import type { TextSettingName } from '../domain/settings/settings';
 
 export type TabParamList = {
-  Ledger: undefined;
+  Ledger: { direction?: Direction } | undefined;
   Search: undefined;
   Export: undefined;
   Settings: undefined;

@@ -1,9 +1,13 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
+/** `ThemedRoot` provides the system's setting, so that every text and icon does not subscribe to it. */
+export const IsDarkThemeContext = createContext(false);
+
 export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark';
+  return use(IsDarkThemeContext);
 }
 
 export function useColors(): Colors {

@@ -1,9 +1,14 @@
+import { sql } from 'kysely';
+
 import { getSchemaVersion, migrateDatabase } from '../../database/migrateDatabase';
 import { closeDatabase, openDatabase } from '../../database/openDatabase';
 import type { RegisterSchema } from '../../database/schema/registerSchema';
 import { ensureDefaultCategory } from '../categories/ensureDefaultCategory';
 import { findLiveRegisterDirectory, getDatabasePath } from './registerDirectories';
 import type { AppServices, RegisterServices } from './registerServices';
+
+/** Holds the search index of 100,000 records. SQLite's default of 2 MB would reread it for every search. */
+const PAGE_CACHE_KIBIBYTES = 20_000;
 
 export interface OpenedRegister {
   services: RegisterServices;
@@ -18,6 +23,7 @@ export async function openRegister(appServices: AppServices): Promise<OpenedRegi
   try {
     const isNew = (await getSchemaVersion(database)) === 0;
     await migrateDatabase(database);
+    await sql`pragma cache_size = ${sql.lit(-PAGE_CACHE_KIBIBYTES)}`.execute(database);
     const services = { ...appServices, database, registerDirectory };
     await ensureDefaultCategory(services);
     return { services, isNew };
