@@ -75,7 +75,7 @@ export function listLedgerSections(localization: Localization, ledger: Ledger): 
       ),
       isStruckThrough: isVoided(record),
       remark: getVoidRemark(t, record),
-      longText: hasLongNotes ? t('pdf.ledger.longNotes', { notes }) : undefined,
+      longText: hasLongNotes ? notes : undefined,
     };
   }
 

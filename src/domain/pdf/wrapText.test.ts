@@ -35,6 +35,10 @@ test('breaks between words', () => {
   expect(wrapToWidthOf('Notice of road works', 'Notice of ro')).toEqual(['Notice of', 'road works']);
 });
 
+test('starts a word that is wider than the box on a new line', () => {
+  expect(wrapToWidthOf('a 0123456789', '012345')).toEqual(['a', '012345', '6789']);
+});
+
 test('breaks a number after a hyphen', () => {
   expect(wrapToWidthOf('IN-2026-GEN-0001', 'IN-2026-GE')).toEqual(['IN-2026-', 'GEN-0001']);
 });

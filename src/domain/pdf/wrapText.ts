@@ -22,26 +22,34 @@ function wrapParagraph(paragraph: string, { font, width }: TextBox): string[] {
   let line = '';
   let lineWidth = 0;
 
+  function breakLineUnlessFitting(segmentWidth: number) {
+    if (line === '' || lineWidth + segmentWidth <= width) return;
+    lines.push(line.trimEnd());
+    line = '';
+    lineWidth = 0;
+  }
+
   function appendSegment(segment: string, segmentWidth: number) {
-    if (line !== '' && lineWidth + segmentWidth > width) {
-      lines.push(line.trimEnd());
-      line = '';
-      lineWidth = 0;
-    }
     line += segment;
     lineWidth += segmentWidth;
   }
 
-  for (const word of paragraph.match(WORD) ?? []) {
-    const visibleText = word.trimEnd();
-    const wordWidth = estimateTextWidth(visibleText, font);
-    if (wordWidth <= width) appendSegment(visibleText, wordWidth);
-    else
-      for (const part of visibleText.match(GRAPHEME) ?? [])
-        appendSegment(part, estimateTextWidth(part, font));
-    const trailingSpace = word.slice(visibleText.length);
-    line += trailingSpace;
-    lineWidth += estimateTextWidth(trailingSpace, font);
+  function appendLongWord(word: string) {
+    for (const grapheme of word.match(GRAPHEME) ?? []) {
+      const graphemeWidth = estimateTextWidth(grapheme, font);
+      breakLineUnlessFitting(graphemeWidth);
+      appendSegment(grapheme, graphemeWidth);
+    }
+  }
+
+  for (const match of paragraph.match(WORD) ?? []) {
+    const word = match.trimEnd();
+    const wordWidth = estimateTextWidth(word, font);
+    breakLineUnlessFitting(wordWidth);
+    if (wordWidth <= width) appendSegment(word, wordWidth);
+    else appendLongWord(word);
+    const trailingSpace = match.slice(word.length);
+    appendSegment(trailingSpace, estimateTextWidth(trailingSpace, font));
   }
   return [...lines, line.trimEnd()];
 }

@@ -15,7 +15,6 @@ export const pdf = {
     recordsWithVoided: '{{recordCount, number}}, of which {{voidedCount, number}} voided',
     signatures: { preparedBy: 'Prepared by', checkedBy: 'Checked by', date: 'Place and date' },
     seeBelow: 'See below',
-    longNotes: 'Notes: {{notes}}',
     appendix: 'Photo appendix',
   },
   record: {
