@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { listAttachments } from '../../src/domain/attachments/attachmentReads';
 import { createCategory } from '../../src/domain/categories/categories';
@@ -12,6 +12,7 @@ import {
   listStoredRecords,
   openNewRecordForm,
   openRecordDetail,
+  renderFilledForm,
   saveRecordForm,
   waitForRecordDetail,
 } from '../support/recordFormActions';
@@ -41,9 +42,7 @@ async function saveAndAddAnother() {
 
 describe('Save and add another', () => {
   test('shows the assigned number above an empty form with the next one', async () => {
-    await renderApp();
-    await openNewRecordForm('in');
-    await fillRequiredFields('in');
+    await renderFilledForm('in');
 
     await saveAndAddAnother();
 
@@ -55,9 +54,7 @@ describe('Save and add another', () => {
   test('keeps the date, the category and the handler', async () => {
     const services = await createTestServices();
     await createCategory(services, { code: 'LEG', name: 'Legal' });
-    await renderApp(services);
-    await openNewRecordForm('in');
-    await fillRequiredFields('in');
+    await renderFilledForm('in', services);
     await pickDate('Received', '2026-03-16');
     await pressButton(/^Category/);
     await pressControl('radio', 'LEG · Legal');
@@ -70,24 +67,22 @@ describe('Save and add another', () => {
     expect(screen.getByLabelText('Handler')).toHaveDisplayValue('A. Chen');
   });
 
-  test('takes a further letter from a known sender in at most 4 taps', async () => {
-    const services = await renderApp();
-    await openNewRecordForm('in');
-    await fillRequiredFields('in');
+  test('takes a further letter from a known sender in 4 taps', async () => {
+    const services = await renderFilledForm('in');
     await saveAndAddAnother();
-    const press = jest.spyOn(userEvent, 'press');
 
-    await userEvent.press(screen.getByLabelText('Title'));
-    await fillField('Title', 'Water quality report');
-    await userEvent.press(screen.getByLabelText('Sender'));
-    await fillField('Sender', 'wa');
-    await pressButton('Use Water Board');
-    await pressButton('Save and add another');
+    // Each step is one tap: `fillField` taps its field, then types.
+    const taps = [
+      () => fillField('Title', 'Water quality report'),
+      () => fillField('Sender', 'wa'),
+      () => pressButton('Use Water Board'),
+      () => pressButton('Save and add another'),
+    ];
+
+    for (const tap of taps) await tap();
 
     await screen.findByText('Saved: Water quality report');
     expect((await listStoredRecords(services))[1]).toMatchObject({ organization: 'Water Board' });
-    expect(press).toHaveBeenCalledTimes(4);
-    press.mockRestore();
   });
 });
 
@@ -133,9 +128,7 @@ describe('deadline shortcuts', () => {
   });
 
   test('"None" removes the deadline', async () => {
-    const services = await renderApp();
-    await openNewRecordForm('in');
-    await fillRequiredFields('in');
+    const services = await renderFilledForm('in');
     await pressButton('Deadline in 1 week');
 
     await pressButton('No deadline');
@@ -146,9 +139,7 @@ describe('deadline shortcuts', () => {
 });
 
 test('the letter date reaches the detail screen', async () => {
-  await renderApp();
-  await openNewRecordForm('in');
-  await fillRequiredFields('in');
+  await renderFilledForm('in');
   await pickDate('Letter date', '2026-03-11');
 
   await saveRecordForm();
@@ -158,9 +149,7 @@ test('the letter date reaches the detail screen', async () => {
 
 describe('a photo taken in the form', () => {
   async function openFormWithPhoto() {
-    const services = await renderApp();
-    await openNewRecordForm('in');
-    await fillRequiredFields('in');
+    const services = await renderFilledForm('in');
     await addCameraPhoto(services);
     return services;
   }

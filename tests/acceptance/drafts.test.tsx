@@ -3,18 +3,17 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { listAttachments } from '../../src/domain/attachments/attachmentReads';
 import { findDraft } from '../../src/domain/drafts/drafts';
 import { listPhotoFileNames } from '../support/photoFixtures';
-import { createIncomingRecord } from '../support/recordBuilders';
 import {
   addCameraPhoto,
-  fillRequiredFields,
   listStoredRecords,
-  openEditForm,
   openNewRecordForm,
+  renderEditForm,
+  renderFilledForm,
   saveRecordForm,
 } from '../support/recordFormActions';
 import { renderApp, restartApp } from '../support/renderApp';
 import { createTestPhoto } from '../support/testPhotos';
-import { createTestServices, type TestServices } from '../support/testServices';
+import { type TestServices } from '../support/testServices';
 import { answerDialog, fillField, findDialog, pressButton } from '../support/userActions';
 
 function waitForDraft({ database }: TestServices, values: object) {
@@ -26,9 +25,7 @@ function waitForNoDraft({ database }: TestServices) {
 }
 
 async function openHalfFilledForm() {
-  const services = await renderApp();
-  await openNewRecordForm('in');
-  await fillRequiredFields('in');
+  const services = await renderFilledForm('in');
   await waitForDraft(services, { organization: 'Water Board' });
   return services;
 }
@@ -78,10 +75,7 @@ describe('after the process is killed', () => {
   });
 
   test('a restored edit changes its record instead of adding one', async () => {
-    const killedServices = await createTestServices();
-    const record = await createIncomingRecord(killedServices);
-    await renderApp(killedServices);
-    await openEditForm(record);
+    const { services: killedServices, record } = await renderEditForm();
     await fillField('Title', 'Corrected title');
     await waitForDraft(killedServices, { title: 'Corrected title' });
     const services = await restartApp(killedServices);

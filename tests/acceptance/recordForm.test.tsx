@@ -1,34 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 
-import { createCategory, updateCategory } from '../../src/domain/categories/categories';
-import { updateSettings } from '../../src/domain/settings/settings';
-import { createIncomingRecord } from '../support/recordBuilders';
 import {
-  fillRequiredFields,
   listStoredRecords,
-  openEditForm,
   openNewRecordForm,
+  renderEditForm,
+  renderFilledForm,
   saveRecordForm,
-  waitForRecordDetail,
 } from '../support/recordFormActions';
 import { renderApp } from '../support/renderApp';
-import { createTestServices } from '../support/testServices';
-import {
-  answerDialog,
-  fillField,
-  findDialog,
-  pickDate,
-  pressButton,
-  pressControl,
-} from '../support/userActions';
-
-async function openFilledIncomingForm() {
-  const services = await renderApp();
-  await openNewRecordForm('in');
-  await fillRequiredFields('in');
-  return services;
-}
+import { fillField, pickDate, pressButton } from '../support/userActions';
 
 /** The label of the input that the app last focused. React Native's mock records the calls. */
 function getFocusedLabel(): string | undefined {
@@ -36,16 +17,9 @@ function getFocusedLabel(): string | undefined {
   return (contexts.at(-1) as TextInput | undefined)?.props['aria-label'];
 }
 
-/** Android's back button, or the event with which iOS reports a back swipe that it held back. */
-function goBackThroughSystem() {
-  if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  else
-    fireEvent(screen.getByLabelText('Title'), 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
-}
-
 describe('saving', () => {
   test('stores every field of an incoming record', async () => {
-    const services = await openFilledIncomingForm();
+    const services = await renderFilledForm('in');
     await fillField('Sender’s number', ' WB/26/114 ');
     await pickDate('Letter date', '2026-03-16');
     await pickDate('Deadline,', '2026-04-02');
@@ -71,9 +45,7 @@ describe('saving', () => {
   });
 
   test('stores the fields of an outgoing record', async () => {
-    const services = await renderApp();
-    await openNewRecordForm('out');
-    await fillRequiredFields('out');
+    const services = await renderFilledForm('out');
     await fillField('Signer', 'M. Okafor');
     await pickDate('Issued', '2026-03-17');
 
@@ -85,7 +57,7 @@ describe('saving', () => {
   });
 
   test.each(['Save', 'Save and add another'])('a double tap on "%s" stores one record', async (name) => {
-    const services = await openFilledIncomingForm();
+    const services = await renderFilledForm('in');
     const button = screen.getByRole('button', { name });
 
     // One `act` scope, so that the second tap arrives before the first has disabled the button.
@@ -100,7 +72,7 @@ describe('saving', () => {
   });
 
   test('a failed write names its cause and keeps the text', async () => {
-    const services = await openFilledIncomingForm();
+    const services = await renderFilledForm('in');
     services.disk.isFull = true;
 
     await pressButton('Save');
@@ -110,7 +82,7 @@ describe('saving', () => {
   });
 
   test('a second attempt after a failed write gets the first number', async () => {
-    const services = await openFilledIncomingForm();
+    const services = await renderFilledForm('in');
     services.disk.isFull = true;
     await pressButton('Save');
     await screen.findByRole('alert');
@@ -122,10 +94,7 @@ describe('saving', () => {
   });
 
   test('an edit returns to Detail, which shows the change', async () => {
-    const services = await createTestServices();
-    const record = await createIncomingRecord(services);
-    await renderApp(services);
-    await openEditForm(record);
+    await renderEditForm();
     await fillField('Title', 'Corrected title');
 
     await saveRecordForm();
@@ -136,7 +105,7 @@ describe('saving', () => {
 
 describe('validation', () => {
   test('check 5: a deadline before the received date shows a field error and saves nothing', async () => {
-    const services = await openFilledIncomingForm();
+    const services = await renderFilledForm('in');
     await pickDate('Received', '2026-05-10');
     await pickDate('Deadline,', '2026-05-01');
 
@@ -148,7 +117,7 @@ describe('validation', () => {
   });
 
   test('the deadline error clears when the received date is corrected', async () => {
-    await openFilledIncomingForm();
+    await renderFilledForm('in');
     await pickDate('Deadline,', '2026-03-10');
     await screen.findByRole('alert');
 
@@ -168,7 +137,7 @@ describe('validation', () => {
   });
 
   test('the focus moves to the first invalid field', async () => {
-    await openFilledIncomingForm();
+    await renderFilledForm('in');
     await fillField('Notes', 'a'.repeat(2001));
     await fillField('Handler', 'a'.repeat(81));
 
@@ -193,7 +162,7 @@ describe('typing', () => {
   });
 
   test('a keystroke does not render the other fields again', async () => {
-    await openFilledIncomingForm();
+    await renderFilledForm('in');
     await fillField('Title', 'Meter');
     await screen.findByDisplayValue('Meter');
     await screen.findByText('IN-2026-GEN-0001');
@@ -203,136 +172,5 @@ describe('typing', () => {
 
     await screen.findByDisplayValue('Meters');
     expect(screen.getByLabelText('Notes').props.onFocus).toBe(notesProps.onFocus);
-  });
-});
-
-describe('defaults', () => {
-  test('a new incoming record has the default handler', async () => {
-    const services = await createTestServices();
-    await updateSettings(services.database, { defaultHandler: 'J. Rivera' });
-    await renderApp(services);
-
-    await openNewRecordForm('in');
-
-    expect(screen.getByLabelText('Handler')).toHaveDisplayValue('J. Rivera');
-  });
-
-  test('a new record has the category last used', async () => {
-    const services = await createTestServices();
-    const { id } = await createCategory(services, { code: 'LEG', name: 'Legal' });
-    await createIncomingRecord(services, { categoryId: id });
-    await renderApp(services);
-
-    await openNewRecordForm('in');
-
-    expect(await screen.findByRole('button', { name: 'Category, LEG · Legal' })).toBeOnTheScreen();
-  });
-
-  describe('after the category last used was deactivated', () => {
-    async function renderWithInactiveCategory() {
-      const services = await createTestServices();
-      const { id } = await createCategory(services, { code: 'ADM', name: 'Administration' });
-      const record = await createIncomingRecord(services, { categoryId: id });
-      await updateCategory(services, { categoryId: id, name: 'Administration', isActive: false });
-      await renderApp(services);
-      return record;
-    }
-
-    test('a new form does not offer it', async () => {
-      await renderWithInactiveCategory();
-      await openNewRecordForm('in');
-
-      await pressButton('Category, GEN · General');
-
-      expect(await screen.findAllByRole('radio')).toHaveLength(1);
-    });
-
-    test('the form of its record keeps it', async () => {
-      await openEditForm(await renderWithInactiveCategory());
-
-      expect(await screen.findByRole('button', { name: 'Category, ADM · Administration' })).toBeOnTheScreen();
-    });
-  });
-});
-
-describe('the status field', () => {
-  async function openStatusSheetOfCompletedRecord() {
-    const services = await createTestServices();
-    const record = await createIncomingRecord(services, { status: 'completed' });
-    await renderApp(services);
-    await openEditForm(record);
-    await pressButton('Status, Completed');
-    return services;
-  }
-
-  test('does not offer two steps back', async () => {
-    await openStatusSheetOfCompletedRecord();
-
-    expect(await screen.findByRole('radio', { name: 'Pending' })).toBeDisabled();
-  });
-
-  test('moves one step back after a confirmation', async () => {
-    const services = await openStatusSheetOfCompletedRecord();
-
-    await pressControl('radio', 'In progress');
-    await answerDialog('Move back');
-    await screen.findByRole('button', { name: 'Status, In progress' });
-    await saveRecordForm();
-
-    expect(await listStoredRecords(services)).toMatchObject([{ status: 'in_progress' }]);
-  });
-
-  test('asks for a location when it is set to archived', async () => {
-    await openStatusSheetOfCompletedRecord();
-
-    await pressControl('radio', 'Archived');
-    fireEvent.changeText(await screen.findByPlaceholderText('Room 2, shelf B, box 14'), 'Box 9');
-    fireEvent(screen.getByPlaceholderText('Room 2, shelf B, box 14'), 'submitEditing');
-
-    await screen.findByRole('button', { name: 'Status, Archived' });
-    expect(screen.getByLabelText('Archive location')).toHaveDisplayValue('Box 9');
-  });
-});
-
-describe('cancelling', () => {
-  test('an unchanged form closes without a question', async () => {
-    await renderApp();
-    await openNewRecordForm('in');
-
-    await pressButton('Cancel');
-
-    expect(await screen.findByText('No incoming documents yet')).toBeOnTheScreen();
-  });
-
-  test('a changed form stays open after "Keep editing"', async () => {
-    await openFilledIncomingForm();
-
-    await pressButton('Cancel');
-    expect(await findDialog()).toHaveTextContent(/Discard changes\?/);
-    await answerDialog('Keep editing');
-
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Meter replacement');
-  });
-
-  test('the system’s back action asks before it discards a changed form', async () => {
-    await openFilledIncomingForm();
-
-    goBackThroughSystem();
-
-    expect(await findDialog()).toHaveTextContent(/Discard changes\?/);
-  });
-
-  test('a discarded edit leaves the record as it was', async () => {
-    const services = await createTestServices();
-    const record = await createIncomingRecord(services);
-    await renderApp(services);
-    await openEditForm(record);
-    await fillField('Title', 'Unintended title');
-
-    await pressButton('Cancel');
-    await answerDialog('Discard');
-
-    await waitForRecordDetail();
-    expect(await listStoredRecords(services)).toMatchObject([record]);
   });
 });

@@ -4,7 +4,7 @@ import { fillField, getControl, pickDate, pressButton } from '../support/browser
 import { test } from '../support/browser/previewTest';
 
 // Chromium accepts one override at a time, and this test sets its own.
-test.use({ timezoneId: async ({}, provide) => provide(undefined) });
+test.use({ timezoneId: '' });
 
 async function saveWithTitle(page: Page, title: string) {
   await fillField(page, 'Title', title);

@@ -35,6 +35,10 @@ async function fillRequiredFields(page: Page, t: Translate, direction: 'in' | 'o
   await fillField(page, t(`common.fields.organization.${direction}`), 'Water Board');
 }
 
+function getSavedBanner(page: Page, t: Translate) {
+  return page.getByText(t('form.saved.heading', { title: '' }));
+}
+
 function repeatToLength(text: string, length: number): string {
   return text.repeat(length).slice(0, length);
 }
@@ -43,6 +47,7 @@ test('new incoming record', async ({ page, services, launchApp, capture, t }) =>
   await seedLetters(services);
   await launchApp();
   await pressButton(page, t('ledger.addRecord.in'));
+  await page.getByText('IN-2026-GEN-0003').waitFor();
   await capture('empty');
   await pressButton(page, t('common.save'));
   await capture('required-errors');
@@ -54,8 +59,10 @@ test('new incoming record', async ({ page, services, launchApp, capture, t }) =>
   await pickDate(page, t('common.fields.deadline'), '2026-03-25');
   await pickDate(page, t('common.fields.letterDate'), '2026-03-16');
   await fillField(page, t('common.fields.externalDocNo'), 'WB/26/114');
+  await page.getByText(t('form.duplicate.title')).waitFor();
   await capture('duplicate-warning');
   await pressButton(page, t('form.saveAndAddAnother'));
+  await getSavedBanner(page, t).waitFor();
   await capture('saved-and-adding-another');
 });
 
@@ -97,9 +104,11 @@ test('outgoing number', async ({ page, services, launchApp, capture, t }) => {
   await answerDialog(page, t('form.number.override'));
   await fillField(page, t('common.fields.registerNo.out'), 'OUT-2026-GEN-0001');
   await pressButton(page, t('common.save'));
+  await page.getByRole('alert').waitFor();
   await capture('override-taken');
   await fillField(page, t('common.fields.registerNo.out'), 'OUT-2026-GEN-4120');
   await pressButton(page, t('common.save'));
+  await page.getByTestId('dialog').waitFor();
   await capture('override-far-ahead');
 });
 
@@ -117,6 +126,7 @@ test('edit and reply', async ({ page, services, launchApp, capture, t }) => {
   await pressButton(page, t('detail.reply'));
   await capture('reply');
   await pressButton(page, t('common.save'));
+  await page.getByTestId('dialog').waitFor();
   await capture('reply-completion-offer');
 });
 
@@ -156,6 +166,7 @@ test('longest text', async ({ page, services, launchApp, capture, t }) => {
     repeatToLength('Framework agreement ', RECORD_LIMITS.title),
   );
   await pressButton(page, t('form.saveAndAddAnother'));
+  await getSavedBanner(page, t).waitFor();
   await capture('longest-text-saved');
 });
 
@@ -165,6 +176,7 @@ test('failed save', async ({ page, services, launchApp, capture, t }) => {
   await fillRequiredFields(page, t, 'in');
   services.disk.isFull = true;
   await pressButton(page, t('common.save'));
+  await page.getByRole('alert').waitFor();
   await capture('save-failed');
 });
 

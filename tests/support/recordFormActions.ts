@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Direction, RegisterRecord } from '../../src/domain/records/record';
+import type { Direction, RecordInput, RegisterRecord } from '../../src/domain/records/record';
 import type { RegisterServices } from '../../src/domain/register/registerServices';
+import { createIncomingRecord } from './recordBuilders';
+import { renderApp } from './renderApp';
 import { createTestPhoto } from './testPhotos';
-import type { TestServices } from './testServices';
+import { createTestServices, type TestServices } from './testServices';
 import { fillField, pressButton, pressControl } from './userActions';
 
 /** From the Ledger. */
@@ -52,4 +54,21 @@ export async function addCameraPhoto(services: TestServices) {
   await pressButton('Add photo');
   await pressButton('Camera');
   await screen.findByText('Photos · 1 of 20');
+}
+
+/** Launches the app and opens a new form whose required fields are filled. */
+export async function renderFilledForm(direction: Direction, seededServices?: TestServices) {
+  const services = await renderApp(seededServices);
+  await openNewRecordForm(direction);
+  await fillRequiredFields(direction);
+  return services;
+}
+
+/** Launches the app with one incoming record and opens its form. */
+export async function renderEditForm(overrides: Partial<RecordInput> = {}) {
+  const services = await createTestServices();
+  const record = await createIncomingRecord(services, overrides);
+  await renderApp(services);
+  await openEditForm(record);
+  return { services, record };
 }
