@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
+import { useLocalization } from '../i18n/useLocalization';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormTextField';
@@ -25,7 +26,8 @@ interface TextPromptSheetProps {
   onSubmit: (text: string) => void;
   /** The write that `onSubmit` starts. */
   mutation?: { isPending: boolean; error: Error | null };
-  secondaryButton?: ReactNode;
+  /** Replaces Cancel. */
+  secondaryAction?: { label: string; onPress: () => void };
 }
 
 /** Asks for one line of text. The text outlives the sheet, so a stray tap on the backdrop loses nothing. */
@@ -39,8 +41,9 @@ export function TextPromptSheet({
   submitLabel,
   onSubmit,
   mutation,
-  secondaryButton,
+  secondaryAction,
 }: TextPromptSheetProps) {
+  const { t } = useLocalization();
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
     values: { text: initialText },
@@ -49,8 +52,20 @@ export function TextPromptSheet({
   const submitText = handleSubmit(({ text }) => onSubmit(text));
   const setText = (text: string) => setValue('text', text, { shouldValidate: true });
 
+  // One row in the footer stays above the keyboard, also on a small phone.
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        {...(secondaryAction ?? { label: t('common.cancel'), onPress: controller.close })}
+        variant="secondary"
+        style={styles.button}
+      />
+      <Button label={submitLabel} isBusy={mutation?.isPending} onPress={submitText} style={styles.button} />
+    </View>
+  );
+
   return (
-    <Sheet {...controller.sheetProps} title={title}>
+    <Sheet {...controller.sheetProps} title={title} footer={buttons}>
       {description !== undefined && (
         <Text variant="detail" color="textSecondary" style={styles.description}>
           {description}
@@ -69,15 +84,12 @@ export function TextPromptSheet({
         </FormTextField>
       </Card>
       <SaveErrorNotice error={mutation?.error ?? null} />
-      <View style={styles.buttons}>
-        <Button label={submitLabel} isBusy={mutation?.isPending} onPress={submitText} />
-        {secondaryButton}
-      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  description: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
-  buttons: { gap: spacing.sm },
+  description: { paddingHorizontal: spacing.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
 });

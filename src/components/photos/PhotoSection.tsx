@@ -80,7 +80,9 @@ export function PhotoSection({ isReadOnly = false, ...pickingOptions }: PhotoSec
             </ScrollView>
           )}
           {savingProgress && <SavingPhotoTile progress={savingProgress} />}
-          {!savingProgress && !isFull && !isReadOnly && <AddPhotoTile onPress={openSourceSheet} />}
+          {!savingProgress && !isFull && !isReadOnly && (
+            <AddPhotoTile isWide={photoCount === 0} onPress={openSourceSheet} />
+          )}
         </View>
       </Section>
       <ActionSheet

@@ -15,7 +15,7 @@ import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
 function useTileSize() {
-  return useIsLargeText() ? { width: 132, minHeight: 164 } : { width: 80, minHeight: 100 };
+  return useIsLargeText() ? { width: 132, minHeight: 164 } : { width: 76, minHeight: 96 };
 }
 
 interface PhotoTileProps {
@@ -55,14 +55,20 @@ export function PhotoTile({ attachment, label, onPress }: PhotoTileProps) {
   );
 }
 
-export function AddPhotoTile({ onPress }: { onPress: () => void }) {
+/** A wide tile is one low row, so that a record without photos keeps its fields in view. */
+export function AddPhotoTile({ isWide, onPress }: { isWide: boolean; onPress: () => void }) {
   const { t } = useLocalization();
   const styles = useStyles();
+  const tileSize = useTileSize();
   return (
-    <Touchable label={t('photos.add')} onPress={onPress} style={[styles.tile, styles.addTile, useTileSize()]}>
-      <View style={styles.content}>
+    <Touchable
+      label={t('photos.add')}
+      onPress={onPress}
+      style={[styles.tile, styles.addTile, isWide ? styles.wideTile : tileSize]}
+    >
+      <View style={[styles.content, isWide && styles.wideContent]}>
         <Icon glyph={Camera} size={22} color="accent" />
-        <Text variant="chip" color="accent" align="center">
+        <Text variant={isWide ? 'detailStrong' : 'chip'} color="accent" align="center">
           {t('photos.add')}
         </Text>
       </View>
@@ -97,6 +103,8 @@ const useStyles = createThemedStyles((colors) => ({
   tile: { borderWidth: 1, borderRadius: radius.small },
   photoTile: { borderColor: colors.border, backgroundColor: colors.surfaceMuted, overflow: 'hidden' },
   addTile: { borderColor: colors.accent, borderStyle: 'dashed' },
+  wideTile: { flex: 1, minHeight: 52, borderRadius: radius.button },
+  wideContent: { flexDirection: 'row', gap: spacing.sm },
   savingTile: { borderColor: colors.accentMuted, backgroundColor: colors.accentMuted },
   content: {
     flexGrow: 1,

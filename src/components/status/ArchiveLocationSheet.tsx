@@ -1,7 +1,6 @@
 import { RECORD_LIMITS } from '../../domain/records/record';
 import { createRequiredTextSchema } from '../../domain/validation/textSchemas';
 import { useLocalization } from '../../i18n/useLocalization';
-import { Button } from '../../ui/Button';
 import type { SheetController } from '../../ui/useSheet';
 import { SuggestionChips } from '../suggestions/SuggestionChips';
 import { TextPromptSheet } from '../TextPromptSheet';
@@ -34,11 +33,7 @@ export function ArchiveLocationSheet({ controller, onSave, onSkip }: ArchiveLoca
       )}
       submitLabel={t('common.save')}
       onSubmit={(archiveLocation) => controller.closeThen(() => onSave(archiveLocation))}
-      secondaryButton={
-        onSkip && (
-          <Button label={t('common.skip')} variant="secondary" onPress={() => controller.closeThen(onSkip)} />
-        )
-      }
+      secondaryAction={onSkip && { label: t('common.skip'), onPress: () => controller.closeThen(onSkip) }}
     />
   );
 }

@@ -11,6 +11,7 @@ import { createIncomingRecord } from '../../../tests/support/recordBuilders';
 import { createTestPhoto, writeTestPhoto } from '../../../tests/support/testPhotos';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
 import { joinPath, TEMPORARY_DIRECTORY } from '../../services/files';
+import { JobCancelledError } from '../jobs/jobControl';
 import { listRecordHistory } from '../records/recordHistory';
 import { voidRecord } from '../records/voidRecord';
 import { addPhotos } from './addPhotos';
@@ -175,6 +176,22 @@ describe('a failure leaves the record unchanged and no file behind', () => {
       destination.includes('thumbnail') ? Promise.reject(new Error('EIO')) : moveFile(source, destination);
 
     await expect(addTestPhoto(services, recordId)).rejects.toThrow('EIO');
+
+    await expectRecordUnchanged();
+  });
+
+  test('when the job is cancelled during the last conversion', async () => {
+    const abortController = new AbortController();
+    const { convertToJpeg } = services.imageConverter;
+    services.imageConverter.convertToJpeg = (source, options) => {
+      abortController.abort();
+      return convertToJpeg(source, options);
+    };
+    const input = { recordId, sourcePaths: await writeTestPhotos(services, 1) };
+
+    await expect(addPhotos(services, input, { signal: abortController.signal })).rejects.toThrow(
+      JobCancelledError,
+    );
 
     await expectRecordUnchanged();
   });

@@ -26,7 +26,7 @@ export const detail = {
   archivePrompt: {
     title: 'Where is it filed?',
     description: 'Name the room, shelf or box, so that anyone can find the original.',
-    placeholder: 'Room 2, shelf B, box 14',
+    placeholder: 'For example: shelf B, box 14',
     required: 'Enter a location.',
   },
   void: {
@@ -35,7 +35,7 @@ export const detail = {
     title: 'Void this record?',
     description:
       '{{registerNo}} stays in the register, struck through and read-only. You can reinstate it later.',
-    placeholder: 'Entered twice',
+    placeholder: 'For example: entered twice',
     confirm: 'Void record',
     done: 'Record voided',
     noticeTitle: 'This record is voided and read-only',
@@ -62,8 +62,8 @@ export const detail = {
     add: { in: 'Link an outgoing record', out: 'Link an incoming record' },
     screenTitle: 'Link a record',
     instruction: {
-      in: 'Choose the outgoing record that answers {{registerNo}}.',
-      out: 'Choose the incoming record that {{registerNo}} answers.',
+      in: 'Choose the outgoing record that answers “{{title}}”.',
+      out: 'Choose the incoming record that is answered by “{{title}}”.',
     },
     emptyTitle: 'Nothing to link yet',
     emptyDescription: 'Register the other document first, then link it here.',

@@ -5,7 +5,7 @@ export const photos = {
   add: 'Add photo',
   label: 'Photo {{position, number}} of {{total, number}}, {{kind}}',
   labelWithCaption: 'Photo {{position, number}} of {{total, number}}, {{kind}}, {{caption}}',
-  saving: 'Saving {{position, number}} of {{total, number}}',
+  saving: 'Saving {{position, number}}\u00a0of\u00a0{{total, number}}',
   added_one: 'Photo added',
   added_other: '{{count, number}} photos added',
   sources: {

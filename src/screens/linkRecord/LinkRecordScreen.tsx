@@ -45,7 +45,7 @@ function LinkPicker({ record }: { record: RegisterRecord }) {
     <View style={styles.screen}>
       <View style={styles.controls}>
         <Text variant="detail" color="textSecondary" numberOfLines={3}>
-          {t(`detail.links.instruction.${record.direction}`, { registerNo: record.registerNo })}
+          {t(`detail.links.instruction.${record.direction}`, { title: record.title })}
         </Text>
         <SearchField onSearch={(query) => setWords(parseSearchWords(query))} />
       </View>

@@ -22,7 +22,11 @@ export function StatusSteps({ status, isReadOnly, onSelect }: StatusStepsProps) 
   const activeColor = isReadOnly ? 'textSecondary' : 'accent';
   return (
     <Card>
-      <View role="radiogroup" aria-label={t('common.fields.status')} style={styles.steps}>
+      <View
+        role="radiogroup"
+        aria-label={t('common.fields.status')}
+        style={[styles.steps, isLargeText && styles.largeSteps]}
+      >
         {RECORD_STATUSES.map((step, index) => {
           const label = t(`common.statuses.${step}`);
           const isCurrent = index === currentIndex;
@@ -38,7 +42,12 @@ export function StatusSteps({ status, isReadOnly, onSelect }: StatusStepsProps) 
               style={[styles.step, isLargeText && styles.largeStep]}
             >
               <View style={[styles.bar, { backgroundColor: barColor }]} />
-              <Text variant="chip" color={isCurrent ? activeColor : 'textTertiary'}>
+              <Text
+                variant="chip"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                color={isCurrent ? activeColor : 'textTertiary'}
+              >
                 {label}
               </Text>
             </Touchable>
@@ -50,9 +59,17 @@ export function StatusSteps({ status, isReadOnly, onSelect }: StatusStepsProps) 
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, paddingHorizontal: spacing.md },
+  steps: { flexDirection: 'row', columnGap: spacing.xs, paddingHorizontal: spacing.md },
   // No flexBasis: on a narrow phone, a long label takes room from the short ones.
-  step: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, gap: 6, paddingTop: spacing.md, paddingBottom: 10 },
+  step: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    gap: 6,
+    paddingTop: spacing.md,
+    paddingBottom: 10,
+  },
+  largeSteps: { flexWrap: 'wrap' },
   largeStep: { minWidth: '45%' },
   bar: { height: 5, borderRadius: radius.round },
 });

@@ -3,7 +3,6 @@ import { RECORD_LIMITS, type RegisterRecord } from '../../domain/records/record'
 import { createVoidReasonSchema } from '../../domain/records/recordSchema';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useVoidRecord } from '../../queries/records';
-import { Button } from '../../ui/Button';
 import { useToast } from '../../ui/Toast';
 import type { SheetController } from '../../ui/useSheet';
 
@@ -28,13 +27,13 @@ export function VoidSheet({ record, controller }: { record: RegisterRecord; cont
         limit: RECORD_LIMITS.voidReason,
         schema: createVoidReasonSchema(t).shape.reason,
       }}
+      // Following the saved reason empties the field when the record is reinstated.
       initialText={record.voidReason ?? ''}
       submitLabel={t('detail.void.confirm')}
       onSubmit={(reason) =>
         voidMutation.mutate({ recordId: record.id, reason }, { onSuccess: closeAfterVoiding })
       }
       mutation={voidMutation}
-      secondaryButton={<Button label={t('common.cancel')} variant="secondary" onPress={controller.close} />}
     />
   );
 }
