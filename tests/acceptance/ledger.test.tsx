@@ -8,7 +8,7 @@ import { insertLetters } from '../support/listFixtures';
 import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/testServices';
-import { changeAppState, pressButton, pressControl } from '../support/userActions';
+import { changeAppState, openTab, pressButton, pressControl } from '../support/userActions';
 
 test('check 1: a first launch shows an empty Incoming list with an Add button, and the GEN category exists', async () => {
   await renderApp();
@@ -89,6 +89,16 @@ test('the direction switch shows the other direction’s records', async () => {
   await pressControl('radio', 'Outgoing');
 
   await waitFor(() => expect(listRowTitles()).toEqual(['Sent']));
+});
+
+test('the chosen direction stays after a visit to another tab', async () => {
+  await renderApp();
+  await pressControl('radio', 'Outgoing');
+  await openTab('Search');
+
+  await openTab('Ledger');
+
+  expect(await screen.findByText('No outgoing documents yet')).toBeOnTheScreen();
 });
 
 test('the status filter lists the records of every chosen status', async () => {

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,9 +9,9 @@ import { StyleSheet } from 'react-native';
 import { BackupReminder } from '../../components/backup/BackupReminder';
 import { DirectionSwitch } from '../../components/DirectionSwitch';
 import { RecordList } from '../../components/recordList/RecordList';
-import type { Direction } from '../../domain/records/record';
 import type { RecordFilter } from '../../domain/records/recordFilter';
 import { useLocalization } from '../../i18n/useLocalization';
+import type { ScreenProps, TabParamList } from '../../navigation/routes';
 import { useRecordCount, useRecordPages } from '../../queries/recordLists';
 import { useToday } from '../../queries/useToday';
 import { IconButton } from '../../ui/IconButton';
@@ -20,11 +21,15 @@ import { EmptyFilteredLedger, EmptyLedger } from './EmptyLedger';
 import { LedgerFilterBar } from './LedgerFilterBar';
 import { isNarrowed, toRecordFilter, type LedgerFilters } from './ledgerFilters';
 
-export function LedgerScreen() {
+type LedgerScreenProps = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, 'Ledger'>,
+  ScreenProps<'Tabs'>
+>;
+
+export function LedgerScreen({ route, navigation }: LedgerScreenProps) {
   const { t } = useLocalization();
-  const navigation = useNavigation();
   const today = useToday();
-  const [direction, setDirection] = useState<Direction>('in');
+  const direction = route.params?.direction ?? 'in';
   const [filters, setFilters] = useState<LedgerFilters>({});
   const list = useRecordPages(toRecordFilter(direction, filters, today));
   const overdueCount = useRecordCount(toRecordFilter('in', { ...filters, isOverdueOnly: true }, today), {
@@ -60,7 +65,10 @@ export function LedgerScreen() {
       }
       controls={
         <>
-          <DirectionSwitch value={direction} onChange={setDirection} />
+          <DirectionSwitch
+            value={direction}
+            onChange={(value) => navigation.setParams({ direction: value })}
+          />
           {!isLedgerEmpty && (
             <LedgerFilterBar
               direction={direction}
