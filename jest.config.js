@@ -45,7 +45,7 @@ function createPlatformProject(displayName, { watchPlugins, ...preset }) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     {
       ...sharedOptions,

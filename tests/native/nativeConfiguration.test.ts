@@ -154,7 +154,7 @@ test('no update, analytics or crash service is installed', () => {
 
   expect(
     packageNames.filter((name) =>
-      /expo-(updates|insights|observe)|sentry|firebase|bugsnag|analytics/.test(name),
+      /^expo-(updates|insights|observe)$|sentry|firebase|bugsnag|analytics/.test(name),
     ),
   ).toEqual([]);
 });

@@ -11,6 +11,9 @@ import {
   type TestServices,
 } from './testServices';
 
+/** With a cold Jest cache, the first launch transforms React Native and most of the app. */
+const LAUNCH_TIMEOUT_MS = 240_000;
+
 /**
  * The app does real asynchronous work that no `act` scope can enclose, so it runs on React's own
  * scheduler, as on a phone, and tests wait for what they expect with `findBy` and `waitFor`.
@@ -36,7 +39,9 @@ export async function launchApp(services: TestAppServices) {
     const isMounted = toJSON() !== null;
     if (isMounted) expectLabelledControls();
   });
-  await waitFor(() => expect(services.system.isSplashScreenVisible).toBe(false));
+  await waitFor(() => expect(services.system.isSplashScreenVisible).toBe(false), {
+    timeout: LAUNCH_TIMEOUT_MS,
+  });
 }
 
 /**

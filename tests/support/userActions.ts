@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 
 import { expectLabelledControls } from './accessibilityAudit';
@@ -12,11 +12,14 @@ function matchPrefix(prefix: string): RegExp {
   return new RegExp(`^${prefix.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}`);
 }
 
-/** Waits for an enabled control with this role and accessible name, then presses it. */
+/**
+ * Waits for an enabled control with this role and accessible name, then presses it.
+ * `userEvent.press` holds for real time, which a slow machine stretches into a long press.
+ */
 export async function pressControl(role: string, name: Name) {
   const control = await screen.findByRole(role, { name, disabled: false });
   expectLabelledControls();
-  await userEvent.press(control);
+  await fireEventAsync.press(control);
 }
 
 export function pressButton(name: Name) {
@@ -46,7 +49,7 @@ export function queryDialog() {
 
 /** Waits for an alert, then presses its button `name`. */
 export async function answerDialog(name: Name) {
-  await userEvent.press(within(await findDialog()).getByRole('button', { name, ...ABOVE_SHEETS }));
+  await fireEventAsync.press(within(await findDialog()).getByRole('button', { name, ...ABOVE_SHEETS }));
 }
 
 /** Presses the button whose name starts with `fieldLabel`, then picks `date` (`YYYY-MM-DD`). */
@@ -54,7 +57,7 @@ export async function pickDate(fieldLabel: Name, date: string) {
   await pressButton(typeof fieldLabel === 'string' ? matchPrefix(fieldLabel) : fieldLabel);
   const picker = within(await screen.findByTestId('date-picker', ABOVE_SHEETS));
   fireEvent.changeText(picker.getByLabelText('YYYY-MM-DD', ABOVE_SHEETS), date);
-  await userEvent.press(picker.getByRole('button', { name: 'OK', ...ABOVE_SHEETS }));
+  await fireEventAsync.press(picker.getByRole('button', { name: 'OK', ...ABOVE_SHEETS }));
 }
 
 /** Sends the app to the background or brings it back, through React Native's `AppState` mock. */

@@ -1,4 +1,4 @@
-import type { Dialect } from 'kysely';
+import type { CompiledQuery, DatabaseConnection, Dialect } from 'kysely';
 
 import type { Services } from '../../../src/services/services';
 
@@ -14,13 +14,12 @@ export function interceptSql({ sqlite }: Services, pattern: RegExp, intercept: (
     const acquireConnection = driver.acquireConnection.bind(driver);
     driver.acquireConnection = async () => {
       const connection = await acquireConnection();
-      return {
-        streamQuery: connection.streamQuery.bind(connection),
-        async executeQuery(query) {
+      return Object.assign(Object.create(connection) as DatabaseConnection, {
+        async executeQuery(query: CompiledQuery) {
           if (pattern.test(query.sql)) await intercept();
           return connection.executeQuery(query);
         },
-      };
+      });
     };
     return Object.assign(dialect, { createDriver: () => driver });
   };

@@ -9,3 +9,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+
+// Testing Library finds a switch by role only under the host name that it has on iOS.
+jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () => ({
+  __esModule: true,
+  default: 'RCTSwitch',
+  Commands: { setNativeValue: () => undefined },
+}));
