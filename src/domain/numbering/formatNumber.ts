@@ -7,7 +7,7 @@ export const ROMAN_MONTHS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', '
 /** Part of the number, so never translated. */
 export const DIRECTION_PREFIXES = { in: 'IN', out: 'OUT' } as const;
 
-export interface NumberValues {
+interface NumberValues {
   documentDate: CalendarDate;
   categoryCode: string;
   serial: number;

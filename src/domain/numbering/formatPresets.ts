@@ -1,6 +1,6 @@
 import type { NumberFormat } from './numberFormats';
 
-export type FormatPreset = Omit<NumberFormat, 'direction' | 'sharesSequence'>;
+type FormatPreset = Omit<NumberFormat, 'direction' | 'sharesSequence'>;
 
 /** The default, then the forms that registries in Italy, Vietnam, Indonesia and China use. */
 export const FORMAT_PRESETS: readonly FormatPreset[] = [

@@ -12,7 +12,7 @@ import { findTakenNumbers } from './takenNumbers';
 /** An override that skips this many serials is more likely a typing mistake than intended. */
 const FAR_AHEAD_SKIP_COUNT = 10;
 
-export interface NumberingWarning {
+interface NumberingWarning {
   title: string;
   message: string;
   confirmLabel: string;

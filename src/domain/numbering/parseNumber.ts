@@ -3,7 +3,7 @@ import type { NumberFormat } from './numberFormats';
 import { foldNumberText, getNumberKey } from './numberKey';
 import type { PatternPart, PatternToken } from './pattern';
 
-export interface ParsedNumber {
+interface ParsedNumber {
   serial: number;
   /** Null when the format has no such token. */
   year: number | null;
@@ -18,7 +18,7 @@ interface ParseContext {
   categoryCode?: string;
 }
 
-export type NumberParser = (registerNo: string, context: ParseContext) => ParsedNumber | null;
+type NumberParser = (registerNo: string, context: ParseContext) => ParsedNumber | null;
 
 /** Each has exactly one capture group. A serial fits with any padding. */
 const TOKEN_EXPRESSIONS: Record<PatternToken, string> = {

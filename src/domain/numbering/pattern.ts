@@ -38,7 +38,7 @@ export function replaceSeparator(pattern: string, { from, to }: { from: string; 
   return pattern.split(`}${from}{`).join(`}${to}{`);
 }
 
-export interface TokenInsertion {
+interface TokenInsertion {
   token: PatternToken;
   separator: string;
   /** The UTF-16 index of the caret. */

@@ -5,7 +5,7 @@ import { DomainError } from '../errors/domainError';
 import type { Direction } from '../records/record';
 import { getNumberKey } from './numberKey';
 
-export interface TakenNumber extends Pick<
+interface TakenNumber extends Pick<
   NumberLogTable,
   'numberKey' | 'registerNo' | 'state' | 'recordId' | 'replacementNo'
 > {

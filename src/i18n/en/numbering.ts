@@ -87,7 +87,7 @@ export const numbering = {
       lost: 'Not in the backup that was restored',
       skipped_one: '{{count, number}} number not assigned',
       skipped_other: '{{count, number}} numbers not assigned',
-      otherSequence: 'Assigned in another sequence, under a different format',
+      otherSequence: 'Covered by another sequence, under a different format',
     },
     serialRange: '{{firstSerial}}–{{lastSerial}}',
     lineLabel: '{{number}}, {{kind}}, {{detail}}',

@@ -5,7 +5,7 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { TONES } from '../../ui/colors';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
+import { useColors, useIsLargeText } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 
 interface CategoryRowProps {
@@ -17,18 +17,20 @@ export function CategoryRow({ category: { code, name, isActive }, onPress }: Cat
   const { t } = useLocalization();
   const { foreground, background } = isActive ? TONES.accent : TONES.neutral;
   const backgroundColor = useColors()[background];
+  const isLargeText = useIsLargeText();
+  const codeTile = (
+    <View style={[styles.code, { backgroundColor }]}>
+      <Text variant="numberSmall" color={foreground} align="center">
+        {code}
+      </Text>
+    </View>
+  );
   return (
     <ListRow
       label={t(isActive ? 'categories.label' : 'categories.inactiveLabel', { code, name })}
       title={name}
       titleColor={isActive ? 'textPrimary' : 'textSecondary'}
-      leading={
-        <View style={[styles.code, { backgroundColor }]}>
-          <Text variant="numberSmall" color={foreground} align="center">
-            {code}
-          </Text>
-        </View>
-      }
+      {...(isLargeText ? { value: code, valueVariant: 'numberSmall' } : { leading: codeTile })}
       onPress={onPress}
     />
   );

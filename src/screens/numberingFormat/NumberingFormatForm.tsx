@@ -15,6 +15,7 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { useSaveNumberFormats } from '../../queries/numbering';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { ScrollScreen } from '../../ui/ScrollScreen';
+import { useIsLargeText } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
 import { FormatOptions } from './FormatOptions';
 import { FormatPresets } from './FormatPresets';
@@ -25,6 +26,7 @@ import { PatternEditor } from './PatternEditor';
 export function NumberingFormatForm({ savedFormats }: { savedFormats: NumberFormats }) {
   const { t } = useLocalization();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const showToast = useToast();
   const showError = useErrorDialog();
   const saveFormats = useSaveNumberFormats();
@@ -72,8 +74,10 @@ export function NumberingFormatForm({ savedFormats }: { savedFormats: NumberForm
     ),
   });
 
+  // With large text and the keyboard open, a footer would leave no room for the field.
+  const preview = <FormatPreview format={validation.data} />;
   return (
-    <ScrollScreen footer={<FormatPreview format={validation.data} />}>
+    <ScrollScreen footer={isLargeText ? undefined : preview}>
       <DirectionSwitch value={direction} onChange={setDirection} />
       <FormatPresets format={format} onChange={changeFormat} />
       <PatternEditor
@@ -82,6 +86,7 @@ export function NumberingFormatForm({ savedFormats }: { savedFormats: NumberForm
         error={validation.error?.issues[0]?.message}
         onChange={changeFormat}
       />
+      {isLargeText && preview}
       <FormatOptions format={format} onChange={changeFormat} />
     </ScrollScreen>
   );

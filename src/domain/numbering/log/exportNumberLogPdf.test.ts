@@ -34,7 +34,7 @@ test('prints each run of numbers in use as one row when the log exceeds 2,000 li
   const text = await printLog(services);
 
   expect(text).toMatch(
-    /1–99 IN-2026-GEN-0001 to .* In use 99 records 100 IN-2026-GEN-0100 Voided .*Entered twice/,
+    /1–99 IN-2026-GEN-0001 to .* In use 99 records 100 IN-2026-GEN-0100 .* Voided. Reason: Entered twice/,
   );
   expect(text).toMatch(/101–2500 IN-2026-GEN-0101 to .* In use 2,400 records/);
 });

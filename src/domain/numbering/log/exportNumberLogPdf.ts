@@ -8,12 +8,15 @@ import { PDF_RECORD_LIMIT } from '../../pdf/pdfLimits';
 import type { Fact } from '../../pdf/report';
 import type { RegisterServices } from '../../register/registerServices';
 import { describeLogSection } from './describeLog';
-import { countSerials, LOG_LINE_KINDS, type LogLine } from './logLines';
+import { countSerials, type LogLine } from './logLines';
 import { joinLogPages, listLogPage, type LogCursor, type LogPage } from './logPages';
 import type { LogScope, LogSection } from './logSections';
 import { buildCondensedRows, buildLogColumns, buildLogRow } from './logTable';
 
 const PAGE_SIZE = 2000;
+
+/** `otherSequence` is left out, because the other sequence counts those serials. */
+const TOTALLED_KINDS = ['inUse', 'voided', 'deleted', 'renumbered', 'lost', 'skipped'] as const;
 
 async function readLogGroups(
   database: RegisterDatabase,
@@ -37,7 +40,7 @@ function sumSerials(lines: LogLine[]): number {
 }
 
 function buildTotals(t: Translate, lines: LogLine[]): Fact[] {
-  return LOG_LINE_KINDS.flatMap((kind) => {
+  return TOTALLED_KINDS.flatMap((kind) => {
     const total = sumSerials(lines.filter((line) => line.kind === kind));
     if (total === 0) return [];
     return { label: t(`numbering.log.kinds.${kind}`), value: t('numbering.log.pdf.total', { total }) };

@@ -26,16 +26,6 @@ export interface GapLine extends SerialRange {
 
 export type LogLine = EntryLine | GapLine;
 
-export const LOG_LINE_KINDS: readonly LogLine['kind'][] = [
-  'inUse',
-  'voided',
-  'deleted',
-  'renumbered',
-  'lost',
-  'skipped',
-  'otherSequence',
-];
-
 export function isGapLine(line: LogLine): line is GapLine {
   return 'firstSerial' in line;
 }

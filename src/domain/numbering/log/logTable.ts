@@ -19,7 +19,14 @@ export function buildLogRow({ t, formatDate }: Localization, line: LogLine): Tab
   const detail = describeLogLine(t, line);
   if (isGapLine(line)) return { cells: [describeSerialRange(t, line), '', state, detail, ''] };
   const assignedDate = formatDate(getLocalDate(line.assignedAt));
-  return { cells: [String(line.serial ?? ''), line.registerNo, state, detail, assignedDate] };
+  const serial = String(line.serial ?? '');
+  if (line.kind !== 'voided') return { cells: [serial, line.registerNo, state, detail, assignedDate] };
+  const { title = '', voidReason } = line.record ?? {};
+  return {
+    cells: [serial, line.registerNo, '', title, assignedDate],
+    isStruckThrough: true,
+    remark: t('pdf.voidRemark', { reason: voidReason ?? '' }),
+  };
 }
 
 interface Run {
