@@ -46,8 +46,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     alignItems: 'center',
-    marginTop: spacing.xs,
+    marginTop: spacing.sm,
   },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, paddingVertical: spacing.sm },
   button: { minHeight: HEADER_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.xs },
 });

@@ -8,6 +8,7 @@ import type { MatchedLine } from '../../domain/search/matchedLines';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { OverdueChip, StatusChip, VoidedChip } from '../StatusChip';
 import { describeMatchedField } from './describeRecord';
@@ -27,6 +28,7 @@ interface RecordSummaryProps {
 export function RecordSummary({ record, today, dateText, words, matchedLines }: RecordSummaryProps) {
   const { t, formatNumber } = useLocalization();
   const isRecordVoided = isVoided(record);
+  const isOrganizationShortened = !useIsLargeText() && !words;
   const hasPhotos = record.photoCount > 0;
   return (
     <View style={styles.summary}>
@@ -61,7 +63,7 @@ export function RecordSummary({ record, today, dateText, words, matchedLines }: 
           variant="detail"
           color={isRecordVoided ? 'textTertiary' : 'textSecondary'}
           numberOfLines={words ? undefined : 1}
-          style={[styles.fill, !words && styles.truncatedOrganization]}
+          style={[styles.fill, isOrganizationShortened && styles.truncatedOrganization]}
         />
         <View style={styles.chips}>
           {isOverdue(record, today) && <OverdueChip />}
@@ -87,7 +89,7 @@ export function RecordSummary({ record, today, dateText, words, matchedLines }: 
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
-  fill: { flexGrow: 1, flexShrink: 1 },
+  fill: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   date: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   truncatedOrganization: { flexBasis: 104 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6, marginLeft: 'auto' },

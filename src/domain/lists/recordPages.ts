@@ -5,7 +5,7 @@ import { RECORD_COLUMNS, type RegisterRecord } from '../records/record';
 import type { RecordFilter } from '../records/recordFilter';
 import { selectRecords } from './selectRecords';
 
-export const LIST_PAGE_SIZE = 50;
+const LIST_PAGE_SIZE = 50;
 
 /** The sort key of every list. A page starts after the record that it names. */
 export type RecordCursor = Pick<RegisterRecord, 'documentDate' | 'registrationOrder'>;
