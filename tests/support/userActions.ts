@@ -1,5 +1,6 @@
-import { act, fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
 
 import { expectLabelledControls } from './accessibilityAudit';
 
@@ -13,13 +14,18 @@ function matchPrefix(prefix: string): RegExp {
 }
 
 /**
- * Waits for an enabled control with this role and accessible name, then presses it.
  * `userEvent.press` holds for real time, which a slow machine stretches into a long press.
+ * `fireEventAsync.press` waits for the handler, which may itself be waiting for a dialog's answer.
  */
+async function pressElement(element: ReactTestInstance) {
+  await act(async () => void fireEvent.press(element));
+}
+
+/** Waits for an enabled control with this role and accessible name, then presses it. */
 export async function pressControl(role: string, name: Name) {
   const control = await screen.findByRole(role, { name, disabled: false });
   expectLabelledControls();
-  await fireEventAsync.press(control);
+  await pressElement(control);
 }
 
 export function pressButton(name: Name) {
@@ -49,7 +55,7 @@ export function queryDialog() {
 
 /** Waits for an alert, then presses its button `name`. */
 export async function answerDialog(name: Name) {
-  await fireEventAsync.press(within(await findDialog()).getByRole('button', { name, ...ABOVE_SHEETS }));
+  await pressElement(within(await findDialog()).getByRole('button', { name, ...ABOVE_SHEETS }));
 }
 
 /** Presses the button whose name starts with `fieldLabel`, then picks `date` (`YYYY-MM-DD`). */
@@ -57,7 +63,7 @@ export async function pickDate(fieldLabel: Name, date: string) {
   await pressButton(typeof fieldLabel === 'string' ? matchPrefix(fieldLabel) : fieldLabel);
   const picker = within(await screen.findByTestId('date-picker', ABOVE_SHEETS));
   fireEvent.changeText(picker.getByLabelText('YYYY-MM-DD', ABOVE_SHEETS), date);
-  await fireEventAsync.press(picker.getByRole('button', { name: 'OK', ...ABOVE_SHEETS }));
+  await pressElement(picker.getByRole('button', { name: 'OK', ...ABOVE_SHEETS }));
 }
 
 /** Sends the app to the background or brings it back, through React Native's `AppState` mock. */
