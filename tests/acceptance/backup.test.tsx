@@ -3,15 +3,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getBackupStatus } from '../../src/domain/backup/backupStatus';
 import { joinPath } from '../../src/services/files';
 import { seedSmallRegister, setBackupState } from '../support/backupFixtures';
+import { createSeededServices } from '../support/backupScenarios';
 import { renderApp, restartApp } from '../support/renderApp';
+import { goBackThroughSystem } from '../support/systemBack';
 import { createTestServices, type TestServices } from '../support/testServices';
-import { answerDialog, openTab, pressButton } from '../support/userActions';
-
-async function createSeededServices() {
-  const services = await createTestServices();
-  await seedSmallRegister(services);
-  return services;
-}
+import { answerDialog, findDialog, openTab, pressButton } from '../support/userActions';
 
 async function startBackup(services: TestServices) {
   await renderApp(services);
@@ -77,6 +73,14 @@ describe('backup', () => {
     await pressButton('Save to a folder');
 
     expect(await screen.findByText('Your backup is saved.')).toBeOnTheScreen();
+  });
+
+  test('asks before the user leaves an unsaved backup', async () => {
+    await startBackup(await createSeededServices());
+
+    goBackThroughSystem(await screen.findByText('Now save your backup'));
+
+    expect(await findDialog()).toHaveTextContent(/Leave without saving\?/);
   });
 
   test('says how much space is missing', async () => {

@@ -5,20 +5,10 @@ import {
   getRegisterDirectory,
   REGISTERS_DIRECTORY,
 } from '../../src/domain/register/registerDirectories';
-import { createBackupBytes, seedSmallRegister } from '../support/backupFixtures';
-import { createIncomingRecord } from '../support/recordBuilders';
+import { createOutdatedBackup } from '../support/backupScenarios';
 import { launchApp, renderApp, restartApp } from '../support/renderApp';
-import { createTestAppServices, createTestServices, type TestAppServices } from '../support/testServices';
+import { createTestAppServices, type TestAppServices } from '../support/testServices';
 import { answerDialog, fillField, openTab, pressButton } from '../support/userActions';
-
-/** The backup holds three records. The register has since added a fourth. */
-async function createOutdatedBackup() {
-  const services = await createTestServices();
-  await seedSmallRegister(services);
-  const bytes = await createBackupBytes(services);
-  await createIncomingRecord(services, { title: 'After the backup' });
-  return { services, bytes };
-}
 
 async function chooseBackup(services: TestAppServices, bytes: Uint8Array) {
   services.documentPicker.queuedFiles.push({ name: 'backup.sqlar', bytes });

@@ -3,9 +3,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
+
+import { buildSync } from 'esbuild';
 
 import { createNodeServices } from '../../dev/standIns/nodeServices';
 import { closeDatabase } from '../../src/database/openDatabase';
@@ -17,6 +19,20 @@ import { ExpectedState, type StoredState } from './expectedState';
 import { OPERATION_NAMES, type OperationName, type WriterEvent } from './writerEvents';
 
 const WRITER_TIMEOUT_MS = 120_000;
+/** Below node_modules, so that the native modules resolve. */
+const WRITER_BUNDLE_PATH = resolve('node_modules/.cache/crash-test', `${process.pid}.cjs`);
+
+/** A bundle starts several times as fast as tsx, and the writer starts once for each kill. */
+function bundleWriter() {
+  buildSync({
+    entryPoints: [join(__dirname, 'runWriter.ts')],
+    outfile: WRITER_BUNDLE_PATH,
+    bundle: true,
+    platform: 'node',
+    external: ['better-sqlite3', 'sharp', 'playwright-core'],
+  });
+  process.on('exit', () => rmSync(WRITER_BUNDLE_PATH));
+}
 
 /** Starts a writer, and kills it at a random moment after it starts `targetOperation`. */
 async function runWriterUntilKilled(
@@ -24,14 +40,10 @@ async function runWriterUntilKilled(
   targetOperation: OperationName,
   durationMsByOperation: Map<OperationName, number>,
 ): Promise<WriterEvent[]> {
-  const writer = spawn(
-    process.execPath,
-    ['--import', 'tsx', join(__dirname, 'runWriter.ts'), rootDirectory],
-    {
-      stdio: ['ignore', 'pipe', 'inherit'],
-      timeout: WRITER_TIMEOUT_MS,
-    },
-  );
+  const writer = spawn(process.execPath, [WRITER_BUNDLE_PATH, rootDirectory], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+    timeout: WRITER_TIMEOUT_MS,
+  });
   const exit = once(writer, 'close');
   const events: WriterEvent[] = [];
   for await (const line of createInterface(writer.stdout)) {
@@ -39,7 +51,9 @@ async function runWriterUntilKilled(
     events.push(event);
     if (event.type === 'confirmed') durationMsByOperation.set(event.name, event.durationMs);
     const durationMs = durationMsByOperation.get(event.name);
-    if (event.type === 'started' && event.name === targetOperation && durationMs !== undefined) {
+    // The first operation is skipped, so that a targeted discard follows a completed restore.
+    const isTarget = event.type === 'started' && event.name === targetOperation && events.length > 1;
+    if (isTarget && durationMs !== undefined) {
       // The margin lets some kills land on the operation's last step, which is the one that commits.
       setTimeout(() => writer.kill('SIGKILL'), Math.random() * durationMs * 1.2);
     }
@@ -69,6 +83,7 @@ async function runCrashTest(killCount: number) {
   // After a failure the directory stays, for inspection.
   const rootDirectory = mkdtempSync(join(tmpdir(), 'register-crash-'));
   console.log(`Killing a writer ${killCount} times in ${rootDirectory}`);
+  bundleWriter();
   const expectedState = new ExpectedState();
   const durationMsByOperation = new Map<OperationName, number>();
   const killCountByOperation: Record<string, number> = {};
@@ -79,6 +94,7 @@ async function runCrashTest(killCount: number) {
     const interruptedOperation = expectedState.pendingOperation ?? 'between operations';
     killCountByOperation[interruptedOperation] = (killCountByOperation[interruptedOperation] ?? 0) + 1;
     expectedState.verifyStoredState(await restartAndReadState(rootDirectory));
+    if ((killIndex + 1) % 20 === 0) console.log(`${killIndex + 1} kills passed`);
   }
   rmSync(rootDirectory, { recursive: true });
   console.table(killCountByOperation);

@@ -1,13 +1,12 @@
 import {
-  createBackupBytes,
   damageRootPage,
   hashFiles,
   listRecordTitles,
   restoreBackupBytes,
-  seedSmallRegister,
   SMALL_REGISTER_TITLES,
   stageBackupBytes,
 } from '../../../tests/support/backupFixtures';
+import { createOutdatedBackup } from '../../../tests/support/backupScenarios';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
 import {
   createTestAppServices,
@@ -20,15 +19,6 @@ import { createCategory } from '../categories/categories';
 import { getDatabasePath } from '../register/registerDirectories';
 import { commitRestore } from './commitRestore';
 import { needsNumberConfirmation } from './numberConfirmation';
-
-/** The backup holds serials 1 to 3. The register has since issued 4. */
-async function createOutdatedBackup() {
-  const services = await createTestServices();
-  await seedSmallRegister(services);
-  const bytes = await createBackupBytes(services);
-  await createIncomingRecord(services, { title: 'After the backup' });
-  return { services, bytes };
-}
 
 async function restoreAndRestart(services: TestServices, bytes: Uint8Array) {
   await restoreBackupBytes(services, bytes);

@@ -5,19 +5,13 @@ import {
   createEditedBackup,
   damageRootPage,
   restoreBackupBytes,
-  seedSmallRegister,
   stageBackupBytes,
 } from '../../../tests/support/backupFixtures';
+import { createSeededServices } from '../../../tests/support/backupScenarios';
 import { listTemporaryFileNames } from '../../../tests/support/photoFixtures';
 import { createTestServices, restartTestServices } from '../../../tests/support/testServices';
 import { createBackup } from '../backup/createBackup';
 import { getDatabasePath, REGISTERS_DIRECTORY } from '../register/registerDirectories';
-
-async function createSeededServices() {
-  const services = await createTestServices();
-  await seedSmallRegister(services);
-  return services;
-}
 
 /** Also asserts that the refusal leaves nothing behind. */
 async function expectRefusal(bytes: Uint8Array, cause: string) {
