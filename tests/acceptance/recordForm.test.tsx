@@ -67,7 +67,7 @@ describe('saving', () => {
     });
 
     await waitFor(() => expect(services.system.hapticCount).toBeGreaterThan(0));
-    await waitFor(() => expect(screen.queryByDisplayValue('Meter replacement')).toBeNull());
+    await waitFor(() => expect(screen.queryByDisplayValue('Meter replacement')).not.toBeOnTheScreen());
     expect(await listStoredRecords(services)).toHaveLength(1);
   });
 
@@ -123,7 +123,7 @@ describe('validation', () => {
 
     await pickDate('Received', '2026-03-09');
 
-    await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
   });
 
   test('each missing field gets its own error', async () => {

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createCategory, updateCategory } from '../../src/domain/categories/categories';
 import { updateSettings } from '../../src/domain/settings/settings';
@@ -14,15 +13,9 @@ import {
   waitForRecordDetail,
 } from '../support/recordFormActions';
 import { renderApp } from '../support/renderApp';
+import { goBackThroughSystem } from '../support/systemBack';
 import { createTestServices } from '../support/testServices';
 import { answerDialog, fillField, findDialog, pressButton, pressControl } from '../support/userActions';
-
-/** Android's back button, or the event with which iOS reports a back swipe that it held back. */
-function goBackThroughSystem() {
-  if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  else
-    fireEvent(screen.getByLabelText('Title'), 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
-}
 
 describe('defaults', () => {
   test('a new incoming record has the default handler', async () => {
@@ -132,7 +125,7 @@ describe('cancelling', () => {
   test('the system’s back action asks before it discards a changed form', async () => {
     await renderFilledForm('in');
 
-    goBackThroughSystem();
+    goBackThroughSystem(screen.getByLabelText('Title'));
 
     expect(await findDialog()).toHaveTextContent(/Discard changes\?/);
   });

@@ -17,6 +17,7 @@ import {
 import { test } from '../support/browser/sceneTest';
 import { interceptSql } from '../support/browser/sqlFaults';
 import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
+import { repeatToLength } from '../support/repeatToLength';
 
 async function seedLetters(services: RegisterServices) {
   await createCategory(services, { code: 'ADM', name: 'Administration' });
@@ -37,10 +38,6 @@ async function fillRequiredFields(page: Page, t: Translate, direction: 'in' | 'o
 
 function getSavedBanner(page: Page, t: Translate) {
   return page.getByText(t('form.saved.heading', { title: '' }));
-}
-
-function repeatToLength(text: string, length: number): string {
-  return text.repeat(length).slice(0, length);
 }
 
 test('new incoming record', async ({ page, services, launchApp, capture, t }) => {
