@@ -6,7 +6,7 @@ import { FONTS } from './fonts';
 import type { Size } from './paper';
 import { CELL_PADDING } from './tableColumns';
 
-/** iOS runs scripts in the printed page. Nothing may run or load, even if a value escaped unencoded. */
+/** iOS runs scripts in the printed page. Values are escaped, and this policy is the second guard. */
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
 
 const COLORS = { ink: '#171a21', muted: '#4e5461', accent: '#23429b', tint: '#e6ebf9', line: '#c4c7ce' };
