@@ -7,7 +7,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { LoadingState } from '../ui/LoadingState';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
-export function LoadErrorState({ onRetry }: { onRetry: () => void }) {
+function LoadErrorState({ onRetry }: { onRetry: () => void }) {
   const { t } = useLocalization();
   const title = t('common.errors.loadFailedTitle');
   useAnnouncement(title);
