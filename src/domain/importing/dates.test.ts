@@ -74,7 +74,7 @@ test('dates that read alike in both orders need no question', async () => {
   expect(await planDates(['03/03/2026', '2026-04-05'])).toEqual(['2026-03-03', '2026-04-05']);
 });
 
-test('two-digit years are read as the nearest past century', async () => {
+test('two-digit years fall between 1960 and 2059', async () => {
   expect(await planDates(['25.03.98', '26.03.05'])).toEqual(['1998-03-25', '2005-03-26']);
 });
 
@@ -102,6 +102,14 @@ test.each(['-', '—', 'N/A', 'n.a.', '无'])('%s is an empty deadline', async (
   const { records } = await planFile(await createTestServices(), buildDateFile([`2026-03-02;${text}`]));
 
   expect(records[0]?.values).toMatchObject({ deadline: null, notes: '' });
+});
+
+test('a row without a date takes that of the row above on request', async () => {
+  const file = buildDateFile(['2026-03-02', '', '2026-03-05', '-']);
+
+  const { records } = await planFile(await createTestServices(), file, { usesDateAbove: true });
+
+  expect(records.map(({ values }) => values.documentDate.slice(-2))).toEqual(['02', '02', '05', '05']);
 });
 
 test('a deadline in words moves to the notes', async () => {

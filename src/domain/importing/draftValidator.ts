@@ -85,8 +85,9 @@ export function createDraftValidator(t: Translate, settings: ImportSettings) {
     moveLongTextToNotes(draft);
     checkUncutText(draft);
     if (draft.problems.length > 0) return;
-    // The category gets its id only when the import runs.
-    const { error } = recordSchema.safeParse({ ...draft.values, categoryId: 'unassigned' });
+    // The category gets its id only when the import runs, which replaces this one.
+    const { data, error } = recordSchema.safeParse({ ...draft.values, categoryId: 'unassigned' });
+    Object.assign(draft.values, data);
     for (const { message } of error?.issues ?? []) {
       draft.problems.push({ code: 'common.errors.invalidInput', values: { reason: message } });
     }

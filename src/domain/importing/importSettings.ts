@@ -20,6 +20,8 @@ export interface ImportSettings {
   defaultCategoryCode: string | null;
   usesPlaceholderOrganization: boolean;
   usesPlaceholderTitle: boolean;
+  /** For registers that write a date on the first row of each day only. */
+  usesDateAbove: boolean;
   appendsYear: boolean;
 }
 
@@ -38,6 +40,7 @@ export function suggestImportSettings(table: ImportTable, fileName: string): Imp
     defaultCategoryCode: null,
     usesPlaceholderOrganization: false,
     usesPlaceholderTitle: false,
+    usesDateAbove: false,
     appendsYear: false,
   };
 }

@@ -53,6 +53,12 @@ test('a column that counts the rows is left out beside the register number', asy
   expect(await suggestMapping(file)).toBe('in: ignore registerNo documentDate organization title');
 });
 
+test('a row index that another program wrote as 1.0 is left out too', async () => {
+  const file = buildTextFile(['序号,日期,来文单位,标题', '1.0,2026-03-02,市财政局,通知']);
+
+  expect(await suggestMapping(file)).toBe('in: ignore documentDate organization title');
+});
+
 test('columns that match no field go to the notes under their labels', async () => {
   const file = buildTextFile([
     'Date,From,Title,Phone number,Remarks',

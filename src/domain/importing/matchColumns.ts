@@ -62,7 +62,7 @@ function isRowIndex({ headerMatch, sampleValues }: TableColumn): boolean {
   const isNextIndex = (value: string) =>
     Number(value) === sampleValues.indexOf(value) + Number(sampleValues[0]);
   return headerMatch.meaning === 'rowIndex'
-    ? matchesMostValues(sampleValues, (value) => /^\d+\.?$/.test(value))
+    ? matchesMostValues(sampleValues, (value) => Number.isInteger(Number(value)))
     : matchesMostValues(sampleValues, isNextIndex);
 }
 

@@ -20,6 +20,7 @@ export interface ImportPlan extends RecordPlan {
   /** Each decides whether the preview offers the setting that resolves it. */
   missingOrganizationCount: number;
   missingTitleCount: number;
+  missingDateCount: number;
   hasNumbersThatRestart: boolean;
   usesDefaultStatus: boolean;
   /** The import refuses to run when the register has changed since. */
@@ -92,7 +93,11 @@ export async function planImport(
   if (countOpenQuestions(survey, settings) > 0)
     throw new Error('settings lacks an answer to a question of survey');
 
-  const { drafts, skippedRows } = await readDrafts(t, request, limitProgress(control, { from: 0, to: 35 }));
+  const { drafts, skippedRows, missingDateCount } = await readDrafts(
+    t,
+    request,
+    limitProgress(control, { from: 0, to: 35 }),
+  );
   const missingOrganizationCount = drafts.filter(({ values }) => values.organization === '').length;
   const missingTitleCount = drafts.filter(({ values }) => values.title === '').length;
 
@@ -113,6 +118,7 @@ export async function planImport(
     reports: buildReports(drafts, skippedRows),
     missingOrganizationCount,
     missingTitleCount,
+    missingDateCount,
     hasNumbersThatRestart: settings.appendsYear || drafts.some((draft) => draft.repeatsNumberOfOtherYear),
     usesDefaultStatus: hasRowWithoutStatus(request, addedDrafts),
     registerRevision,

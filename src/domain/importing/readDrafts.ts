@@ -29,13 +29,14 @@ export async function readDrafts(
   t: Translate,
   request: ImportRequest & { survey: ValueSurvey },
   control: JobControl,
-): Promise<{ drafts: RecordDraft[]; skippedRows: RowReport[] }> {
+): Promise<{ drafts: RecordDraft[]; skippedRows: RowReport[]; missingDateCount: number }> {
   const { table, settings } = request;
   const context = { ...request, defaultVoidReason: t('importing.placeholders.voidReason') };
   const rowReaders = { in: createRowReader(context, 'in'), out: createRowReader(context, 'out') };
   const drafts: RecordDraft[] = [];
   const skippedRows: RowReport[] = [];
   const letterByKey = new Map<string, RecordDraft>();
+  let missingDateCount = 0;
 
   function readDraft(row: SheetRow): RecordDraft {
     if (!table.directionColumn) return rowReaders[settings.direction](row);
@@ -61,6 +62,20 @@ export async function readDrafts(
     skippedRows.push({ row, messages: [{ code: `importing.skipped.${cause}` }] });
   }
 
+  function fillMissingDate({ values, adjustments, problems }: RecordDraft) {
+    const draftAbove = drafts.at(-1);
+    missingDateCount += 1;
+    if (settings.usesDateAbove && draftAbove?.values.documentDate) {
+      values.documentDate = draftAbove.values.documentDate;
+      adjustments.push({
+        code: 'importing.adjustments.dateAbove',
+        values: { rowNumber: draftAbove.row.rowNumber },
+      });
+    } else {
+      problems.push({ code: 'importing.problems.missingDate' });
+    }
+  }
+
   function addRow(row: SheetRow) {
     const draft = readDraft(row);
     const { documentDate, title, organization } = draft.values;
@@ -68,10 +83,11 @@ export async function readDrafts(
     if (isRepeatedHeader(table, row)) return skipRow(row, 'repeatedHeader');
     const hasNoContent = title === '' && organization === '';
     if (hasNoContent || isHeadingOrFooter(table, row)) return skipRow(row, 'notRecord');
+    if (!draft.hasDateText) fillMissingDate(draft);
     addDraft(draft);
   }
 
   for (const row of table.titleRows) skipRow(row, 'aboveHeader');
   await processInBatches(table.rows, control, (rows) => rows.forEach(addRow));
-  return { drafts, skippedRows };
+  return { drafts, skippedRows, missingDateCount };
 }

@@ -18,6 +18,8 @@ export interface RecordDraft {
   /** The further rows of a letter to several recipients. */
   mergedRows: SheetRow[];
   values: DraftValues;
+  /** Tells an empty date cell from one that holds no valid date. */
+  hasDateText: boolean;
   adjustments: RowMessage[];
   /** Any problem keeps the draft out of the register. */
   problems: RowMessage[];

@@ -42,10 +42,7 @@ export function createRowReader(context: ReadingContext, direction: Direction) {
   function readDate(draft: RecordDraft, field: DateField): CalendarDate | null {
     const column = columnByField[field];
     const text = getTextUnlessBlank(draft.row, field);
-    if (!column || text === '') {
-      if (field === 'documentDate') draft.problems.push({ code: 'importing.problems.missingDate' });
-      return null;
-    }
+    if (!column || text === '') return null;
     const { readings, order } = survey.dateColumns.get(column.index) ?? {};
     const reading = readings?.get(text) ?? parseDateText(text, table);
     const chosenOrder = order ?? settings.dateOrders[column.index];
@@ -99,7 +96,8 @@ export function createRowReader(context: ReadingContext, direction: Direction) {
       notes: getText(row, 'notes'),
       voidReason: getTextUnlessBlank(row, 'voidReason'),
     };
-    const draft: RecordDraft = { row, mergedRows: [], values, adjustments: [], problems: [] };
+    const hasDateText = getTextUnlessBlank(row, 'documentDate') !== '';
+    const draft: RecordDraft = { row, mergedRows: [], values, hasDateText, adjustments: [], problems: [] };
     values.documentDate = readDate(draft, 'documentDate') ?? '';
     values.letterDate = readDate(draft, 'letterDate');
     values.deadline = readDate(draft, 'deadline');

@@ -52,7 +52,9 @@ export const matchAnswer = createLookup(ANSWER_BY_KEY);
 
 /** True for an empty cell and for what people type to say that it is empty. */
 export function isBlankValue(text: string): boolean {
-  return /^([-–—－_/.?\s]*|#?n[/.] ?a\.?|na|none|nil|null|s\/[nf]|sin (fecha|n[uú]mero)|无|無)$/i.test(text);
+  return /^([-–—－_/.?\s\p{Cf}]*|#?n[/.] ?a\.?|na|none|nil|null|s\/[nf]|sin (fecha|n[uú]mero)|无|無)$/iu.test(
+    text,
+  );
 }
 
 /** "Total" needs a colon, a figure or a word for what it counts after it: "Total Energies" is a sender. */

@@ -1,5 +1,4 @@
 import { utils, write, type CellObject, type WorkSheet } from '@e965/xlsx';
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
 
 import type { FileStore, StoragePath } from '../../services/files';
@@ -39,10 +38,11 @@ async function createCsvWriter(
   files: FileStore,
   { path, columns }: SpreadsheetOutput,
 ): Promise<SpreadsheetWriter> {
+  const encoder = new TextEncoder();
   const headerLine = formatCsvLines([columns.map(({ header }) => header)]);
-  await files.writeBytes(path, utf8fromStringLoose(BYTE_ORDER_MARK + headerLine));
+  await files.writeBytes(path, encoder.encode(BYTE_ORDER_MARK + headerLine));
   return {
-    appendRows: (rows) => files.appendBytes(path, utf8fromStringLoose(formatCsvLines(rows))),
+    appendRows: (rows) => files.appendBytes(path, encoder.encode(formatCsvLines(rows))),
     finish: () => Promise.resolve(),
   };
 }

@@ -1,7 +1,11 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+
 import type { DateOrder } from '../../domain/importing/parseDateText';
 import type { DateQuestion } from '../../domain/importing/surveyValues';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
 import { OptionRow } from '../../ui/OptionRow';
 import { Section } from '../../ui/Section';
 
@@ -19,6 +23,7 @@ export function DateQuestionSection({ question, answer, onAnswer }: DateQuestion
         {question.choices.map(({ order, exampleText, exampleDate }) => (
           <OptionRow
             key={order}
+            leading={order === answer ? <Icon glyph={CircleDot} color="accent" /> : <Icon glyph={Circle} />}
             title={t('importing.questions.dateChoice', { text: exampleText, date: formatDate(exampleDate) })}
             subtitle={t(`importing.questions.dateOrders.${order}`)}
             isSelected={order === answer}

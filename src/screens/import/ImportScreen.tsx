@@ -55,6 +55,10 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
     else if (session) flow.updateSession(goToPreviousStep(session));
   });
 
+  function openLedger() {
+    navigation.popTo('Tabs', { screen: 'Ledger', params: { direction: session?.settings.direction } });
+  }
+
   // A change on the preview plans again behind it, which keeps the scroll position.
   const coversStep = activity !== null && !(activity === 'checking' && session?.step.name === 'preview');
   return coversStep ? (
@@ -65,6 +69,6 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
       onCancel={canCancel ? flow.cancelActivity : undefined}
     />
   ) : (
-    <CurrentStep flow={flow} onOpenLedger={() => navigation.popTo('Tabs', { screen: 'Ledger' })} />
+    <CurrentStep flow={flow} onOpenLedger={openLedger} />
   );
 }

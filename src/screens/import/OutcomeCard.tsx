@@ -1,7 +1,7 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
-import Heading from 'lucide-react-native/icons/heading';
+import Minus from 'lucide-react-native/icons/minus';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -29,7 +29,7 @@ const APPEARANCES = {
   rejected: { glyph: CircleAlert, tone: 'danger' },
   adjusted: { glyph: PencilLine, tone: 'warning' },
   present: { glyph: CheckCheck, tone: 'neutral' },
-  skipped: { glyph: Heading, tone: 'neutral' },
+  skipped: { glyph: Minus, tone: 'neutral' },
 } as const;
 
 function ReportRow({ report }: { report: RowReport }) {

@@ -42,6 +42,15 @@ export function PreviewOptions({ flow, session, plan }: StepProps & { plan: Impo
         onChange={(usesPlaceholderTitle) => changeSettings({ usesPlaceholderTitle })}
       />
     ),
+    plan.missingDateCount > 0 && (
+      <SwitchRow
+        key="date"
+        title={t('importing.preview.useDateAbove')}
+        subtitle={t('importing.preview.emptyRows', { count: plan.missingDateCount })}
+        isOn={settings.usesDateAbove}
+        onChange={(usesDateAbove) => changeSettings({ usesDateAbove })}
+      />
+    ),
     plan.hasNumbersThatRestart && (
       <SwitchRow
         key="year"
