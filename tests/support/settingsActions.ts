@@ -14,5 +14,6 @@ export async function openSettingsScreen(title: string, services?: TestServices)
 
 export async function toggleSwitch(name: string) {
   const control = await screen.findByRole('switch', { name, disabled: false });
-  fireEvent(control, 'valueChange', !control.props.value);
+  // The native component names its state `value` on iOS and `on` on Android.
+  fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
 }
