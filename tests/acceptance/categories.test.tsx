@@ -93,6 +93,8 @@ test('the last active category cannot be deactivated, and says why', async () =>
 
   await pressButton('GEN · General');
 
-  expect(await screen.findByRole('switch', { name: 'Active' })).toBeDisabled();
+  // The native switch has the property `disabled` on iOS and `enabled` on Android.
+  const { props } = await screen.findByRole('switch', { name: 'Active' });
+  expect(props.disabled ?? props.enabled === false).toBe(true);
   expect(screen.getByText(/^The last active category cannot be deactivated/)).toBeOnTheScreen();
 });
