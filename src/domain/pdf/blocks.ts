@@ -52,7 +52,7 @@ export function stackBlocks(blocks: Block[]): Block {
   };
 }
 
-export interface Grid {
+interface Grid {
   columnCount: number;
   columnWidth: number;
   gap: number;

@@ -5,7 +5,7 @@ import { FONTS } from './fonts';
 import type { Size } from './paper';
 
 /** Neither phone loads a `file://` image while printing, so a photo is embedded as base64. */
-export interface EmbeddedPhoto extends Size {
+interface EmbeddedPhoto extends Size {
   /** Null when the file is missing. */
   base64: string | null;
 }

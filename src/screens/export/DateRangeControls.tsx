@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.xs,
+    gap: spacing.xs,
   },
 });
