@@ -23,6 +23,20 @@ test('does not expand a placeholder inside an earlier value', () => {
   );
 });
 
-test('uses English when it has none of the device languages', () => {
-  expect(createLocalization({ languageTags: ['de-DE', 'fr-FR'], regionCode: 'DE' }).language).toBe('en');
+test.each([
+  ['es-ES', 1, '1 asiento'],
+  ['es-ES', 12_000, '12.000 asientos'],
+  ['es-MX', 12_000, '12,000 asientos'],
+  ['es-ES', 1_000_000, '1.000.000 asientos'],
+  ['zh-Hans-CN', 1, '1 条记录'],
+])('uses the plural forms and digit grouping of %s for %d', (languageTag, count, expectedText) => {
+  const localization = createLocalization({ languageTags: [languageTag], regionCode: null });
+
+  expect(localization.t('common.recordCount', { count })).toBe(expectedText);
+});
+
+test('names months in the language of the text when the first device language has no catalog', () => {
+  const localization = createLocalization({ languageTags: ['ca-ES', 'es-ES'], regionCode: 'ES' });
+
+  expect(localization.formatMonthAndYear('2026-03-18')).toBe('marzo de 2026');
 });

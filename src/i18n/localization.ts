@@ -6,16 +6,17 @@ import { createInstance } from 'i18next';
 import type { DeviceLocale } from '../services/system';
 import type { MessageKey } from './catalog';
 import { englishCatalog } from './en/catalog';
+import { spanishCatalog } from './es/catalog';
 import { createFormatters, type Formatters } from './formatters';
+import { selectLocale, type Language } from './selectLocale';
+import { chineseCatalog } from './zh/catalog';
 
 export type { MessageKey };
 
 /** `values.count` selects between the `_one` and `_other` forms of a message. */
 export type Translate = (key: MessageKey, values?: Record<string, string | number>) => string;
 
-export const CATALOGS = { en: englishCatalog };
-
-type Language = keyof typeof CATALOGS;
+export const CATALOGS = { en: englishCatalog, es: spanishCatalog, zh: chineseCatalog };
 
 export interface Localization extends Formatters {
   t: Translate;
@@ -23,17 +24,9 @@ export interface Localization extends Formatters {
   regionCode: string | null;
 }
 
-function isSupportedLanguage(languageCode: string): languageCode is Language {
-  return Object.keys(CATALOGS).includes(languageCode);
-}
-
-function selectLanguage(languageTags: string[]): Language {
-  return languageTags.map((tag) => tag.replace(/-.*/, '')).find(isSupportedLanguage) ?? 'en';
-}
-
-export function createLocalization({ languageTags, regionCode }: DeviceLocale): Localization {
-  const language = selectLanguage(languageTags);
-  const formatters = createFormatters(languageTags[0] ?? language);
+export function createLocalization(deviceLocale: DeviceLocale): Localization {
+  const { language, localeTag } = selectLocale(deviceLocale);
+  const formatters = createFormatters(localeTag);
   const i18n = createInstance();
   void i18n.init({
     lng: language,
@@ -46,8 +39,10 @@ export function createLocalization({ languageTags, regionCode }: DeviceLocale): 
   i18n.services.formatter?.add('number', (value: number) => formatters.formatNumber(value));
   return {
     ...formatters,
-    t: (key, values) => i18n.t(key, { count: values?.count as number | undefined, replace: values }),
+    // Spanish selects `_many` for whole millions. No catalog has that form, so the second key covers it.
+    t: (key, values) =>
+      i18n.t([key, `${key}_other`], { count: values?.count as number | undefined, replace: values }),
     language,
-    regionCode,
+    regionCode: deviceLocale.regionCode,
   };
 }
