@@ -6,7 +6,7 @@ export type FileKind = 'workbook' | 'text';
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** These bound the memory of an import, which holds every row at once. */
-export const READING_LIMITS = {
+const READING_LIMITS = {
   workbook: { byteCount: 20 * BYTES_PER_MEGABYTE, rowCount: SPREADSHEET_ROW_LIMITS.xlsx },
   text: { byteCount: 50 * BYTES_PER_MEGABYTE, rowCount: SPREADSHEET_ROW_LIMITS.csv },
   unpackedByteCount: 60 * BYTES_PER_MEGABYTE,

@@ -57,7 +57,7 @@ export const importing = {
     dateOrders: { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' },
     statusTitle: 'What do these statuses mean?',
     choose: 'Choose',
-    allRemaining: 'Choose one status for all words left',
+    allRemaining: 'One status for all words left',
     remaining_one: '{{count, number}} question left',
     remaining_other: '{{count, number}} questions left',
   },

@@ -74,6 +74,7 @@ export function QuestionsStep({ flow, session, survey }: StepProps & { survey: V
     );
   }
 
+  const allRemainingLabel = t('importing.questions.allRemaining');
   const header = (
     <View style={styles.header}>
       <StepHeading
@@ -93,9 +94,16 @@ export function QuestionsStep({ flow, session, survey }: StepProps & { survey: V
         />
       ))}
       {statusQuestions.length > 0 && <SectionTitle>{t('importing.questions.statusTitle')}</SectionTitle>}
+      {openStatusQuestions.length > 1 && (
+        <Button
+          label={allRemainingLabel}
+          variant="secondary"
+          size="small"
+          onPress={() => askForStatus({ title: allRemainingLabel, questions: openStatusQuestions })}
+        />
+      )}
     </View>
   );
-  const allRemainingLabel = t('importing.questions.allRemaining');
 
   return (
     <View style={styles.screen}>
@@ -107,14 +115,6 @@ export function QuestionsStep({ flow, session, survey }: StepProps & { survey: V
         contentContainerStyle={screenContent}
       />
       <BottomBar>
-        {openStatusQuestions.length > 1 && (
-          <Button
-            label={allRemainingLabel}
-            variant="plain"
-            size="small"
-            onPress={() => askForStatus({ title: allRemainingLabel, questions: openStatusQuestions })}
-          />
-        )}
         <ContinueFooter
           obstacle={openCount > 0 ? t('importing.questions.remaining', { count: openCount }) : undefined}
           onContinue={() => flow.startReview(session)}
