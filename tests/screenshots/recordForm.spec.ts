@@ -60,6 +60,7 @@ test('new incoming record', async ({ page, services, launchApp, capture, t }) =>
   await capture('duplicate-warning');
   await pressButton(page, t('form.saveAndAddAnother'));
   await getSavedBanner(page, t).waitFor();
+  await page.getByText('IN-2026-GEN-0004').waitFor();
   await capture('saved-and-adding-another');
 });
 

@@ -19,7 +19,7 @@ export function buildIncomingRecordInput(overrides: Overrides & { categoryId: st
   };
 }
 
-export function buildOutgoingRecordInput(overrides: Overrides & { categoryId: string }): CreateRecordInput {
+function buildOutgoingRecordInput(overrides: Overrides & { categoryId: string }): CreateRecordInput {
   return buildIncomingRecordInput({ direction: 'out', title: 'Request for a permit', ...overrides });
 }
 
