@@ -12,6 +12,9 @@ import { createIncomingRecord } from '../support/recordBuilders';
 import { writeTestPhoto } from '../support/testPhotos';
 import type { TestServices } from '../support/testServices';
 
+// A backup has over a hundred operations, and each one costs a backup and a restart.
+jest.setTimeout(600_000);
+
 type Seed = Awaited<ReturnType<typeof seedSmallRegister>>;
 
 const ACTIONS: Record<string, (services: TestServices, seed: Seed) => Promise<unknown>> = {

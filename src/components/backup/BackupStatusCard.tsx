@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '../../i18n/useLocalization';
 import { Button } from '../../ui/Button';
@@ -14,7 +14,9 @@ export function BackupStatusCard() {
   const isLargeText = useIsLargeText();
   return (
     <Card isPadded style={!isLargeText && styles.row}>
-      <BackupStatusLine />
+      <View style={!isLargeText && styles.status}>
+        <BackupStatusLine />
+      </View>
       <Button
         label={t('backup.status.action')}
         variant="secondary"
@@ -26,5 +28,7 @@ export function BackupStatusCard() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 14 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, padding: 14 },
+  // With less width than this beside it, the button moves to its own line.
+  status: { flexBasis: 160, flexGrow: 1 },
 });

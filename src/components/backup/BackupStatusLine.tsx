@@ -36,6 +36,6 @@ export function BackupStatusLine() {
 }
 
 const styles = StyleSheet.create({
-  line: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
 });
