@@ -4,12 +4,14 @@ import { App } from '../src/App';
 import { openRegister } from '../src/domain/register/openRegister';
 import { createLocalization } from '../src/i18n/localization';
 import { createPreviewServices } from './preview/page/previewServices';
+import { reportFontScale } from './preview/page/reportFontScale';
 import type { Faults } from './preview/protocol';
 import { seedSampleData } from './sampleData/seedSampleData';
 import { createOnScreenDialogs } from './standIns/onScreenDialogs';
 
 /** The browser preview's entry point: the same `App` as on a phone, with stand-ins for its services. */
 async function startPreview() {
+  reportFontScale(Number(new URLSearchParams(location.search).get('fontScale') ?? 1));
   const { dialogs, DialogHost } = createOnScreenDialogs();
   const { services, server, openLink } = await createPreviewServices(dialogs);
 

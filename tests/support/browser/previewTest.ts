@@ -11,6 +11,7 @@ import { closeDatabase } from '../../../src/database/openDatabase';
 import { openRegister } from '../../../src/domain/register/openRegister';
 import type { RegisterServices } from '../../../src/domain/register/registerServices';
 import type { Translate } from '../../../src/i18n/localization';
+import { TEXT_SCALE } from './textScale';
 
 const FIRST_LOAD_TIMEOUT_MS = 240_000;
 
@@ -67,7 +68,8 @@ export const test = baseTest.extend<PreviewFixtures>({
   async launchApp({ page, services, standInPort }, provide) {
     await provide(async () => {
       services.system.isSplashScreenVisible = true;
-      await Promise.all([waitForBundle(page), page.goto(`/app.html?standInPort=${standInPort}`)]);
+      const appUrl = `/app.html?standInPort=${standInPort}&fontScale=${TEXT_SCALE}`;
+      await Promise.all([waitForBundle(page), page.goto(appUrl)]);
       await expect.poll(() => services.system.isSplashScreenVisible, { timeout: 60_000 }).toBe(false);
     });
   },
