@@ -1,4 +1,4 @@
-/** What the system shows on the app's behalf, by language tag. The translations are machine-made. */
+/** What the system shows on the app's behalf, by language tag. Spanish and Chinese are machine-translated. */
 export const NATIVE_STRINGS = {
   en: {
     appName: 'Doc Register',
@@ -9,12 +9,11 @@ export const NATIVE_STRINGS = {
     appName: 'Registro',
     cameraPurpose:
       'La cámara se usa para fotografiar los documentos del registro. Las fotos se quedan en este dispositivo.',
-    libraryPurpose:
-      'Las fotos que elija se adjuntan a un asiento del registro. Se quedan en este dispositivo.',
+    libraryPurpose: 'Las fotos que elija se añaden a un asiento. Se quedan en este dispositivo.',
   },
   'zh-Hans': {
     appName: '收发文登记',
-    cameraPurpose: '相机用于拍摄文件并附加到登记记录。照片仅保存在本设备上。',
-    libraryPurpose: '您选择的照片将附加到登记记录，且仅保存在本设备上。',
+    cameraPurpose: '相机用于拍摄公文，并将照片添加到记录。照片仅保存在本机。',
+    libraryPurpose: '您选择的照片将添加到记录，且仅保存在本机。',
   },
 };

@@ -20,6 +20,6 @@ export function DirectionSwitch({ value, onChange }: DirectionSwitchProps) {
     icon: DIRECTION_ICONS[direction],
   }));
   return (
-    <SegmentedControl label={t('ledger.direction')} options={options} value={value} onChange={onChange} />
+    <SegmentedControl label={t('common.direction')} options={options} value={value} onChange={onChange} />
   );
 }

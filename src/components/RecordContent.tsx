@@ -21,7 +21,7 @@ function UnknownRecordMessage({ removedNumber }: { removedNumber: RemovedNumber 
       title={t(`detail.unknown.${cause}.title`)}
       description={t(`detail.unknown.${cause}.description`, { registerNo: removedNumber?.registerNo ?? '' })}
     >
-      <Button label={t('detail.unknown.goBack')} onPress={() => navigation.goBack()} />
+      <Button label={t('common.goBack')} onPress={() => navigation.goBack()} />
     </EmptyState>
   );
 }

@@ -104,7 +104,7 @@ test('each skipped record is reported with its cause', async () => {
   await setStatus('In progress');
 
   expect(await screen.findByText('2 records skipped')).toBeOnTheScreen();
-  expect(screen.getByText('It is voided, so it can’t be changed.')).toBeOnTheScreen();
+  expect(screen.getByText('It is voided, so it cannot be changed.')).toBeOnTheScreen();
   expect(screen.getByText('Its status can only move back one step at a time.')).toBeOnTheScreen();
 });
 

@@ -157,7 +157,7 @@ test('accepting the placeholder sender adds its row', async () => {
 test('the rejected rows can be saved', async () => {
   const services = await openPreview(PROBLEM_FILE);
 
-  await pressButton('Save rejected rows to fix');
+  await pressButton('Save the rows to fix');
 
   await screen.findByText('Saved. Fix the rows, then import that file.');
   expect(services.documentPicker.savedFiles).toMatchObject([

@@ -122,7 +122,7 @@ describe('adding', () => {
 
     await addFromSource('Photo library', [await createTestPhoto(), new Uint8Array([1, 2, 3])]);
 
-    expect(await findDialog()).toHaveTextContent(/Photo could not be saved.*Image 2 of 2 could not be read/);
+    expect(await findDialog()).toHaveTextContent(/Photo could not be saved.*Photo 2 of 2 could not be read/);
   });
 
   test('a record with 20 photos says why it takes no more', async () => {

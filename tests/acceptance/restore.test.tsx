@@ -134,8 +134,8 @@ test('discarding deletes the replaced data', async () => {
   await confirmRestore();
   await openBackupScreen();
 
-  await pressButton('Discard');
-  await answerDialog('Discard');
+  await pressButton('Delete');
+  await answerDialog('Delete');
 
   await waitFor(() => expect(screen.queryByText('Replaced by a restore')).toBeNull());
   expect(await services.files.listNames(REGISTERS_DIRECTORY)).toEqual(['2']);

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { seedSampleData } from '../../dev/sampleData/seedSampleData';
 import { getDatabasePath } from '../../src/domain/register/registerDirectories';
-import type { Translate } from '../../src/i18n/localization';
+import type { MessageKey, Translate } from '../../src/i18n/localization';
 import { joinPath } from '../../src/services/files';
 import {
   createBackupBytes,
@@ -16,9 +16,9 @@ import { createIncomingRecord } from '../support/recordBuilders';
 
 const LAST_BACKUP_AT = '2026-02-12T09:00:00.000Z';
 
-async function openFromSettings(page: Page, t: Translate, link: 'backup' | 'checkData') {
+async function openFromSettings(page: Page, t: Translate, titleKey: MessageKey) {
   await openTab(page, t('common.tabs.settings'));
-  await pressButton(page, t(`settings.links.${link}`));
+  await pressButton(page, t(titleKey));
 }
 
 function waitForText(page: Page, text: string) {
@@ -52,7 +52,7 @@ test('backup fails', async ({ page, services, launchApp, capture, t }) => {
   const { attachments } = await seedSmallRegister(services);
   await services.files.deletePath(joinPath(services.registerDirectory, attachments[0].filePath));
   await launchApp();
-  await openFromSettings(page, t, 'backup');
+  await openFromSettings(page, t, 'backup.title');
   services.disk.availableByteCount = 2_000_000;
   await pressButton(page, t('backup.create.action'));
   await waitForText(page, t('backup.create.failedTitle'));
@@ -69,7 +69,7 @@ test('backup in progress', async ({ page, services, launchApp, capture, t }) => 
   await seedSmallRegister(services);
   await setBackupState(services, { lastBackupAt: LAST_BACKUP_AT, firstChangeAt: '2026-03-17T09:00:00.000Z' });
   await launchApp();
-  await openFromSettings(page, t, 'backup');
+  await openFromSettings(page, t, 'backup.title');
   await capture('recent-changes');
   services.files.readByteRange = holdForever;
   await pressButton(page, t('backup.create.action'));
@@ -86,7 +86,7 @@ test('restore and undo', async ({ page, services, launchApp, capture, t }) => {
     { name: 'whole.sqlar', bytes },
   );
   await launchApp();
-  await openFromSettings(page, t, 'backup');
+  await openFromSettings(page, t, 'backup.title');
   await pressButton(page, t('backup.restore.action'));
   await capture('restore');
   await pressButton(page, t('backup.restore.chooseFile'));
@@ -99,7 +99,7 @@ test('restore and undo', async ({ page, services, launchApp, capture, t }) => {
   await waitForText(page, t('backup.numbers.title'));
   await capture('next-numbers');
   await pressButton(page, t('backup.numbers.confirm'));
-  await openFromSettings(page, t, 'backup');
+  await openFromSettings(page, t, 'backup.title');
   await capture('replaced-data');
   await pressButton(page, t('backup.replaced.undo'));
   await waitForText(page, t('backup.restore.sources.replacedData.question'));
@@ -117,20 +117,20 @@ test('restore over an unreadable register', async ({ page, services, launchApp, 
   });
   await services.files.writeBytes(getDatabasePath(services.registerDirectory), new Uint8Array(5000).fill(7));
   await launchApp();
-  await pressButton(page, t('startup.openFailed.restore'));
+  await pressButton(page, t('backup.restore.action'));
   await pressButton(page, t('backup.restore.chooseFile'));
   await waitForText(page, t('backup.restore.sources.backup.question'));
   await capture('restore-question-unreadable');
   await pressButton(page, t('backup.restore.confirm'));
   await pressButton(page, t('backup.numbers.confirm'));
-  await openFromSettings(page, t, 'backup');
+  await openFromSettings(page, t, 'backup.title');
   await capture('replaced-data-unreadable');
 });
 
 test('check data', async ({ page, services, launchApp, capture, t }) => {
   const { attachments } = await seedSmallRegister(services);
   await launchApp();
-  await openFromSettings(page, t, 'checkData');
+  await openFromSettings(page, t, 'integrity.title');
   await capture('check');
   await pressButton(page, t('integrity.start'));
   await waitForText(page, t('integrity.results.clean.title'));
@@ -150,7 +150,7 @@ test('check data finds a damaged database', async ({ page, services, launchApp, 
   await seedSmallRegister(services);
   damageRootPage(services, getDatabasePath(services.registerDirectory), 'recordHistory');
   await launchApp();
-  await openFromSettings(page, t, 'checkData');
+  await openFromSettings(page, t, 'integrity.title');
   await pressButton(page, t('integrity.start'));
   await waitForText(page, t('integrity.results.unresolved.title'));
   await capture('check-damaged');

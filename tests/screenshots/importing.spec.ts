@@ -13,7 +13,7 @@ import {
 } from '../support/spreadsheetFiles';
 
 async function chooseFile(page: Page, t: Translate) {
-  await pressButton(page, t('ledger.empty.import'));
+  await pressButton(page, t('importing.title'));
   await pressButton(page, t('importing.start.chooseFile'));
 }
 
@@ -29,7 +29,7 @@ async function openPreview(page: Page, t: Translate, count: number) {
 
 test('start, refusal and reading', async ({ page, services, launchApp, capture, t }) => {
   await launchApp();
-  await pressButton(page, t('ledger.empty.import'));
+  await pressButton(page, t('importing.title'));
   await capture('start');
   services.documentPicker.queuedFiles.push(buildTextFile(['%PDF-1.7']), buildLetterFile(1));
   await pressButton(page, t('importing.start.chooseFile'));

@@ -72,7 +72,7 @@ test('first launch', async ({ page, launchApp, capture, t }) => {
   await openTab(page, t('common.tabs.ledger'));
   await openOverview(page, t);
   await capture('overview-empty');
-  await pressButton(page, t('overview.figure', { name: t('common.overdue'), count: 0 }));
+  await pressButton(page, t('overview.figure', { name: t('common.overdueRecords'), count: 0 }));
   await capture('record-list-empty');
 });
 

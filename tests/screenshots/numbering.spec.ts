@@ -40,7 +40,7 @@ async function seedLog(services: RegisterServices) {
 
 test('numbering format', async ({ page, launchApp, capture, t }) => {
   await launchApp();
-  await openSettingsLink(page, t, 'settings.links.numberingFormat');
+  await openSettingsLink(page, t, 'numbering.format.title');
   await capture('format');
   await pressButton(page, /^001\/GEN/);
   await pressButton(page, new RegExp(`^${t('numbering.format.separator')}`));
@@ -63,7 +63,7 @@ test('next numbers', async ({ page, services, launchApp, capture, t }) => {
   await createCategory(services, { code: 'PROCURE1', name: LONGEST_NAME });
   await seedLog(services);
   await launchApp();
-  await openSettingsLink(page, t, 'settings.links.nextNumbers');
+  await openSettingsLink(page, t, 'numbering.nextNumbers.title');
   await capture('next-numbers');
   await pressButton(page, /^IN-2026-GEN/);
   await capture('next-number-sheet');
@@ -78,7 +78,7 @@ test('next numbers', async ({ page, services, launchApp, capture, t }) => {
 test('number log', async ({ page, services, launchApp, capture, t }) => {
   await seedLog(services);
   await launchApp();
-  await openSettingsLink(page, t, 'settings.links.numberLog');
+  await openSettingsLink(page, t, 'numbering.log.title');
   await capture('log');
   await pressButton(page, t('numbering.log.yearLabel', { year: 2026 }));
   await capture('log-years');
@@ -94,7 +94,7 @@ test('number log', async ({ page, services, launchApp, capture, t }) => {
 test('number log error', async ({ page, services, launchApp, capture, t }) => {
   interceptSql(services, /distinct "year"/, rejectCall);
   await launchApp();
-  await openSettingsLink(page, t, 'settings.links.numberLog');
+  await openSettingsLink(page, t, 'numbering.log.title');
   await expect(getControl(page, 'button', t('common.retry'))).toBeVisible();
   await capture('log-error');
 });
@@ -105,7 +105,7 @@ test('categories', async ({ page, services, launchApp, capture, t }) => {
   const { id: categoryId, name } = await createCategory(services, { code: 'HR', name: 'Personnel' });
   await updateCategory(services, { categoryId, name, isActive: false });
   await launchApp();
-  await openSettingsLink(page, t, 'settings.links.categories');
+  await openSettingsLink(page, t, 'categories.title');
   await capture('categories');
   await pressButton(page, t('categories.add'));
   await capture('category-new');
@@ -117,7 +117,7 @@ test('categories', async ({ page, services, launchApp, capture, t }) => {
 
 test('last active category', async ({ page, launchApp, capture, t }) => {
   await launchApp();
-  await openSettingsLink(page, t, 'settings.links.categories');
+  await openSettingsLink(page, t, 'categories.title');
   await pressButton(page, /^GEN/);
   await capture('category-last-active');
 });

@@ -7,11 +7,11 @@ import { test } from '../support/browser/sceneTest';
 
 async function openReminders(page: Page, t: Translate) {
   await openTab(page, t('common.tabs.settings'));
-  await pressButton(page, new RegExp(`^${t('settings.links.reminders')}`));
+  await pressButton(page, new RegExp(`^${t('reminders.title')}`));
 }
 
 function turnRemindersOn(page: Page, t: Translate) {
-  return getControl(page, 'switch', t('reminders.switchLabel')).click();
+  return getControl(page, 'switch', t('reminders.title')).click();
 }
 
 test('reminders off and on', async ({ page, services, t, launchApp, capture }) => {

@@ -7,7 +7,7 @@ test('register cannot be opened', async ({ page, services, launchApp, capture, t
   services.sqlite.openDialect = rejectCall;
   await launchApp();
   await capture('open-failed');
-  await pressButton(page, t('startup.openFailed.restore'));
+  await pressButton(page, t('backup.restore.action'));
   await capture('open-failed-restore');
 });
 

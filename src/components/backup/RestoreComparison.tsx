@@ -46,7 +46,7 @@ export function RestoreComparison({ preview, sourceName }: { preview: RestorePre
   const countLabels: Record<keyof RegisterSummary, string> = {
     incomingCount: t('common.directions.in'),
     outgoingCount: t('common.directions.out'),
-    photoCount: t('backup.restore.comparison.photos'),
+    photoCount: t('photos.heading'),
   };
   return (
     <Card>
@@ -60,7 +60,7 @@ export function RestoreComparison({ preview, sourceName }: { preview: RestorePre
         </Text>
       </View>
       <ComparisonRow
-        label={t('backup.restore.comparison.date')}
+        label={t('common.date')}
         sourceName={sourceName}
         sourceValue={formatInstant(staged.savedAt)}
         currentValue={currentSummary ? t('backup.restore.comparison.now') : unknownText}

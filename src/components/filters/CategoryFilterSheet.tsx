@@ -15,7 +15,7 @@ export function CategoryFilterSheet({ controller, categoryId, onChange }: Catego
   const { t } = useLocalization();
   const { data: categories = [] } = useCategories();
   const options = [
-    { value: undefined, label: t('ledger.filters.allCategories') },
+    { value: undefined, label: t('categories.all') },
     ...categories.map(({ id, name, code }) => ({ value: id, label: name, detail: code })),
   ];
   return (

@@ -14,9 +14,9 @@ import type { RegisterServices } from '../register/registerServices';
 
 function buildColumns({ t }: Localization): TableColumn[] {
   return [
-    { label: t('archive.boxList.number'), maxWidth: 120, isBold: true },
-    { label: t('archive.boxList.date'), maxWidth: 80 },
-    { label: t('exporting.directions.label'), maxWidth: 60 },
+    { label: t('common.number'), maxWidth: 120, isBold: true },
+    { label: t('common.date'), maxWidth: 80 },
+    { label: t('common.direction'), maxWidth: 60 },
     { label: t('common.fields.title'), weight: 3 },
     { label: t('archive.boxList.organization'), weight: 2 },
     { label: t('common.fields.status'), maxWidth: 70 },

@@ -12,7 +12,7 @@ export function formatDateRange({ t, formatDate }: Localization, { from, to }: D
 }
 
 export function describeStatuses({ t }: Localization, statuses: RecordFilter['statuses']): string {
-  if (!statuses) return t('common.all');
+  if (!statuses) return t('common.all.statuses');
   return statuses.map((status) => t(`common.statuses.${status}`)).join(t('exporting.listSeparator'));
 }
 

@@ -177,7 +177,7 @@ describe('incoming-row-problems.csv', () => {
     expect(describeReports(services, await planFile(services, file), 'rejected')).toEqual([
       '3: It has no sender.',
       '4: There is no such date as 2026-02-30 (Received).',
-      '5: The deadline can’t be before the received date.',
+      '5: The deadline cannot be before the received date. Choose a later date.',
       '7: Number 26-005 is already used by row 6.',
     ]);
   });

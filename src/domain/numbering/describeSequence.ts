@@ -8,7 +8,7 @@ export function describeSequenceCategory(
   { sequenceCategoryCode: code }: Sequence,
   categories: readonly Category[],
 ): string {
-  if (code === ALL_CATEGORIES) return t('numbering.allCategories');
+  if (code === ALL_CATEGORIES) return t('categories.all');
   const category = categories.find((candidate) => candidate.code === code);
   return category ? t('categories.label', { code, name: category.name }) : code;
 }

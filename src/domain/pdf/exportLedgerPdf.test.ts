@@ -170,7 +170,7 @@ describe('text', () => {
 
 describe('limits', () => {
   test.each([
-    { recordCount: 1, filter: { direction: 'out' }, notes: '', code: 'pdf.errors.noRecords' },
+    { recordCount: 1, filter: { direction: 'out' }, notes: '', code: 'exporting.errors.noRecords' },
     { recordCount: 2001, filter: {}, notes: '', code: 'pdf.errors.tooManyRecords' },
     { recordCount: 50, filter: {}, notes: 'a\n'.repeat(999), code: 'pdf.errors.tooManyPages' },
   ] as const)('refuses with $code before printing', async ({ recordCount, filter, notes, code }) => {

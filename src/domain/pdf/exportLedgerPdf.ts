@@ -22,7 +22,7 @@ const SIGNATURE_LINES = ['preparedBy', 'checkedBy', 'date'] as const;
 
 async function readLedger(database: RegisterDatabase, filter: RecordFilter): Promise<Ledger> {
   const records = await listRecordsOldestFirst(database, { filter, pageSize: PDF_RECORD_LIMIT + 1 });
-  if (records.length === 0) throw new DomainError('pdf.errors.noRecords');
+  if (records.length === 0) throw new DomainError('exporting.errors.noRecords');
   if (records.length > PDF_RECORD_LIMIT) {
     throw new DomainError('pdf.errors.tooManyRecords', { limit: PDF_RECORD_LIMIT });
   }

@@ -48,7 +48,7 @@ async function readDetails(services: RegisterServices, record: RegisterRecord): 
     .map((name) => [getFieldLabel(t, name, direction), formatField(record, name) || EMPTY_VALUE]);
   const rows = [
     ...fieldRows,
-    ...linkedRecords.map((linked) => [t(`pdf.record.linkedRecords.${direction}`), linked.registerNo]),
+    ...linkedRecords.map((linked) => [t(`detail.links.title.${direction}`), linked.registerNo]),
     [t('pdf.record.statusChanged'), formatInstant(record.statusChangedAt)],
   ];
   return {

@@ -52,7 +52,7 @@ export function listLedgerFacts(localization: Localization, { filter, records, c
         : t('exporting.presets.allDates'),
     },
     { label: t('exporting.statuses'), value: describeStatuses(localization, filter.statuses) },
-    { label: t('common.fields.category'), value: category?.name ?? t('common.all') },
+    { label: t('common.fields.category'), value: category?.name ?? t('common.all.categories') },
     {
       label: t('pdf.ledger.records'),
       value:

@@ -47,7 +47,7 @@ export async function appendPhotoAppendix(
     }
   }
 
-  const heading = createSectionHeading(services.localization.t('pdf.ledger.appendix'), flow.size.width);
+  const heading = createSectionHeading(services.localization.t('exporting.photoAppendix'), flow.size.width);
   for (const [index, row] of arrangeInRows(cells, grid).entries()) {
     if (index === 0 || row.height > flow.remainingHeight) {
       flow.startPage();

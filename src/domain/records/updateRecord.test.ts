@@ -45,7 +45,7 @@ test('checks a new date against the stored deadline', async () => {
 
   const update = updateRecord(services, { recordId: record.id, input: { documentDate: '2026-03-10' } });
 
-  await expect(update).rejects.toThrow('deadline can’t be before');
+  await expect(update).rejects.toThrow('deadline cannot be before');
 });
 
 describe('the number', () => {

@@ -17,7 +17,7 @@ export function scheduleReminders(
   reminders: Reminder[],
 ) {
   return notifications.replaceSchedule({
-    channelName: t('reminders.notification.channelName'),
+    channelName: t('reminders.title'),
     notifications: reminders.map((reminder) => ({
       ...describeReminder(t, reminder),
       date: reminder.date,

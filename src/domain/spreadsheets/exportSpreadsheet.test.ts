@@ -122,9 +122,7 @@ test('the file enters the export history', async () => {
 });
 
 test('refuses a filter that matches nothing', async () => {
-  await expect(exportBytes(await createTestServices(), 'csv')).rejects.toThrow(
-    'spreadsheets.errors.noRecords',
-  );
+  await expect(exportBytes(await createTestServices(), 'csv')).rejects.toThrow('exporting.errors.noRecords');
 });
 
 test('refuses XLSX past 20,000 records', async () => {

@@ -55,7 +55,7 @@ export async function exportSpreadsheet(
   const { filter, format, title } = request;
   const totalCount = await countRecords(services.database, filter);
   const limit = SPREADSHEET_ROW_LIMITS[format];
-  if (totalCount === 0) throw new DomainError('spreadsheets.errors.noRecords');
+  if (totalCount === 0) throw new DomainError('exporting.errors.noRecords');
   if (totalCount > limit) throw new DomainError('spreadsheets.errors.tooManyRecords', { limit, totalCount });
 
   const path = joinPath(TEMPORARY_DIRECTORY, `${services.cryptography.createId()}.${format}`);

@@ -7,10 +7,8 @@ export const archive = {
   boxList: {
     action: 'Create box list PDF',
     title: 'Box list, {{location}}',
-    number: 'Number',
-    date: 'Date',
     organization: 'Sender or recipient',
-    empty: 'This location holds no records, so there is nothing to list.',
+    empty: 'This location holds no records. Choose another one.',
     tooMany:
       'This location holds {{recordCount, number}} records, and one PDF holds up to {{limit, number}}. Export a spreadsheet instead and filter it by location.',
   },

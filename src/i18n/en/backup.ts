@@ -7,7 +7,7 @@ export const backup = {
     current: 'Backed up',
     behind: 'Not fully backed up',
     nothingYet: 'Nothing to back up yet',
-    unknown: 'The last backup could not be looked up',
+    unknown: 'The last backup could not be looked up. Create one to be safe.',
     onlyOnPhone_one: '{{count, number}} change is only on this phone',
     onlyOnPhone_other: '{{count, number}} changes are only on this phone',
     noChangesSince: 'No changes since {{date}}',
@@ -41,7 +41,7 @@ export const backup = {
     toLocation: 'Save to a folder',
     running: 'Saving and checking the copy',
     failedTitle: 'The backup is not saved yet',
-    failed: 'The file could not be saved there. Try again, or choose another place.',
+    failed: 'The file could not be saved there. Try again, or choose another folder.',
     saved: 'Your backup is saved.',
     confirmShared: {
       title: 'Was the file saved?',
@@ -67,8 +67,8 @@ export const backup = {
     sources: {
       backup: { name: 'Backup', checking: 'Checking the backup', question: 'Restore this backup?' },
       replacedData: {
-        name: 'Earlier data',
-        checking: 'Checking the earlier data',
+        name: 'Replaced data',
+        checking: 'Checking the replaced data',
         question: 'Go back to this data?',
       },
     },
@@ -79,9 +79,7 @@ export const backup = {
     confirm: 'Replace and restore',
     comparison: {
       current: 'This phone',
-      date: 'Date',
       now: 'Now',
-      photos: 'Photos',
       unknown: 'Unknown',
       row: '{{label}}. {{sourceName}}: {{sourceValue}}. This phone: {{currentValue}}.',
     },
@@ -91,19 +89,18 @@ export const backup = {
       'The register on this phone cannot be read, so some numbers it issued may be unknown. You can raise the next numbers afterwards.',
     kept: {
       title: 'Current data is kept',
-      description: 'It stays in Backup and restore until you discard it.',
+      description: 'It stays in Backup and restore until you delete it.',
     },
     numbers: { title: 'No number is reused', description: 'Numbers in this phone’s log stay taken.' },
   },
   replaced: {
     section: 'Replaced by a restore',
-    footer: 'Kept on this phone until you discard it. It is not part of your backups.',
+    footer: 'Kept on this phone until you delete it. It is not part of your backups.',
     title: 'Data of {{date}}',
     unreadable: 'Cannot be read · {{size}}',
     undo: 'Undo restore',
-    discard: 'Discard',
     confirmDiscard: {
-      title: 'Discard the replaced data?',
+      title: 'Delete the replaced data?',
       message:
         'The data of {{date}} and its photos are deleted for good. The current register is not affected.',
     },
@@ -124,7 +121,7 @@ export const backup = {
     unsafeEntry:
       'This backup names a file outside its photo folder, so it is not safe to restore. Choose another copy.',
     notVerified: 'The new backup did not read back correctly, so it was deleted. Try again.',
-    copyNotVerified: 'The saved copy does not match the backup. Delete that copy and save to another place.',
+    copyNotVerified: 'The saved copy does not match the backup. Delete that copy and save to another folder.',
     registerDamaged:
       'The register on this phone is damaged, so a backup of it could not be restored. Run Check data.',
     replacedDataDamaged: 'The replaced data is damaged and cannot be restored. Restore a backup instead.',

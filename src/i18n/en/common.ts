@@ -1,10 +1,11 @@
 export const common = {
   appName: 'Document Register',
   add: 'Add',
-  all: 'All',
+  /** One form for each noun, because the word agrees with it in Spanish. */
+  all: { records: 'All', statuses: 'All', categories: 'All' },
   back: 'Back',
+  goBack: 'Go back',
   cancel: 'Cancel',
-  clear: 'Clear',
   clearNamed: 'Clear {{name}}',
   close: 'Close',
   closeSheet: 'Dismiss',
@@ -18,6 +19,7 @@ export const common = {
   chooseDate: 'Choose date',
   openSettings: 'Open Settings',
   optional: 'Optional',
+  options: 'Options',
   retry: 'Retry',
   save: 'Save',
   share: 'Share',
@@ -30,9 +32,14 @@ export const common = {
   percentage: '{{percentage, number}}%',
   keepAppOpen: 'Keep the app open.',
   tabs: { ledger: 'Ledger', search: 'Search', export: 'Export', settings: 'Settings' },
+  direction: 'Direction',
+  number: 'Number',
+  date: 'Date',
   directions: { in: 'Incoming', out: 'Outgoing' },
   statuses: { pending: 'Pending', in_progress: 'In progress', completed: 'Completed', archived: 'Archived' },
   overdue: 'Overdue',
+  /** Names a group of records. Spanish needs the plural. */
+  overdueRecords: 'Overdue',
   voided: 'Voided',
   fields: {
     registerNo: { in: 'Register number', out: 'Issue number' },

@@ -67,8 +67,6 @@ export const detail = {
     },
     emptyTitle: 'Nothing to link yet',
     emptyDescription: 'Register the other document first, then link it here.',
-    noMatchesTitle: 'No matches',
-    noMatchesDescription: 'Check the spelling, or try part of the title, number or organization.',
     linked: 'Linked to {{registerNo}}',
     rowLabel: '{{registerNo}}, {{title}}, {{date}}',
     voidedRowLabel: '{{registerNo}}, {{title}}, {{date}}, voided',
@@ -76,7 +74,6 @@ export const detail = {
     unlinkNamed: 'Unlink {{registerNo}}',
     unlinkTitle: 'Unlink {{registerNo}}?',
     unlinkMessage: 'Both records stay in the register. Only the link between them is removed.',
-    unlinked: 'Record unlinked',
   },
   unknown: {
     absent: {
@@ -93,6 +90,5 @@ export const detail = {
       description:
         '{{registerNo}} is not in the backup that was restored. Its number stays in the number log.',
     },
-    goBack: 'Go back',
   },
 } as const;

@@ -7,7 +7,7 @@ export const exporting = {
     both: 'Incoming and outgoing, {{period}}',
     allDates: 'all dates',
   },
-  directions: { label: 'Direction', both: 'Both' },
+  bothDirections: 'Both',
   presets: {
     thisMonth: 'This month',
     lastMonth: 'Last month',
@@ -31,7 +31,6 @@ export const exporting = {
   create: 'Create {{format}}',
   summary: {
     recordsAndPhotos: '{{records}} · {{photos}}',
-    noRecords: 'No records match. Change the dates or the filters.',
     tooManyRecords:
       '{{recordCount, number}} records match, and a file in this format holds up to {{limit, number}}. Narrow the date range.',
     tooManyOnOneDay:
@@ -57,11 +56,12 @@ export const exporting = {
     runningTitle: 'Creating the file',
     runningMessage: 'Keep the app open. A large file can take a minute.',
     failedTitle: 'The file was not created',
-    failed: 'Something went wrong and nothing was saved. Your records are unchanged.',
+    failed: 'Something went wrong and nothing was saved. Your records are unchanged. Try again.',
     finishedTitle: 'Your file is ready',
     finishedMessage: 'It stays in the Export tab’s history.',
   },
   errors: {
+    noRecords: 'No records match. Change the dates or the filters.',
     fileMissing: 'This file is no longer on the phone. Delete it from the history and create it again.',
     noViewer: 'No app on this phone opens {{format}} files. Share the file instead.',
     openFailed: 'The file could not be opened. Try again, or share it instead.',

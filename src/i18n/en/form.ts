@@ -43,12 +43,10 @@ export const form = {
     notice: 'Reply to {{registerNo}}',
     completeTitle: 'Mark {{registerNo}} completed?',
     completeMessage: 'Your reply is saved as {{replyNo}} and linked to “{{title}}”.',
-    complete: 'Mark completed',
     keepOpen: 'Keep open',
     completeFailedTitle: 'Your reply is saved, but the incoming record is still open',
   },
   draftRestored: 'The app closed before this was saved. Here is what you had entered.',
-  unavailable: { title: 'Record not found', action: 'Go back' },
   otherFormOpen: {
     title: 'Another form is still open',
     description: 'Save or cancel it first, so that nothing you entered there is lost.',

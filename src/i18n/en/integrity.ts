@@ -39,7 +39,7 @@ export const integrity = {
       title_one: '{{count, number}} number disagrees with the number log',
       title_other: '{{count, number}} numbers disagree with the number log',
       description:
-        'The log shows a different use of the number. Check the paper, and renumber the record if it is wrong.',
+        'The log shows a different use of the number. Check the document, and renumber the record if it is wrong.',
     },
     missingPhoto: {
       title_one: '{{count, number}} photo is missing',
@@ -68,8 +68,8 @@ export const integrity = {
       description: 'Made again from the full photo.',
     },
     missingExport: {
-      title_one: '{{count, number}} exported file was gone',
-      title_other: '{{count, number}} exported files were gone',
+      title_one: '{{count, number}} exported file was missing',
+      title_other: '{{count, number}} exported files were missing',
       description: 'Removed from the export history. You can export again.',
     },
     unreferencedFile: {

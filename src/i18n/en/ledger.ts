@@ -1,13 +1,11 @@
 export const ledger = {
-  direction: 'Direction',
   addRecord: { in: 'New incoming record', out: 'New outgoing record' },
   empty: {
     title: { in: 'No incoming documents yet', out: 'No outgoing documents yet' },
     description: {
-      in: 'Log a letter and it gets the next register number. Everything stays on this phone.',
-      out: 'Log a document before you send it and it gets the next issue number.',
+      in: 'Register a document and it gets the next number. Everything stays on this phone.',
+      out: 'Register a document before you send it and it gets the next issue number.',
     },
-    import: 'Import a spreadsheet',
   },
   filters: {
     overdueCount: 'Overdue {{count, number}}',
@@ -15,7 +13,6 @@ export const ledger = {
     statusCount_one: '{{count, number}} status',
     statusCount_other: '{{count, number}} statuses',
     allStatuses: 'All statuses',
-    allCategories: 'All categories',
     allHandlers: 'All handlers',
     noHandler: 'No handler',
     emptyTitle: 'No records match these filters',
@@ -37,7 +34,8 @@ export const ledger = {
     emptyDescription: 'No open record has a deadline of today or earlier.',
   },
   selection: {
-    count: '{{count, number}} selected',
+    count_one: '{{count, number}} selected',
+    count_other: '{{count, number}} selected',
     cancel: 'Cancel selection',
     selectAll: 'Select all',
     selectMonth: 'Select month',

@@ -1,5 +1,4 @@
 export const numbering = {
-  allCategories: 'All categories',
   format: {
     title: 'Numbering format',
     presets: 'Presets',
@@ -14,7 +13,6 @@ export const numbering = {
       MONTH: 'Month',
       MONTH_ROMAN: 'Roman month',
     },
-    options: 'Options',
     separator: 'Separator',
     separators: {
       hyphen: 'Hyphen',
@@ -37,7 +35,7 @@ export const numbering = {
     preview: 'Preview',
     previewLabel: 'Preview, {{registerNo}}',
     previewInvalid: 'Correct the pattern to see a preview.',
-    previewFailed: 'The preview could not be loaded.',
+    previewFailed: 'The preview could not be loaded. Open this screen again.',
     saved: 'Numbering format saved',
   },
   nextNumbers: {
@@ -94,11 +92,9 @@ export const numbering = {
     pdf: {
       title: { in: 'Number log, incoming, {{year}}', out: 'Number log, outgoing, {{year}}' },
       serial: 'Serial',
-      number: 'Number',
       state: 'State',
       detail: 'Record or explanation',
       assigned: 'Assigned',
-      total: '{{total, number}}',
       numberRange: '{{firstNo}} to {{lastNo}}',
     },
   },
@@ -107,6 +103,11 @@ export const numbering = {
       title_one: 'Skip {{count, number}} number?',
       title_other: 'Skip {{count, number}} numbers?',
       message: 'The next number is {{nextNo}}. If you use {{registerNo}}, numbering continues from there.',
+      confirm: 'Use this number',
+    },
+    repeatedSerial: {
+      title: 'Use serial {{serial}} again?',
+      message: '{{loggedNo}} already has this serial, and {{registerNo}} could be mistaken for it.',
       confirm: 'Use this number',
     },
     unexpectedYear: {
@@ -118,7 +119,7 @@ export const numbering = {
   },
   errors: {
     invalidNextSerial: 'Enter a whole number from 1 to {{limit, number}}.',
-    invalidNumber: 'A number needs 1 to {{limit, number}} characters.',
+    invalidNumber: 'Use 1 to {{limit, number}} characters for the number.',
     invalidPadding: 'Choose from {{min}} to {{max}} digits.',
     invalidSeparator: 'Use one character at most, and no brace.',
     numberRequired: 'Enter a number.',
@@ -127,11 +128,12 @@ export const numbering = {
     unknownToken: '{{token}} is not a known part. Remove it, and tap a part below instead.',
     taken: {
       assigned: 'Number already used by {{title}}',
-      deleted: '{{registerNo}} belonged to a deleted record. A number is never used twice.',
+      deleted:
+        '{{registerNo}} belonged to a deleted record. A number is never used twice, so choose another.',
       renumbered:
-        '{{registerNo}} belonged to a record that was renumbered to {{replacementNo}}. A number is never used twice.',
-      lost: '{{registerNo}} belonged to a record that was lost in a restore. A number is never used twice.',
-      repeated: '{{registerNo}} is given to more than one record.',
+        '{{registerNo}} belonged to a record that was renumbered to {{replacementNo}}. A number is never used twice, so choose another.',
+      lost: '{{registerNo}} belonged to a record that was lost in a restore. A number is never used twice, so choose another.',
+      repeated: '{{registerNo}} is given to more than one record. Give each its own number.',
     },
   },
 } as const;

@@ -15,7 +15,6 @@ export const pdf = {
     recordsWithVoided: '{{recordCount, number}}, of which {{voidedCount, number}} voided',
     signatures: { preparedBy: 'Prepared by', checkedBy: 'Checked by', date: 'Place and date' },
     seeBelow: 'See below',
-    appendix: 'Photo appendix',
   },
   record: {
     title: 'Record {{registerNo}}',
@@ -23,7 +22,6 @@ export const pdf = {
     details: 'Details',
     field: 'Field',
     value: 'Value',
-    linkedRecords: { in: 'Answered by', out: 'In reply to' },
     statusChanged: 'Status last changed',
     time: 'Time',
     event: 'Event',
@@ -34,7 +32,6 @@ export const pdf = {
     titleForMany: 'Labels from {{registerNo}}',
   },
   errors: {
-    noRecords: 'No records match, so there is nothing to print. Change the dates or the filters.',
     tooManyRecords: 'A PDF holds up to {{limit, number}} records. Narrow the date range.',
     tooManyPhotos:
       'The photo appendix holds up to {{limit, number}} photos. Narrow the date range or turn the appendix off.',

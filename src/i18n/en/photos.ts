@@ -40,20 +40,20 @@ export const photos = {
     captionPlaceholder: 'What this photo shows',
     delete: 'Delete photo',
     deleteTitle: 'Delete this photo?',
-    deleteMessage: 'It is removed from this phone. This cannot be undone.',
+    deleteMessage: 'It is removed from this phone for good.',
     deleted: 'Photo deleted',
   },
   errors: {
     saveFailedTitle: 'Photo could not be saved',
     saveFailed: 'The record is unchanged. Try again.',
     storageFull: 'This phone is low on storage. The record is unchanged. Free some space and try again.',
-    unreadable_one: 'The image could not be read. The record is unchanged. Try another photo.',
+    unreadable_one: 'The photo could not be read. The record is unchanged. Try another photo.',
     unreadable_other:
-      'Image {{position, number}} of {{count, number}} could not be read, so none were added. Choose them again without it.',
+      'Photo {{position, number}} of {{count, number}} could not be read, so none were added. Choose them again without it.',
     limitReached: 'A record holds up to {{limit, number}} photos. Delete one to add another.',
     tooMany_one: 'This record has room for 1 more photo, so none were added. Choose only one.',
     tooMany_other:
       'This record has room for {{count, number}} more photos, so none were added. Choose fewer.',
-    notFound: 'This photo has been deleted.',
+    notFound: 'This photo has been deleted. Go back to the record to see the others.',
   },
 } as const;

@@ -1,8 +1,7 @@
 export const reminders = {
-  title: 'Reminders',
+  title: 'Deadline reminders',
   heading: 'Never miss a deadline',
   description: 'Get one notification at 8 in the morning on days when a document is due or overdue.',
-  switchLabel: 'Deadline reminders',
   privacy:
     'A reminder shows counts only, never a title or a name. This phone prepares it without the internet.',
   example: 'Example',
@@ -20,7 +19,6 @@ export const reminders = {
   },
   scheduleFailed: 'The reminders could not be planned, so you may not get one. Try again.',
   notification: {
-    channelName: 'Deadline reminders',
     due_one: '{{count, number}} document is due today',
     due_other: '{{count, number}} documents are due today',
     overdue_one: '{{count, number}} document is overdue',

@@ -19,7 +19,7 @@ export const search = {
   },
   noRecords: {
     title: 'Nothing to search yet',
-    description: 'Once you log documents, find them here by title, number, organization or handler.',
+    description: 'Once you register documents, find them here by title, number, organization or handler.',
   },
   unknownLabel: {
     title: 'No record for this label',

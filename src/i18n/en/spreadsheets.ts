@@ -48,8 +48,7 @@ export const spreadsheets = {
     },
     unbalancedQuote:
       'A quotation mark in row {{rowNumber}} does not close its cell, so the rows cannot be told apart. Correct it, or save the file as XLSX.',
-    noRecords: 'No records match. Choose other dates or filters.',
     tooManyRecords:
-      'This format holds up to {{limit, number}} records, and {{totalCount, number}} match. Narrow the dates.',
+      'This format holds up to {{limit, number}} records, and {{totalCount, number}} match. Narrow the date range.',
   },
 } as const;

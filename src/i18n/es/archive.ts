@@ -8,8 +8,6 @@ export const archive: Catalog['archive'] = {
   boxList: {
     action: 'Crear inventario en PDF',
     title: 'Inventario, {{location}}',
-    number: 'Número',
-    date: 'Fecha',
     organization: 'Remitente o destinatario',
     empty: 'Esta ubicación no tiene asientos. Elija otra.',
     tooMany:

@@ -81,9 +81,7 @@ export const backup: Catalog['backup'] = {
     confirm: 'Sustituir y restaurar',
     comparison: {
       current: 'Teléfono',
-      date: 'Fecha',
       now: 'Ahora',
-      photos: 'Fotos',
       unknown: 'Sin datos',
       row: '{{label}}. {{sourceName}}: {{sourceValue}}. Este teléfono: {{currentValue}}.',
     },
@@ -107,7 +105,6 @@ export const backup: Catalog['backup'] = {
     title: 'Datos del {{date}}',
     unreadable: 'No se pueden leer · {{size}}',
     undo: 'Deshacer restauración',
-    discard: 'Eliminar',
     confirmDiscard: {
       title: '¿Eliminar los datos sustituidos?',
       message: 'Los datos del {{date}} y sus fotos se eliminan para siempre. El registro actual no cambia.',

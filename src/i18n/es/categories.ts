@@ -5,6 +5,7 @@ export const categories: Catalog['categories'] = {
   label: '{{code}} · {{name}}',
   inactiveLabel: '{{code}} · {{name}}, desactivada',
   title: 'Categorías',
+  all: 'Todas las categorías',
   active: 'En uso',
   activeHint:
     'El código de una categoría forma parte de sus números, por lo que no se puede cambiar después.',

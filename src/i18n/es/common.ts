@@ -3,10 +3,10 @@ import type { Catalog } from '../catalog';
 export const common: Catalog['common'] = {
   appName: 'Registro de documentos',
   add: 'Añadir',
-  all: 'Todo',
+  all: { records: 'Todos', statuses: 'Todos', categories: 'Todas' },
   back: 'Atrás',
+  goBack: 'Volver',
   cancel: 'Cancelar',
-  clear: 'Borrar',
   clearNamed: 'Quitar {{name}}',
   close: 'Cerrar',
   closeSheet: 'Cerrar el panel',
@@ -20,6 +20,7 @@ export const common: Catalog['common'] = {
   chooseDate: 'Elegir fecha',
   openSettings: 'Abrir Ajustes',
   optional: 'Opcional',
+  options: 'Opciones',
   retry: 'Reintentar',
   save: 'Guardar',
   share: 'Compartir',
@@ -32,6 +33,9 @@ export const common: Catalog['common'] = {
   percentage: '{{percentage, number}}\u00a0%',
   keepAppOpen: 'Mantenga la app abierta.',
   tabs: { ledger: 'Libro', search: 'Buscar', export: 'Exportar', settings: 'Ajustes' },
+  direction: 'Entrada o salida',
+  number: 'Número',
+  date: 'Fecha',
   directions: { in: 'Entrada', out: 'Salida' },
   statuses: {
     pending: 'Pendiente',
@@ -40,6 +44,7 @@ export const common: Catalog['common'] = {
     archived: 'Archivado',
   },
   overdue: 'Vencido',
+  overdueRecords: 'Vencidos',
   voided: 'Anulado',
   fields: {
     registerNo: { in: 'N.º de registro', out: 'N.º de salida' },

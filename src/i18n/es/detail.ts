@@ -69,8 +69,6 @@ export const detail: Catalog['detail'] = {
     },
     emptyTitle: 'Aún no hay nada que vincular',
     emptyDescription: 'Registre primero el otro documento y vincúlelo aquí.',
-    noMatchesTitle: 'Sin resultados',
-    noMatchesDescription: 'Revise la ortografía o pruebe con parte del asunto, el número o la entidad.',
     linked: 'Vinculado a {{registerNo}}',
     rowLabel: '{{registerNo}}, {{title}}, {{date}}',
     voidedRowLabel: '{{registerNo}}, {{title}}, {{date}}, anulado',
@@ -78,7 +76,6 @@ export const detail: Catalog['detail'] = {
     unlinkNamed: 'Desvincular {{registerNo}}',
     unlinkTitle: '¿Desvincular {{registerNo}}?',
     unlinkMessage: 'Ambos asientos siguen en el registro. Solo se quita el vínculo entre ellos.',
-    unlinked: 'Asiento desvinculado',
   },
   unknown: {
     absent: {
@@ -94,6 +91,5 @@ export const detail: Catalog['detail'] = {
       title: 'Este asiento se perdió al restaurar',
       description: '{{registerNo}} no está en la copia restaurada. Su número sigue en el control de números.',
     },
-    goBack: 'Volver',
   },
 };

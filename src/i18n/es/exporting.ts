@@ -9,7 +9,7 @@ export const exporting: Catalog['exporting'] = {
     both: 'Entrada y salida, {{period}}',
     allDates: 'todas las fechas',
   },
-  directions: { label: 'Entrada o salida', both: 'Ambas' },
+  bothDirections: 'Ambas',
   presets: {
     thisMonth: 'Este mes',
     lastMonth: 'Mes pasado',
@@ -33,7 +33,6 @@ export const exporting: Catalog['exporting'] = {
   create: 'Crear {{format}}',
   summary: {
     recordsAndPhotos: '{{records}} · {{photos}}',
-    noRecords: 'Ningún asiento coincide. Cambie las fechas o los filtros.',
     tooManyRecords:
       'Coinciden {{recordCount, number}} asientos y un archivo de este formato admite hasta {{limit, number}}. Acote las fechas.',
     tooManyOnOneDay:
@@ -65,6 +64,7 @@ export const exporting: Catalog['exporting'] = {
     finishedMessage: 'Queda en el historial de la pestaña Exportar.',
   },
   errors: {
+    noRecords: 'Ningún asiento coincide. Cambie las fechas o los filtros.',
     fileMissing: 'Este archivo ya no está en el teléfono. Elimínelo del historial y créelo de nuevo.',
     noViewer: 'Ninguna app de este teléfono abre archivos {{format}}. Comparta el archivo.',
     openFailed: 'No se pudo abrir el archivo. Inténtelo de nuevo o compártalo.',

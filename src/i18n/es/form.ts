@@ -45,12 +45,10 @@ export const form: Catalog['form'] = {
     notice: 'Respuesta a {{registerNo}}',
     completeTitle: '¿Dar {{registerNo}} por tramitado?',
     completeMessage: 'Su respuesta se guardó como {{replyNo}} y está vinculada a «{{title}}».',
-    complete: 'Dar por tramitado',
     keepOpen: 'Dejar abierto',
     completeFailedTitle: 'La respuesta está guardada, pero el asiento de entrada sigue abierto',
   },
   draftRestored: 'La app se cerró antes de guardar. Esto es lo que había escrito.',
-  unavailable: { title: 'Asiento no encontrado', action: 'Volver' },
   otherFormOpen: {
     title: 'Hay otro formulario abierto',
     description: 'Guárdelo o cancélelo primero, para no perder lo que escribió en él.',

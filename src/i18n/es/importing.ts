@@ -76,7 +76,6 @@ export const importing: Catalog['importing'] = {
     added: 'Se añadirán',
     firstRecords: 'Primeros asientos',
     automaticNumber: 'Próximo número',
-    options: 'Opciones',
     usePlaceholder: 'Usar «{{text}}»',
     emptyRows_one: 'Para {{count, number}} fila sin este dato',
     emptyRows_other: 'Para {{count, number}} filas sin este dato',

@@ -1,7 +1,6 @@
 import type { Catalog } from '../catalog';
 
 export const ledger: Catalog['ledger'] = {
-  direction: 'Entrada o salida',
   addRecord: { in: 'Nuevo asiento de entrada', out: 'Nuevo asiento de salida' },
   empty: {
     title: { in: 'Aún no hay documentos de entrada', out: 'Aún no hay documentos de salida' },
@@ -9,7 +8,6 @@ export const ledger: Catalog['ledger'] = {
       in: 'Registre un documento y recibirá el próximo número. Todo se queda en este teléfono.',
       out: 'Registre un documento antes de enviarlo y recibirá el próximo número de salida.',
     },
-    import: 'Importar hoja de cálculo',
   },
   filters: {
     overdueCount: 'Vencidos {{count, number}}',
@@ -17,7 +15,6 @@ export const ledger: Catalog['ledger'] = {
     statusCount_one: '{{count, number}} estado',
     statusCount_other: '{{count, number}} estados',
     allStatuses: 'Todos los estados',
-    allCategories: 'Todas las categorías',
     allHandlers: 'Todos los responsables',
     noHandler: 'Sin responsable',
     emptyTitle: 'Ningún asiento cumple estos filtros',
@@ -39,7 +36,8 @@ export const ledger: Catalog['ledger'] = {
     emptyDescription: 'Ningún asiento abierto vence hoy ni está vencido.',
   },
   selection: {
-    count: 'Selección: {{count, number}}',
+    count_one: '{{count, number}} elegido',
+    count_other: '{{count, number}} elegidos',
     cancel: 'Cancelar la selección',
     selectAll: 'Elegir todos',
     selectMonth: 'Elegir mes',

@@ -1,7 +1,6 @@
 import type { Catalog } from '../catalog';
 
 export const numbering: Catalog['numbering'] = {
-  allCategories: 'Todas las categorías',
   format: {
     title: 'Formato de número',
     presets: 'Modelos',
@@ -17,7 +16,6 @@ export const numbering: Catalog['numbering'] = {
       MONTH: 'Mes',
       MONTH_ROMAN: 'Mes en romanos',
     },
-    options: 'Opciones',
     separator: 'Separador',
     separators: {
       hyphen: 'Guion',
@@ -97,11 +95,9 @@ export const numbering: Catalog['numbering'] = {
     pdf: {
       title: { in: 'Control de números de entrada, {{year}}', out: 'Control de números de salida, {{year}}' },
       serial: 'Correlativo',
-      number: 'Número',
       state: 'Situación',
       detail: 'Asiento o explicación',
       assigned: 'Asignado',
-      total: '{{total, number}}',
       numberRange: '{{firstNo}} a {{lastNo}}',
     },
   },
@@ -110,6 +106,11 @@ export const numbering: Catalog['numbering'] = {
       title_one: '¿Saltar {{count, number}} número?',
       title_other: '¿Saltar {{count, number}} números?',
       message: 'El próximo número es {{nextNo}}. Si usa {{registerNo}}, la numeración continúa desde ahí.',
+      confirm: 'Usar este número',
+    },
+    repeatedSerial: {
+      title: '¿Repetir el correlativo {{serial}}?',
+      message: '{{loggedNo}} ya tiene este correlativo, y {{registerNo}} podría confundirse con él.',
       confirm: 'Usar este número',
     },
     unexpectedYear: {

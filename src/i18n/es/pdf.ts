@@ -17,7 +17,6 @@ export const pdf: Catalog['pdf'] = {
     recordsWithVoided: '{{recordCount, number}} (anulados: {{voidedCount, number}})',
     signatures: { preparedBy: 'Elaborado por', checkedBy: 'Revisado por', date: 'Lugar y fecha' },
     seeBelow: 'Véase abajo',
-    appendix: 'Anexo de fotos',
   },
   record: {
     title: 'Asiento {{registerNo}}',
@@ -25,7 +24,6 @@ export const pdf: Catalog['pdf'] = {
     details: 'Datos',
     field: 'Campo',
     value: 'Valor',
-    linkedRecords: { in: 'Respuestas', out: 'En respuesta a' },
     statusChanged: 'Último cambio de estado',
     time: 'Fecha y hora',
     event: 'Cambio',
@@ -33,7 +31,6 @@ export const pdf: Catalog['pdf'] = {
   },
   labels: { titleForOne: 'Etiqueta {{registerNo}}', titleForMany: 'Etiquetas desde {{registerNo}}' },
   errors: {
-    noRecords: 'Ningún asiento coincide. Cambie las fechas o los filtros.',
     tooManyRecords: 'Un PDF admite hasta {{limit, number}} asientos. Acote las fechas.',
     tooManyPhotos: 'El anexo admite hasta {{limit, number}} fotos. Acote las fechas o desactive el anexo.',
     tooManyLabels: 'Un archivo admite hasta {{limit, number}} etiquetas. Elija menos asientos.',

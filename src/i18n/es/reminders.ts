@@ -5,7 +5,6 @@ export const reminders: Catalog['reminders'] = {
   heading: 'Que no se le pase un plazo',
   description:
     'Reciba una notificación a las 8 de la mañana los días en que un documento vence o está vencido.',
-  switchLabel: 'Avisos de plazos',
   privacy:
     'Un aviso solo muestra cantidades, nunca un asunto ni un nombre. El teléfono lo prepara sin internet.',
   example: 'Ejemplo',
@@ -24,7 +23,6 @@ export const reminders: Catalog['reminders'] = {
   },
   scheduleFailed: 'No se pudieron programar los avisos, y puede que no reciba ninguno. Inténtelo de nuevo.',
   notification: {
-    channelName: 'Avisos de plazos',
     due_one: '{{count, number}} documento vence hoy',
     due_other: '{{count, number}} documentos vencen hoy',
     overdue_one: '{{count, number}} documento está vencido',

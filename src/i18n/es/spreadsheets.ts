@@ -51,7 +51,6 @@ export const spreadsheets: Catalog['spreadsheets'] = {
     },
     unbalancedQuote:
       'Unas comillas de la fila {{rowNumber}} no cierran su celda y no se pueden separar las filas. Corríjalas o guarde el archivo como XLSX.',
-    noRecords: 'Ningún asiento coincide. Cambie las fechas o los filtros.',
     tooManyRecords:
       'Este formato admite hasta {{limit, number}} asientos y coinciden {{totalCount, number}}. Acote las fechas.',
   },

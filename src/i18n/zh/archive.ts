@@ -8,8 +8,6 @@ export const archive: CatalogWithoutSingular['archive'] = {
   boxList: {
     action: '生成盒内目录 PDF',
     title: '盒内目录：{{location}}',
-    number: '编号',
-    date: '日期',
     organization: '来文或主送单位',
     empty: '此位置没有记录。请选择其他位置。',
     tooMany:

@@ -68,9 +68,7 @@ export const backup: CatalogWithoutSingular['backup'] = {
     confirm: '替换并恢复',
     comparison: {
       current: '本机',
-      date: '日期',
       now: '现在',
-      photos: '照片',
       unknown: '未知',
       row: '{{label}}。{{sourceName}}：{{sourceValue}}。本机：{{currentValue}}。',
     },
@@ -85,7 +83,6 @@ export const backup: CatalogWithoutSingular['backup'] = {
     title: '{{date}} 的数据',
     unreadable: '无法读取 · {{size}}',
     undo: '撤销恢复',
-    discard: '删除',
     confirmDiscard: {
       title: '删除被替换的数据？',
       message: '{{date}} 的数据及其照片将被永久删除。当前登记簿不受影响。',

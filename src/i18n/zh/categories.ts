@@ -5,6 +5,7 @@ export const categories: CatalogWithoutSingular['categories'] = {
   label: '{{code}} · {{name}}',
   inactiveLabel: '{{code}} · {{name}}，已停用',
   title: '类别',
+  all: '全部类别',
   active: '启用',
   activeHint: '类别代码是编号的一部分，因此以后不能更改。',
   inactive: '已停用',

@@ -61,8 +61,6 @@ export const detail: CatalogWithoutSingular['detail'] = {
     instruction: { in: '请选择答复“{{title}}”的发文。', out: '请选择“{{title}}”所答复的收文。' },
     emptyTitle: '暂无可关联的记录',
     emptyDescription: '请先登记另一份公文，再到这里关联。',
-    noMatchesTitle: '没有匹配结果',
-    noMatchesDescription: '请检查是否有错字，或只输入标题、编号或单位的一部分。',
     linked: '已关联到 {{registerNo}}',
     rowLabel: '{{registerNo}}，{{title}}，{{date}}',
     voidedRowLabel: '{{registerNo}}，{{title}}，{{date}}，已作废',
@@ -70,7 +68,6 @@ export const detail: CatalogWithoutSingular['detail'] = {
     unlinkNamed: '取消关联 {{registerNo}}',
     unlinkTitle: '取消关联 {{registerNo}}？',
     unlinkMessage: '两条记录都会保留在登记簿中，只解除它们之间的关联。',
-    unlinked: '已取消关联',
   },
   unknown: {
     absent: {
@@ -85,6 +82,5 @@ export const detail: CatalogWithoutSingular['detail'] = {
       title: '此记录在恢复时丢失',
       description: '所恢复的备份中没有 {{registerNo}}，其编号仍保留在编号日志里。',
     },
-    goBack: '返回',
   },
 };

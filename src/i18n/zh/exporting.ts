@@ -9,7 +9,7 @@ export const exporting: CatalogWithoutSingular['exporting'] = {
     both: '收发文（{{period}}）',
     allDates: '全部日期',
   },
-  directions: { label: '收发类型', both: '全部' },
+  bothDirections: '全部',
   presets: { thisMonth: '本月', lastMonth: '上月', thisYear: '今年', lastYear: '去年', allDates: '全部日期' },
   dates: '日期',
   firstDate: '开始日期',
@@ -27,7 +27,6 @@ export const exporting: CatalogWithoutSingular['exporting'] = {
   create: '生成 {{format}}',
   summary: {
     recordsAndPhotos: '{{records}} · {{photos}}',
-    noRecords: '没有符合条件的记录。请更改日期或筛选条件。',
     tooManyRecords:
       '有 {{recordCount, number}} 条记录符合条件，而此格式的文件最多 {{limit, number}} 条。请缩小日期范围。',
     tooManyOnOneDay:
@@ -58,6 +57,7 @@ export const exporting: CatalogWithoutSingular['exporting'] = {
     finishedMessage: '文件会保留在“导出”页的导出历史中。',
   },
   errors: {
+    noRecords: '没有符合条件的记录。请更改日期或筛选条件。',
     fileMissing: '本机已没有此文件。请从导出历史中删除后重新生成。',
     noViewer: '本机没有可打开 {{format}} 文件的应用。请改为分享此文件。',
     openFailed: '无法打开文件。请重试，或改为分享。',

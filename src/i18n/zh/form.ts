@@ -44,12 +44,10 @@ export const form: CatalogWithoutSingular['form'] = {
     notice: '回复 {{registerNo}}',
     completeTitle: '将 {{registerNo}} 标为已办结？',
     completeMessage: '复文已保存为 {{replyNo}}，并已关联到“{{title}}”。',
-    complete: '标为已办结',
     keepOpen: '暂不办结',
     completeFailedTitle: '复文已保存，但收文仍未办结',
   },
   draftRestored: '应用在保存前已关闭。以下是您当时填写的内容。',
-  unavailable: { title: '未找到记录', action: '返回' },
   otherFormOpen: {
     title: '还有一份登记未完成',
     description: '请先保存或取消，以免丢失已填写的内容。',

@@ -72,7 +72,6 @@ export const importing: CatalogWithoutSingular['importing'] = {
     added: '将添加',
     firstRecords: '前几条记录',
     automaticNumber: '自动编号',
-    options: '选项',
     usePlaceholder: '填入“{{text}}”',
     emptyRows_other: '用于此项为空的 {{count, number}} 行',
     useDateAbove: '沿用上一行的日期',

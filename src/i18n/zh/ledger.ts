@@ -1,7 +1,6 @@
 import type { CatalogWithoutSingular } from '../catalog';
 
 export const ledger: CatalogWithoutSingular['ledger'] = {
-  direction: '收发类型',
   addRecord: { in: '登记收文', out: '登记发文' },
   empty: {
     title: { in: '还没有收文', out: '还没有发文' },
@@ -9,14 +8,12 @@ export const ledger: CatalogWithoutSingular['ledger'] = {
       in: '登记一份来文，即可自动编号。所有数据仅保存在本机。',
       out: '发出前先登记，即可获得下一个发文字号。',
     },
-    import: '导入表格',
   },
   filters: {
     overdueCount: '逾期 {{count, number}}',
     spokenValue: '{{name}}：{{value}}',
     statusCount_other: '{{count, number}} 种状态',
     allStatuses: '全部状态',
-    allCategories: '全部类别',
     allHandlers: '全部承办人',
     noHandler: '未指定承办人',
     emptyTitle: '没有符合筛选条件的记录',
@@ -35,7 +32,7 @@ export const ledger: CatalogWithoutSingular['ledger'] = {
     emptyDescription: '没有今天到期或已逾期的未办结记录。',
   },
   selection: {
-    count: '已选 {{count, number}} 条',
+    count_other: '已选 {{count, number}} 条',
     cancel: '取消选择',
     selectAll: '全选',
     selectMonth: '选择整月',

@@ -1,7 +1,6 @@
 import type { CatalogWithoutSingular } from '../catalog';
 
 export const numbering: CatalogWithoutSingular['numbering'] = {
-  allCategories: '全部类别',
   format: {
     title: '编号格式',
     presets: '常用格式',
@@ -16,7 +15,6 @@ export const numbering: CatalogWithoutSingular['numbering'] = {
       MONTH: '月份',
       MONTH_ROMAN: '罗马数字月份',
     },
-    options: '选项',
     separator: '分隔符',
     separators: {
       hyphen: '连字符',
@@ -94,11 +92,9 @@ export const numbering: CatalogWithoutSingular['numbering'] = {
     pdf: {
       title: { in: '{{year}} 年收文编号日志', out: '{{year}} 年发文编号日志' },
       serial: '流水号',
-      number: '编号',
       state: '使用情况',
       detail: '记录或说明',
       assigned: '分配日期',
-      total: '{{total, number}}',
       numberRange: '{{firstNo}} 至 {{lastNo}}',
     },
   },
@@ -106,6 +102,11 @@ export const numbering: CatalogWithoutSingular['numbering'] = {
     farAhead: {
       title_other: '跳过 {{count, number}} 个编号？',
       message: '下一个编号是 {{nextNo}}。如果使用 {{registerNo}}，之后将从该编号往下排。',
+      confirm: '使用此编号',
+    },
+    repeatedSerial: {
+      title: '再次使用流水号 {{serial}}？',
+      message: '{{loggedNo}} 已使用此流水号，{{registerNo}} 可能与其混淆。',
       confirm: '使用此编号',
     },
     unexpectedYear: {

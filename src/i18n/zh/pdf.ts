@@ -13,7 +13,6 @@ export const pdf: CatalogWithoutSingular['pdf'] = {
     recordsWithVoided: '{{recordCount, number}}，其中作废 {{voidedCount, number}}',
     signatures: { preparedBy: '制表人', checkedBy: '审核人', date: '地点及日期' },
     seeBelow: '见下',
-    appendix: '照片附录',
   },
   record: {
     title: '记录 {{registerNo}}',
@@ -21,7 +20,6 @@ export const pdf: CatalogWithoutSingular['pdf'] = {
     details: '登记信息',
     field: '项目',
     value: '内容',
-    linkedRecords: { in: '复文', out: '所复来文' },
     statusChanged: '状态更新时间',
     time: '时间',
     event: '事项',
@@ -29,7 +27,6 @@ export const pdf: CatalogWithoutSingular['pdf'] = {
   },
   labels: { titleForOne: '标签 {{registerNo}}', titleForMany: '标签（{{registerNo}} 起）' },
   errors: {
-    noRecords: '没有符合条件的记录。请更改日期或筛选条件。',
     tooManyRecords: '一份 PDF 最多 {{limit, number}} 条记录。请缩小日期范围。',
     tooManyPhotos: '照片附录最多 {{limit, number}} 张照片。请缩小日期范围或关闭附录。',
     tooManyLabels: '一个文件最多 {{limit, number}} 个标签。请少选一些记录。',

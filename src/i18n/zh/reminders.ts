@@ -4,7 +4,6 @@ export const reminders: CatalogWithoutSingular['reminders'] = {
   title: '到期提醒',
   heading: '不错过任何办理期限',
   description: '有公文到期或逾期的当天，早上 8 点会收到一条通知。',
-  switchLabel: '到期提醒',
   privacy: '提醒只显示数量，不显示标题或名称。提醒由本机生成，无需联网。',
   example: '示例',
   next: '下次提醒：{{date}}',
@@ -17,7 +16,6 @@ export const reminders: CatalogWithoutSingular['reminders'] = {
   },
   scheduleFailed: '无法安排提醒，您可能收不到通知。请重试。',
   notification: {
-    channelName: '到期提醒',
     due_other: '{{count, number}} 份公文今天到期',
     overdue_other: '{{count, number}} 份公文已逾期',
     openList: '轻点查看列表',

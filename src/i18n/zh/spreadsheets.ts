@@ -47,7 +47,6 @@ export const spreadsheets: CatalogWithoutSingular['spreadsheets'] = {
       text: '此文件超过 {{limit, number}} 行。请按年份等方式拆分后分别导入。',
     },
     unbalancedQuote: '第 {{rowNumber}} 行有引号未闭合，无法区分各行。请更正，或将文件另存为 XLSX。',
-    noRecords: '没有符合条件的记录。请更改日期或筛选条件。',
     tooManyRecords:
       '此格式最多 {{limit, number}} 条记录，而符合条件的有 {{totalCount, number}} 条。请缩小日期范围。',
   },

@@ -31,7 +31,7 @@ function ReplacedDataCard({ replacedData, onUndo }: UndoProps & { replacedData: 
     const isConfirmed = await requestConfirmation({
       title: t('backup.replaced.confirmDiscard.title'),
       message: t('backup.replaced.confirmDiscard.message', { date }),
-      confirmLabel: t('backup.replaced.discard'),
+      confirmLabel: t('common.delete'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -64,7 +64,7 @@ function ReplacedDataCard({ replacedData, onUndo }: UndoProps & { replacedData: 
           />
         )}
         <Button
-          label={t('backup.replaced.discard')}
+          label={t('common.delete')}
           variant="danger"
           size="small"
           isBusy={discarding.isPending}

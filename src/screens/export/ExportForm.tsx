@@ -35,13 +35,13 @@ export function ExportForm({ today }: { today: CalendarDate }) {
   const planQuery = useExportPlan(request);
   const directionOptions = [
     ...DIRECTIONS.map((value) => ({ value, label: t(`common.directions.${value}`) })),
-    { value: undefined, label: t('exporting.directions.both') },
+    { value: undefined, label: t('exporting.bothDirections') },
   ];
 
   return (
     <View style={styles.form}>
       <SegmentedControl
-        label={t('exporting.directions.label')}
+        label={t('common.direction')}
         options={directionOptions}
         value={direction}
         onChange={setDirection}

@@ -42,7 +42,7 @@ export function CategoryRow({ value, onChange }: ChoiceProps<string | undefined>
     <>
       <ListRow
         title={t('common.fields.category')}
-        value={category?.name ?? t('common.all')}
+        value={category?.name ?? t('common.all.categories')}
         onPress={sheet.open}
       />
       <CategoryFilterSheet controller={sheet} categoryId={value} onChange={onChange} />

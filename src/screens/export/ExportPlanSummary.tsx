@@ -44,7 +44,7 @@ export function ExportPlanSummary({ plan, onUseRange }: ExportPlanSummaryProps) 
   const { t } = localization;
   switch (plan.outcome) {
     case 'noRecords':
-      return <Caption>{t('exporting.summary.noRecords')}</Caption>;
+      return <Caption>{t('exporting.errors.noRecords')}</Caption>;
     case 'tooManyPhotos':
       return <LimitNotice message={t('exporting.summary.tooManyPhotos', plan)} />;
     case 'tooManyRecords': {

@@ -77,7 +77,7 @@ export function PreviewOptions({ flow, session, plan }: StepProps & { plan: Impo
         subtitle={t('importing.preview.defaultHint')}
         options={categories
           .filter(({ isActive }) => isActive)
-          .map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }))}
+          .map(({ code, name }) => ({ value: code, label: t('categories.label', { code, name }) }))}
         value={plan.usedDefaultCategoryCode}
         onSelect={(defaultCategoryCode) => changeSettings({ defaultCategoryCode })}
       />
@@ -85,7 +85,7 @@ export function PreviewOptions({ flow, session, plan }: StepProps & { plan: Impo
   ];
   if (!rows.some(Boolean)) return null;
   return (
-    <Section title={t('importing.preview.options')}>
+    <Section title={t('common.options')}>
       <Card>{rows}</Card>
     </Section>
   );

@@ -28,11 +28,7 @@ export function EmptyLedger({ direction }: { direction: Direction }) {
         onPress={() => navigation.navigate('RecordForm', { mode: 'create', direction })}
       />
       <View>
-        <Button
-          label={t('ledger.empty.import')}
-          variant="plain"
-          onPress={() => navigation.navigate('Import')}
-        />
+        <Button label={t('importing.title')} variant="plain" onPress={() => navigation.navigate('Import')} />
         {registerSize.data === 0 && (
           <Button
             label={t('backup.restore.action')}

@@ -40,7 +40,9 @@ export function LedgerFilterBar({ direction, filters, overdueCount, onChange }: 
         {direction === 'in' && (
           <Pill
             label={
-              overdueCount ? t('ledger.filters.overdueCount', { count: overdueCount }) : t('common.overdue')
+              overdueCount
+                ? t('ledger.filters.overdueCount', { count: overdueCount })
+                : t('common.overdueRecords')
             }
             icon={ClockAlert}
             tone={overdueCount ? 'danger' : 'accent'}

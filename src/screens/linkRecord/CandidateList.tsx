@@ -26,12 +26,11 @@ export function CandidateList({ candidates, filter, onEndReached, onSelect }: Ca
   const insets = useSafeAreaInsets();
 
   if (candidates.length === 0) {
-    const cause = filter.search ? 'noMatches' : 'empty';
     return (
       <EmptyState
         icon={filter.search ? SearchX : Link}
-        title={t(`detail.links.${cause}Title`)}
-        description={t(`detail.links.${cause}Description`)}
+        title={t(filter.search ? 'search.noMatches.title' : 'detail.links.emptyTitle')}
+        description={t(filter.search ? 'search.noMatches.description' : 'detail.links.emptyDescription')}
       />
     );
   }

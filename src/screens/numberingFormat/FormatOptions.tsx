@@ -39,7 +39,7 @@ export function FormatOptions({ format, onChange }: FormatEditorProps) {
 
   return (
     <Section
-      title={t('numbering.format.options')}
+      title={t('common.options')}
       footer={t(
         restartsEachYear(format) ? 'numbering.format.restartsEachYear' : 'numbering.format.neverRestarts',
       )}

@@ -48,7 +48,7 @@ export function FigureTiles({ overview: { overdue, dueSoon, open } }: { overview
   return (
     <View style={styles.tiles}>
       <FigureTile
-        name={t('common.overdue')}
+        name={t('common.overdueRecords')}
         figure={overdue}
         color={overdue.count > 0 ? 'danger' : undefined}
         hasEqualWidth={hasEqualWidth}

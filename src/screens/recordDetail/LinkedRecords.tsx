@@ -87,7 +87,7 @@ export function LinkedRecords({ record }: { record: RegisterRecord }) {
     if (!isConfirmed) return;
     await unlinking
       .mutateAsync({ recordId: record.id, otherRecordId })
-      .then(() => showToast(t('detail.links.unlinked')), showError);
+      .then(() => showToast(t('history.events.unlinked')), showError);
   }
 
   if (isError) return <SectionLoadError title={title} onRetry={refetch} />;

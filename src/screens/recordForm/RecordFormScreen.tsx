@@ -31,8 +31,12 @@ function FormSequence({ request, startingDraft, onBack }: FormSequenceProps) {
 
   if (!firstDraft) {
     return (
-      <EmptyState icon={FileX} title={t('form.unavailable.title')} description={t('records.errors.notFound')}>
-        <Button label={t('form.unavailable.action')} onPress={onBack} />
+      <EmptyState
+        icon={FileX}
+        title={t('detail.unknown.absent.title')}
+        description={t('records.errors.notFound')}
+      >
+        <Button label={t('common.goBack')} onPress={onBack} />
       </EmptyState>
     );
   }

@@ -20,7 +20,7 @@ export function useCompletionOffer() {
       const isConfirmed = await requestConfirmation({
         title: t('form.reply.completeTitle', { registerNo: incoming.registerNo }),
         message: t('form.reply.completeMessage', { replyNo: reply.registerNo, title: incoming.title }),
-        confirmLabel: t('form.reply.complete'),
+        confirmLabel: t('detail.status.next.completed'),
         cancelLabel: t('form.reply.keepOpen'),
       });
       if (isConfirmed) await changeStatus.mutateAsync({ recordId: incoming.id, status: 'completed' });

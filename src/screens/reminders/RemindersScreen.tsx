@@ -31,7 +31,7 @@ export function RemindersScreen() {
           <Section footer={t('reminders.privacy')}>
             <Card>
               <SwitchRow
-                title={t('reminders.switchLabel')}
+                title={t('reminders.title')}
                 isOn={pendingChoice ?? plan.state !== 'off'}
                 onChange={(isEnabled) =>
                   switchMutation.mutate({ isEnabled }, { onError: (error) => showError(error) })

@@ -35,7 +35,7 @@ export function SearchScreen() {
             <SegmentedControl
               label={t('search.scope')}
               options={[
-                { value: undefined, label: t('common.all') },
+                { value: undefined, label: t('common.all.records') },
                 { value: 'in', label: t('common.directions.in') },
                 { value: 'out', label: t('common.directions.out') },
               ]}
@@ -60,6 +60,7 @@ export function SearchScreen() {
           header={<SearchListHeader query={list} />}
           renderEmptyState={(filter) => (
             <EmptySearch
+              query={query}
               filter={filter}
               onSearchAll={() => setDirection(undefined)}
               onSearchExtended={() => setIsExtended(true)}

@@ -1,5 +1,5 @@
 import type { RegisterDatabase } from '../../../database/schema/registerSchema';
-import type { Translate } from '../../../i18n/localization';
+import type { Localization } from '../../../i18n/localization';
 import { listCategories } from '../../categories/categories';
 import type { ExportFile } from '../../exports/exportFile';
 import { throwIfCancelled, yieldToEventLoop, type JobControl } from '../../jobs/jobControl';
@@ -39,11 +39,11 @@ function sumSerials(lines: LogLine[]): number {
   return lines.reduce((sum, line) => sum + countSerials(line), 0);
 }
 
-function buildTotals(t: Translate, lines: LogLine[]): Fact[] {
+function buildTotals({ t, formatNumber }: Localization, lines: LogLine[]): Fact[] {
   return TOTALLED_KINDS.flatMap((kind) => {
     const total = sumSerials(lines.filter((line) => line.kind === kind));
     if (total === 0) return [];
-    return { label: t(`numbering.log.kinds.${kind}`), value: t('numbering.log.pdf.total', { total }) };
+    return { label: t(`numbering.log.kinds.${kind}`), value: formatNumber(total) };
   });
 }
 
@@ -75,7 +75,7 @@ export async function exportNumberLogPdf(
     {
       title: t(`numbering.log.pdf.title.${direction}`, { year }),
       orientation: 'portrait',
-      facts: buildTotals(t, allLines),
+      facts: buildTotals(localization, allLines),
       sections: tableSections,
       recordCount: allLines.filter(({ kind }) => kind === 'inUse' || kind === 'voided').length,
     },

@@ -7,7 +7,7 @@ import { isGapLine, type EntryLine, type LogLine } from './logLines';
 export function buildLogColumns(t: Translate): TableColumn[] {
   return [
     { label: t('numbering.log.pdf.serial'), maxWidth: 70 },
-    { label: t('numbering.log.pdf.number'), maxWidth: 130, isBold: true },
+    { label: t('common.number'), maxWidth: 130, isBold: true },
     { label: t('numbering.log.pdf.state'), maxWidth: 80 },
     { label: t('numbering.log.pdf.detail'), weight: 1 },
     { label: t('numbering.log.pdf.assigned'), maxWidth: 70 },
