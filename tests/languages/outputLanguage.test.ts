@@ -14,7 +14,7 @@ async function createFilledServices(languageTag: string) {
     externalDocNo: 'CC/17',
     letterDate: '2026-02-27',
     handler: 'J. Rivera',
-    deadline: '2026-03-30',
+    deadline: '2026-12-28',
     status: 'in_progress',
     notes: 'Two copies',
   });
@@ -35,8 +35,8 @@ async function exportCsv(services: TestServices, direction?: 'in' | 'out') {
 }
 
 test.each([
-  ['es-ES', /Libro de registro de entrada.*2 mar 2026.*En trámite/],
-  ['zh-Hans-CN', /收文登记簿.*2026年3月2日.*办理中/],
+  ['es-ES', /Libro de registro de entrada.*28 dic 2026.*En trámite/],
+  ['zh-Hans-CN', /收文登记簿.*2026年12月28日.*办理中/],
 ])('a PDF has the heading, dates and statuses of %s', async (languageTag, expectedPattern) => {
   const services = await createFilledServices(languageTag);
 

@@ -14,8 +14,8 @@ import type { RegisterServices } from '../register/registerServices';
 
 function buildColumns({ t }: Localization): TableColumn[] {
   return [
-    { label: t('common.number'), maxWidth: 120, isBold: true },
-    { label: t('common.date'), maxWidth: 80 },
+    { label: t('common.number'), maxWidth: 130, isBold: true },
+    { label: t('common.date'), maxWidth: 90 },
     { label: t('common.direction'), maxWidth: 60 },
     { label: t('common.fields.title'), weight: 3 },
     { label: t('archive.boxList.organization'), weight: 2 },

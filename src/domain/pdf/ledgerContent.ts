@@ -24,17 +24,20 @@ export interface Ledger {
 /** Longer notes would fill pages in their narrow column, so they are printed across the table. */
 const MAX_COLUMN_NOTES_LENGTH = 80;
 
+/** Fits 2026年12月28日 on one line. */
+const DATE_COLUMN_STYLE = { maxWidth: 70 };
+
 const COLUMN_STYLES: Record<FieldName, ({ weight: number } | { maxWidth: number }) & { isBold?: true }> = {
   registerNo: { maxWidth: 104, isBold: true },
-  documentDate: { maxWidth: 62 },
+  documentDate: DATE_COLUMN_STYLE,
   organization: { weight: 3 },
   externalDocNo: { maxWidth: 60 },
-  letterDate: { maxWidth: 62 },
+  letterDate: DATE_COLUMN_STYLE,
   title: { weight: 7 },
   category: { maxWidth: 62 },
   handler: { maxWidth: 54 },
   signer: { maxWidth: 80 },
-  deadline: { maxWidth: 62 },
+  deadline: DATE_COLUMN_STYLE,
   status: { maxWidth: 56 },
   archiveLocation: { maxWidth: 54 },
   notes: { weight: 4 },

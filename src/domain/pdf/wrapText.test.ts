@@ -54,3 +54,10 @@ test('keeps the line breaks of the text', () => {
 test.each(['👩‍👩‍👧', '🇻🇳', '👍🏽', 'e\u0301'])('never splits %s', (grapheme) => {
   expect(wrapText(grapheme.repeat(2), { font, width: 1 })).toEqual([grapheme, grapheme]);
 });
+
+test('keeps a Chinese date on one line', () => {
+  expect(wrapToWidthOf('2025年10月3日至2025年10月19日', '2025年10月3日至2025年')).toEqual([
+    '2025年10月3日至',
+    '2025年10月19日',
+  ]);
+});

@@ -10,9 +10,12 @@ const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 
 const SPACE_RUN = /[\p{Cc} ]+/gu;
 
-/** A line may end after each match: an ideograph with its punctuation, or a word with its separator. */
+/**
+ * A line may end after each match: a Chinese date, an ideograph with its punctuation, or a word with
+ * its separator.
+ */
 const WORD =
-  /[\u3040-\u9fff][\u3001\u3002\u3099\u309a\uff01\uff09\uff0c\uff1a\uff1b\uff1f]* ?|[^ /\u3040-\u9fff-]+[/-]? ?|[/-] ?/g;
+  /(?:\d+年\d+月\d+日|[\u3040-\u9fff])[\u3001\u3002\u3099\u309a\uff01\uff09\uff0c\uff1a\uff1b\uff1f]* ?|[^ /\u3040-\u9fff-]+[/-]? ?|[/-] ?/g;
 
 /** A flag, or a character with its marks and joined emoji. Hermes has no `Intl.Segmenter`. */
 const GRAPHEME = /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d.){0,8}/gu;

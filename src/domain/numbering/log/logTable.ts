@@ -10,7 +10,7 @@ export function buildLogColumns(t: Translate): TableColumn[] {
     { label: t('common.number'), maxWidth: 130, isBold: true },
     { label: t('numbering.log.pdf.state'), maxWidth: 80 },
     { label: t('numbering.log.pdf.detail'), weight: 1 },
-    { label: t('numbering.log.pdf.assigned'), maxWidth: 70 },
+    { label: t('numbering.log.pdf.assigned'), maxWidth: 90 },
   ];
 }
 
