@@ -6,11 +6,11 @@ import { sql, type Updateable } from 'kysely';
 
 import { createTemporaryPath } from '../../dev/standIns/disk';
 import type { NodeServices } from '../../dev/standIns/nodeServices';
+import { runWithDatabase } from '../../src/database/runWithDatabase';
 import type { BackupStateTable } from '../../src/database/schema/backup';
 import type { BackupDatabase } from '../../src/domain/backup/backupFormat';
 import { computeContentChecksum } from '../../src/domain/backup/contentChecksum';
 import { createBackup } from '../../src/domain/backup/createBackup';
-import { runWithDatabase } from '../../src/database/runWithDatabase';
 import type { AppServices, RegisterServices } from '../../src/domain/register/registerServices';
 import { commitRestore } from '../../src/domain/restore/commitRestore';
 import type { RestoreServices } from '../../src/domain/restore/readRegister';
@@ -66,9 +66,11 @@ export async function createEditedBackup(
   return services.files.readBytes(path);
 }
 
-/** Overwrites the root page of a table or index. Connections opened earlier may still have it cached. */
-export function damageRootPage({ disk }: Pick<NodeServices, 'disk'>, path: StoragePath, objectName: string) {
-  const systemPath = disk.getSystemPath(path);
+/** The offset of the two-byte cell count in a b-tree page. */
+const CELL_COUNT_OFFSET = 3;
+
+/** Edits the root page of a table or index in place. Connections opened earlier may still have it cached. */
+function editRootPage(systemPath: string, objectName: string, editPage: (page: Buffer) => void) {
   const connection = new BetterSqlite(systemPath);
   const pageSize = connection.pragma('page_size', { simple: true }) as number;
   const rootPage = connection
@@ -76,10 +78,19 @@ export function damageRootPage({ disk }: Pick<NodeServices, 'disk'>, path: Stora
     .pluck()
     .get(objectName) as number;
   connection.close();
-  writeFileSync(
-    systemPath,
-    readFileSync(systemPath).fill(0xff, (rootPage - 1) * pageSize, rootPage * pageSize),
-  );
+  const fileBytes = readFileSync(systemPath);
+  editPage(fileBytes.subarray((rootPage - 1) * pageSize, rootPage * pageSize));
+  writeFileSync(systemPath, fileBytes);
+}
+
+/** Damage that makes every read of the table or index fail. */
+export function damageRootPage({ disk }: Pick<NodeServices, 'disk'>, path: StoragePath, objectName: string) {
+  editRootPage(disk.getSystemPath(path), objectName, (page) => page.fill(0xff));
+}
+
+/** Damage that makes a one-page table or index read as empty, without an error. */
+export function emptyRootPage({ disk }: Pick<NodeServices, 'disk'>, path: StoragePath, objectName: string) {
+  editRootPage(disk.getSystemPath(path), objectName, (page) => page.writeUInt16BE(0, CELL_COUNT_OFFSET));
 }
 
 /** The rows of every table that the database has, in storage order, by table name. */

@@ -1,3 +1,4 @@
+import { emptyRootPage } from '../../../tests/support/backupFixtures';
 import {
   addTestPhoto,
   listPhotoFileNames,
@@ -12,6 +13,7 @@ import {
 } from '../../../tests/support/testServices';
 import { insertJsonRows } from '../../database/jsonRows';
 import { joinPath } from '../../services/files';
+import { createBackup } from '../backup/createBackup';
 import { saveExportFile } from '../exports/saveExportFile';
 import { getDatabasePath } from '../register/registerDirectories';
 import { cleanUpFiles } from './cleanUpFiles';
@@ -135,4 +137,27 @@ test('deletes no photo when the rows cannot be read', async () => {
   await expect(cleanUpFiles(services, LAUNCH_AFTER_EVERY_FILE)).rejects.toThrow();
 
   expect(await listPhotoFileNames(services)).toHaveLength(2);
+});
+
+test('deletes no photo when a damaged index hides its row', async () => {
+  await addTestPhoto(services, (await createIncomingRecord(services)).id);
+  emptyRootPage(services, getDatabasePath(services.registerDirectory), 'sqlite_autoindex_attachments_1');
+  services = await restartTestServices(services);
+
+  await cleanUpFiles(services, LAUNCH_AFTER_EVERY_FILE);
+
+  expect(await listPhotoFileNames(services)).toHaveLength(2);
+});
+
+test('keeps a backup that the user creates while the photos are being compared', async () => {
+  const { path } = await createBackup(services);
+  const { listNames } = services.files;
+  jest.spyOn(services.files, 'listNames').mockImplementation(async (directory) => {
+    if (directory.endsWith('/photos')) await createBackup(services);
+    return listNames(directory);
+  });
+
+  await cleanUpFiles(services, LAUNCH_AFTER_EVERY_FILE);
+
+  expect(await services.files.getInfo(path)).not.toBeNull();
 });
