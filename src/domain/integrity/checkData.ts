@@ -1,7 +1,7 @@
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
-import { limitProgress } from '../jobs/limitProgress';
 import type { FileAgeLimit } from '../cleanup/findUnreferencedFiles';
 import type { JobControl } from '../jobs/jobControl';
+import { limitProgress } from '../jobs/limitProgress';
 import { listRecordsById } from '../records/getRecord';
 import type { RegisterRecord } from '../records/record';
 import type { RegisterServices } from '../register/registerServices';

@@ -1,5 +1,5 @@
 import { joinPath } from '../../services/files';
-import { PHOTOS_DIRECTORY_NAME, type Attachment } from '../attachments/attachment';
+import type { Attachment } from '../attachments/attachment';
 import { ImageConversionError, writeThumbnail } from '../attachments/photoFiles';
 import { findUnreferencedFiles, type FileAgeLimit } from '../cleanup/findUnreferencedFiles';
 import { deleteExportFile, listExportFiles } from '../exports/exportHistory';
@@ -7,16 +7,21 @@ import { reportProgress, type JobControl } from '../jobs/jobControl';
 import type { RegisterServices } from '../register/registerServices';
 import type { Problem } from './problem';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 100;
 
-function isFilePresent({ files, registerDirectory }: RegisterServices, relativePath: string) {
-  return files.getInfo(joinPath(registerDirectory, relativePath)).then((fileInfo) => fileInfo !== null);
+function findFile({ files, registerDirectory }: RegisterServices, relativePath: string) {
+  return files.getInfo(joinPath(registerDirectory, relativePath));
 }
 
+/** Compares sizes too: no file API of the phone syncs, so a power failure can leave a new file short. */
 async function checkAttachment(services: RegisterServices, attachment: Attachment): Promise<Problem[]> {
-  const { recordId, filePath, thumbnailPath } = attachment;
-  if (!(await isFilePresent(services, filePath))) return [{ kind: 'missingPhoto', recordId }];
-  if (await isFilePresent(services, thumbnailPath)) return [];
+  const { recordId, filePath, thumbnailPath, byteCount } = attachment;
+  const photo = await findFile(services, filePath);
+  if (!photo) return [{ kind: 'missingPhoto', recordId }];
+  if (photo.byteCount !== byteCount) return [{ kind: 'unreadablePhoto', recordId }];
+  const thumbnail = await findFile(services, thumbnailPath);
+  if (thumbnail?.byteCount) return [];
+  if (thumbnail) await services.files.deletePath(thumbnail.path);
   try {
     await writeThumbnail(services, attachment);
     return [{ kind: 'missingThumbnail' }];
@@ -28,9 +33,7 @@ async function checkAttachment(services: RegisterServices, attachment: Attachmen
 
 /** Rebuilds missing thumbnails. The row of a missing photo stays: it is the evidence that there was one. */
 export async function checkPhotos(services: RegisterServices, control: JobControl): Promise<Problem[]> {
-  const { database, files, registerDirectory } = services;
-  const names = await files.listNames(joinPath(registerDirectory, PHOTOS_DIRECTORY_NAME));
-  const listedPaths = new Set(names.map((name) => `${PHOTOS_DIRECTORY_NAME}/${name}`));
+  const { database } = services;
   const { totalCount } = await database
     .selectFrom('attachments')
     .select(({ fn }) => fn.countAll<number>().as('totalCount'))
@@ -46,8 +49,7 @@ export async function checkPhotos(services: RegisterServices, control: JobContro
       .orderBy('id')
       .limit(BATCH_SIZE);
     for (const attachment of await batch.execute()) {
-      const isListed = listedPaths.has(attachment.filePath) && listedPaths.has(attachment.thumbnailPath);
-      if (!isListed) problems.push(...(await checkAttachment(services, attachment)));
+      problems.push(...(await checkAttachment(services, attachment)));
       lastId = attachment.id;
     }
   }
@@ -58,7 +60,7 @@ export async function checkPhotos(services: RegisterServices, control: JobContro
 export async function checkExports(services: RegisterServices): Promise<Problem[]> {
   const problems: Problem[] = [];
   for (const exportFile of await listExportFiles(services.database)) {
-    if (await isFilePresent(services, exportFile.filePath)) continue;
+    if (await findFile(services, exportFile.filePath)) continue;
     await deleteExportFile(services, exportFile);
     problems.push({ kind: 'missingExport' });
   }
