@@ -53,6 +53,7 @@ export function createFakeSystem(languageTag: string) {
     appSettingsOpenCount: 0,
     hapticCount: 0,
     isSplashScreenVisible: true,
+    wakeLockIds: new Set<string>(),
     getLocale: (): DeviceLocale => ({
       languageTags: [languageTag],
       regionCode: new Intl.Locale(languageTag).region ?? null,
@@ -65,6 +66,12 @@ export function createFakeSystem(languageTag: string) {
     },
     hideSplashScreen() {
       system.isSplashScreenVisible = false;
+    },
+    acquireWakeLock(lockId: string) {
+      system.wakeLockIds.add(lockId);
+    },
+    releaseWakeLock(lockId: string) {
+      system.wakeLockIds.delete(lockId);
     },
   };
   return system satisfies System;

@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { JobProgress } from '../domain/jobs/jobControl';
 import { useLocalization } from '../i18n/useLocalization';
+import { useWakeLock } from '../queries/useWakeLock';
 import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
@@ -22,6 +23,7 @@ export function JobProgressView({ title, progress, description, onCancel }: JobP
   const { t } = useLocalization();
   const colors = useColors();
   useAnnouncement(title);
+  useWakeLock({ isEnabled: true });
   const caption = description ?? (progress && t('common.progress', { ...progress }));
   return (
     <View style={styles.container}>

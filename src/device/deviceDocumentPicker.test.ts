@@ -6,6 +6,8 @@ import { createNativeError } from '../../tests/support/device/createNativeError'
 import {
   createContainerDirectory,
   Directory,
+  File,
+  toContentUri,
   writeModuleOutput,
 } from '../../tests/support/device/expoFileSystemMock';
 import { deviceDocumentPicker } from './deviceDocumentPicker';
@@ -23,15 +25,45 @@ async function prepareSave() {
   return directory;
 }
 
-test('measures a picked file whose provider reports no size', async () => {
-  const asset = { uri: writeModuleOutput('copy.csv', BYTES), name: 'Letters.csv', lastModified: 0 };
+function queuePickedFile(uri: string) {
+  const asset = { uri, name: 'Letters.csv', lastModified: 0 };
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+}
+
+test('measures a picked file whose provider reports no size', async () => {
+  queuePickedFile(toContentUri(writeModuleOutput('original.csv', BYTES)));
 
   expect(await deviceDocumentPicker.pickFile()).toEqual({
     path: expect.stringMatching(/^cache\/temporary\//),
     name: 'Letters.csv',
     byteCount: 3,
   });
+});
+
+test('does not let the picker copy the file on the main thread', async () => {
+  queuePickedFile(writeModuleOutput('copy.csv'));
+
+  await deviceDocumentPicker.pickFile();
+
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: false });
+});
+
+test('keeps the original that an Android provider serves', async () => {
+  const originalUri = writeModuleOutput('original.csv');
+  queuePickedFile(toContentUri(originalUri));
+
+  await deviceDocumentPicker.pickFile();
+
+  expect(new File(originalUri).exists).toBe(true);
+});
+
+test('leaves no second copy of a file that iOS copied', async () => {
+  const copyUri = writeModuleOutput('copy.csv');
+  queuePickedFile(copyUri);
+
+  await deviceDocumentPicker.pickFile();
+
+  expect(new File(copyUri).exists).toBe(false);
 });
 
 test('returns null for a cancelled pick', async () => {
@@ -56,6 +88,16 @@ test('numbers the name when the directory already has it', async () => {
 
   expect(directory.list().map(({ name }) => name)).toEqual(['backup (2).db', 'backup.db']);
   expect(await deviceFileStore.listNames('cache/temporary')).toEqual([]);
+});
+
+test('numbers the name when the provider lists its files by id', async () => {
+  const directory = await prepareSave();
+  Directory.pickDirectoryAsync.mockResolvedValue(new Directory(toContentUri(directory.uri)));
+  await deviceDocumentPicker.saveFile(FILE);
+
+  await deviceDocumentPicker.saveFile(FILE);
+
+  expect(directory.list().map(({ name }) => name)).toEqual(['backup (2).db', 'backup.db']);
 });
 
 test('reads back the new file, not an older one of the same name', async () => {

@@ -43,23 +43,48 @@ async function copyUnderName(path: StoragePath, directory: Directory, name: stri
   }
 }
 
+/** An Android entry's `name` comes from its URI, which some providers make of an id, so only the copy finds a clash. */
+async function copyUnderFreeName(path: StoragePath, directory: Directory, takenNames: string[]) {
+  const name = findFreeName(new File(getStorageUri(path)).name, takenNames);
+  try {
+    await copyUnderName(path, directory, name);
+  } catch (error) {
+    if (!hasErrorCode(error, ['ERR_DESTINATION_ALREADY_EXISTS'])) throw error;
+    await copyUnderFreeName(path, directory, [...takenNames, name]);
+  }
+}
+
 /** A document provider assigns the new file's URI, and `copy` does not return it, so listings are compared. */
 async function copyIntoDirectory(path: StoragePath, directory: Directory): Promise<File> {
   const earlierEntries = directory.list();
   const earlierUris = new Set(earlierEntries.map(({ uri }) => uri));
   const takenNames = earlierEntries.map(({ name }) => name);
-  await copyUnderName(path, directory, findFreeName(new File(getStorageUri(path)).name, takenNames));
+  await copyUnderFreeName(path, directory, takenNames);
   const savedFile = directory.list().find((entry) => !earlierUris.has(entry.uri));
   if (savedFile instanceof File) return savedFile;
   throw new Error(`The copy of "${path}" is missing from the chosen directory`);
 }
 
+/** iOS hands over a copy that the app owns. Android hands over the user's own file, by content URI. */
+async function importPickedFile(uri: string): Promise<StoragePath> {
+  if (uri.startsWith('file:')) return moveToTemporaryDirectory(uri);
+  const path = joinPath(TEMPORARY_DIRECTORY, randomUUID());
+  try {
+    await new File(uri).copy(prepareFile(path));
+    return path;
+  } catch (error) {
+    await deviceFileStore.deletePath(path);
+    throw error;
+  }
+}
+
 export const deviceDocumentPicker: DocumentPicker = {
   // It accepts any type, because providers report CSV and backup files under many. The caller checks the content.
   async pickFile() {
-    const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
+    // The module's own copy runs on the main thread, where a large backup makes Android end the app.
+    const [asset] = (await getDocumentAsync({ copyToCacheDirectory: false })).assets ?? [];
     if (!asset) return null;
-    const path = await moveToTemporaryDirectory(asset.uri);
+    const path = await importPickedFile(asset.uri);
     // `asset.size` is absent for some Android providers.
     return { path, name: asset.name, byteCount: new File(getStorageUri(path)).size };
   },

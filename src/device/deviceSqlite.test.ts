@@ -9,7 +9,8 @@ import { getStorageUri } from './storageUris';
 const PATH = 'documents/registers/1/register.db';
 
 const execSync = jest.fn();
-const openDatabaseAsync = jest.fn(async () => ({ execSync }));
+const execAsync = jest.fn();
+const openDatabaseAsync = jest.fn(async () => ({ execSync, execAsync }));
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -30,6 +31,12 @@ test('turns foreign keys on', async () => {
   await openDatabase(deviceSqlite, PATH);
 
   expect(execSync).toHaveBeenCalledWith('PRAGMA foreign_keys = ON;');
+});
+
+test('waits for a lock that another connection holds', async () => {
+  await deviceSqlite.openDialect(PATH);
+
+  expect(execAsync).toHaveBeenCalledWith('pragma busy_timeout = 5000');
 });
 
 test('gives SQL an unescaped path, not a URI', () => {

@@ -4,6 +4,12 @@ import { ExpoDialect } from 'kysely-expo';
 import type { SqliteEngine } from '../services/sqlite';
 import { getStorageUri } from './storageUris';
 
+/**
+ * expo-sqlite sets none. When Android recreates the activity, the new connection opens while the
+ * old one may still be finishing a write.
+ */
+const BUSY_TIMEOUT_MS = 5000;
+
 export const deviceSqlite: SqliteEngine = {
   async openDialect(path) {
     const uri = getStorageUri(path);
@@ -16,6 +22,7 @@ export const deviceSqlite: SqliteEngine = {
       options,
       uri.slice(0, separatorIndex),
     );
+    await database.execAsync(`pragma busy_timeout = ${BUSY_TIMEOUT_MS}`);
     return new ExpoDialect({ database });
   },
   getSystemPath: (path) => decodeURIComponent(getStorageUri(path).replace(/^file:\/\//, '')),

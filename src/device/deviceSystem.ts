@@ -1,6 +1,7 @@
 import { nativeApplicationVersion } from 'expo-application';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
 import { Linking } from 'react-native';
@@ -15,14 +16,25 @@ export const deviceCryptography: Cryptography = {
   },
 };
 
+/** Android appends its regional preferences, such as a calendar, and the register's dates are Gregorian. */
+function removeUnicodeExtension(languageTag: string): string {
+  return languageTag.replace(/-u-.*/, '');
+}
+
 export const deviceSystem: System = {
   appVersion: nativeApplicationVersion ?? '',
   getLocale() {
     const locales = getLocales();
-    return { languageTags: locales.map(({ languageTag }) => languageTag), regionCode: locales[0].regionCode };
+    return {
+      languageTags: locales.map(({ languageTag }) => removeUnicodeExtension(languageTag)),
+      regionCode: locales[0].regionCode,
+    };
   },
   openAppSettings: () => Linking.openSettings(),
   // A device that cannot vibrate is no reason to fail the save that asked for it.
   playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined),
   hideSplashScreen: () => hide(),
+  // Both reject on Android while there is no activity, and so no window to keep on.
+  acquireWakeLock: (lockId) => void activateKeepAwakeAsync(lockId).catch(() => undefined),
+  releaseWakeLock: (lockId) => void deactivateKeepAwake(lockId).catch(() => undefined),
 };

@@ -7,6 +7,7 @@ import { useJob } from './useJob';
 import { useRegisterMutation } from './useRegisterMutation';
 import { useRegisterQuery } from './useRegisterQuery';
 import { useServices } from './useServices';
+import { useWakeLock } from './useWakeLock';
 
 export function useBackupStatus() {
   return useRegisterQuery(['backupStatus'], ({ database }) => getBackupStatus(database));
@@ -32,6 +33,8 @@ export function useSaveBackup() {
   const mutation = useRegisterMutation((services, backupFile: BackupFile) =>
     saveBackup(services, backupFile, startJob()),
   );
+  // The copy to the chosen location is slow, and precedes the progress screen.
+  useWakeLock({ isEnabled: mutation.isPending });
   return { ...mutation, ...job };
 }
 

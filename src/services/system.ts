@@ -27,4 +27,7 @@ export interface System {
   openAppSettings(): Promise<void>;
   playHaptic(): void;
   hideSplashScreen(): void;
+  /** The screen stays on until every `lockId` is released. */
+  acquireWakeLock(lockId: string): void;
+  releaseWakeLock(lockId: string): void;
 }

@@ -16,6 +16,15 @@ async function startBackup(services: TestServices) {
   await pressButton('Create backup');
 }
 
+/** Holds a backup at its first checksum. Returns the function that resumes it. */
+function pauseHashing({ cryptography }: TestServices) {
+  const { computeSha256 } = cryptography;
+  let resumeHashing = () => {};
+  const resumption = new Promise<void>((resolve) => (resumeHashing = resolve));
+  cryptography.computeSha256 = (bytes) => resumption.then(() => computeSha256(bytes));
+  return resumeHashing;
+}
+
 async function createOverdueServices() {
   const services = await createSeededServices();
   await setBackupState(services, {
@@ -96,10 +105,7 @@ describe('backup', () => {
 
   test('can be cancelled', async () => {
     const services = await createSeededServices();
-    const { computeSha256 } = services.cryptography;
-    let resumeBackup = () => {};
-    const resumption = new Promise<void>((resolve) => (resumeBackup = resolve));
-    services.cryptography.computeSha256 = (bytes) => resumption.then(() => computeSha256(bytes));
+    const resumeBackup = pauseHashing(services);
     await startBackup(services);
 
     await pressButton('Cancel');
@@ -107,6 +113,19 @@ describe('backup', () => {
 
     expect(await screen.findByRole('button', { name: 'Create backup' })).toBeOnTheScreen();
     expect(screen.queryByText('No backup was made')).toBeNull();
+  });
+
+  test('keeps the screen on only while it runs', async () => {
+    const services = await createSeededServices();
+    const resumeBackup = pauseHashing(services);
+    await startBackup(services);
+    await screen.findByRole('button', { name: 'Cancel' });
+    const runningLockCount = services.system.wakeLockIds.size;
+
+    resumeBackup();
+    await screen.findByRole('button', { name: 'Save to a folder' });
+
+    expect([runningLockCount, services.system.wakeLockIds.size]).toEqual([1, 0]);
   });
 });
 

@@ -4,6 +4,7 @@ import { basename, dirname, extname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { registerCleanup } from '../testCleanup';
+import { createNativeError } from './createNativeError';
 
 // Stands in for expo-file-system and its legacy module, over a real directory. Where the platforms
 // differ, it has the less forgiving behaviour of the two.
@@ -16,7 +17,15 @@ export function createAppContainer() {
   registerCleanup(() => fs.rmSync(containerDirectory, { recursive: true }));
 }
 
+const CONTENT_URI_PREFIX = 'content://provider/document/';
+
+/** The URI under which an Android document provider serves a file. It does not end in the file's name. */
+export function toContentUri(fileUri: string): string {
+  return CONTENT_URI_PREFIX + Buffer.from(fileUri).toString('hex');
+}
+
 function toSystemPath(uri: string): string {
+  if (uri.startsWith(CONTENT_URI_PREFIX)) return fileURLToPath(Buffer.from(basename(uri), 'hex').toString());
   if (/[ [\]^|]/.test(uri)) throw new Error(`URISyntaxException: Illegal character in ${uri}`);
   return fileURLToPath(uri);
 }
@@ -41,7 +50,7 @@ class Entry {
   constructor(public uri: string) {}
 
   get name() {
-    return basename(toSystemPath(this.uri));
+    return basename(decodeURIComponent(this.uri));
   }
 }
 
@@ -59,7 +68,9 @@ export class Directory extends Entry {
 
   list() {
     const systemPath = toSystemPath(this.uri);
-    return fs.readdirSync(systemPath).map((name) => new File(pathToFileURL(join(systemPath, name)).href));
+    const fileUris = fs.readdirSync(systemPath).map((name) => pathToFileURL(join(systemPath, name)).href);
+    const uris = this.uri.startsWith(CONTENT_URI_PREFIX) ? fileUris.map(toContentUri) : fileUris;
+    return uris.map((uri) => new File(uri));
   }
 }
 
@@ -108,7 +119,8 @@ export class File extends Entry {
     const destinationPath = toSystemPath(destination.uri);
     const filePath = destination instanceof Directory ? join(destinationPath, this.name) : destinationPath;
     if (!fs.existsSync(dirname(filePath))) throw new Error('Destination does not exist');
-    fs.copyFileSync(toSystemPath(this.uri), filePath, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
+    if (fs.existsSync(filePath) && !overwrite) throw createNativeError('ERR_DESTINATION_ALREADY_EXISTS');
+    fs.copyFileSync(toSystemPath(this.uri), filePath);
   }
 
   async move(destination: File) {
