@@ -1,9 +1,9 @@
 import type { Kysely } from 'kysely';
 
-import { closeDatabase, openDatabase } from './openDatabase';
-import type { RegisterSchema } from './schema/registerSchema';
 import type { StoragePath } from '../services/files';
 import type { SqliteEngine } from '../services/sqlite';
+import { closeDatabase, openDatabase } from './openDatabase';
+import type { RegisterSchema } from './schema/registerSchema';
 
 /** Opens a connection for the duration of `operation`. Creates the file when it is missing. */
 export async function runWithDatabase<Result, Schema = RegisterSchema>(

@@ -1,8 +1,9 @@
 import { joinPath } from '../../services/files';
 import type { JobControl } from '../jobs/jobControl';
+import { processFiles } from '../jobs/processFiles';
 import type { RegisterServices } from '../register/registerServices';
 import type { BackupDatabase } from './backupFormat';
-import { listPhotoPaths, processFiles } from './photoPaths';
+import { listPhotoPaths } from './photoPaths';
 
 /** A regular file, rw-r--r--. */
 const ENTRY_MODE = 0o100644;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { runWithDatabase } from '../../database/runWithDatabase';
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
 import { joinPath, TEMPORARY_DIRECTORY, type StoragePath } from '../../services/files';
 import { PHOTOS_DIRECTORY_NAME } from '../attachments/attachment';
@@ -8,6 +9,7 @@ import { getCurrentInstant, getLocalDate } from '../dates/calendarDates';
 import { DomainError } from '../errors/domainError';
 import { isDamagedDatabaseError, passesCheck } from '../integrity/databaseDamage';
 import type { JobControl } from '../jobs/jobControl';
+import { limitProgress } from '../jobs/limitProgress';
 import { getDatabasePath } from '../register/registerDirectories';
 import type { RegisterServices } from '../register/registerServices';
 import { writePhotoEntries } from './archiveEntries';
@@ -15,9 +17,7 @@ import { BACKUP_FORMAT_VERSION, createBackupFileTables, type BackupDatabase } fr
 import { getChangeCounts, type SnapshotState } from './backupStatus';
 import { computeContentChecksum } from './contentChecksum';
 import { requireSpaceForCopy } from './freeSpace';
-import { limitProgress } from '../jobs/limitProgress';
 import { summarizeRegister, type RegisterSummary } from './registerSummary';
-import { runWithDatabase } from '../../database/runWithDatabase';
 import { matchesChecksum } from './verifyBackup';
 
 /** Holds the one backup that waits to be saved. */
@@ -102,8 +102,9 @@ export async function createBackup(
     throw new DomainError('backup.errors.notVerified');
   } catch (error) {
     await discardFiles(services.files, [BACKUP_DIRECTORY]);
-    if (isDamagedDatabaseError(error))
+    if (isDamagedDatabaseError(error)) {
       throw new DomainError('backup.errors.registerDamaged', {}, { cause: error });
+    }
     throw error;
   }
 }

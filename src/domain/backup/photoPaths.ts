@@ -2,9 +2,6 @@ import { sql, type QueryExecutorProvider } from 'kysely';
 
 import { PHOTOS_DIRECTORY_NAME } from '../attachments/attachment';
 import { DomainError } from '../errors/domainError';
-import { reportProgress, type JobControl } from '../jobs/jobControl';
-
-const FILES_PER_PROGRESS_REPORT = 20;
 
 /** The paths that the attachments name, relative to the register directory. */
 export async function listPhotoPaths(database: QueryExecutorProvider): Promise<string[]> {
@@ -17,18 +14,4 @@ export async function listPhotoPaths(database: QueryExecutorProvider): Promise<s
 export function requireSafePhotoPaths(paths: string[]) {
   const safePathPattern = new RegExp(`^${PHOTOS_DIRECTORY_NAME}/[\\w-][\\w.-]{0,199}$`);
   if (!paths.every((path) => safePathPattern.test(path))) throw new DomainError('backup.errors.unsafeEntry');
-}
-
-/** Processes the files in turn, so that only one is in memory. */
-export async function processFiles<File>(
-  files: File[],
-  processFile: (file: File) => Promise<void>,
-  control: JobControl,
-) {
-  for (const [index, file] of files.entries()) {
-    if (index % FILES_PER_PROGRESS_REPORT === 0) {
-      await reportProgress(control, { completedCount: index, totalCount: files.length });
-    }
-    await processFile(file);
-  }
 }

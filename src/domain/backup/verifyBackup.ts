@@ -1,17 +1,18 @@
 import { sql } from 'kysely';
 
 import { getSchemaVersion, LATEST_SCHEMA_VERSION } from '../../database/migrateDatabase';
+import { runWithDatabase } from '../../database/runWithDatabase';
 import type { StoragePath } from '../../services/files';
 import { DomainError } from '../errors/domainError';
 import { isDamagedDatabaseError } from '../integrity/databaseDamage';
 import type { JobControl } from '../jobs/jobControl';
+import { limitProgress } from '../jobs/limitProgress';
+import { processFiles } from '../jobs/processFiles';
 import type { AppServices } from '../register/registerServices';
 import { BACKUP_FORMAT_VERSION, BACKUP_TABLE_NAMES, type BackupDatabase } from './backupFormat';
 import { verifyBackupHeader } from './backupHeader';
 import { computeContentChecksum } from './contentChecksum';
-import { processFiles, requireSafePhotoPaths } from './photoPaths';
-import { limitProgress } from '../jobs/limitProgress';
-import { runWithDatabase } from '../../database/runWithDatabase';
+import { requireSafePhotoPaths } from './photoPaths';
 import { listTables } from './tableBatches';
 
 /** Far above any stored photo. A larger entry is refused before it is read into memory. */

@@ -13,8 +13,9 @@ async function listSourceTables(transaction: RegisterTransaction): Promise<Table
   const backupTables = await listTables(transaction, BACKUP_SCHEMA_NAME);
   return (await listTables(transaction)).map(({ name, columnNames }) => {
     const sourceTable = backupTables.find((table) => table.name === name);
-    if (sourceTable?.columnNames.join() !== columnNames.join())
+    if (sourceTable?.columnNames.join() !== columnNames.join()) {
       throw new DomainError('backup.errors.altered');
+    }
     return sourceTable;
   });
 }

@@ -1,7 +1,7 @@
+import { runWithDatabase } from '../../database/runWithDatabase';
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
 import type { StoragePath } from '../../services/files';
 import { summarizeRegister, type RegisterSummary } from '../backup/registerSummary';
-import { runWithDatabase } from '../../database/runWithDatabase';
 import { getDatabasePath } from '../register/registerDirectories';
 import type { AppServices, RegisterServices } from '../register/registerServices';
 

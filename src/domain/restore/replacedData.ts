@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import { joinPath, type FileStore, type StoragePath } from '../../services/files';
 import { PHOTOS_DIRECTORY_NAME } from '../attachments/attachment';
 import { requireSpaceForCopy } from '../backup/freeSpace';
-import { processFiles } from '../backup/photoPaths';
 import type { RegisterSummary } from '../backup/registerSummary';
 import { DomainError } from '../errors/domainError';
 import { EXPORTS_DIRECTORY_NAME } from '../exports/exportFile';
 import { isDamagedDatabaseError, passesCheck } from '../integrity/databaseDamage';
 import type { JobControl } from '../jobs/jobControl';
+import { processFiles } from '../jobs/processFiles';
 import {
   deleteGeneration,
   getDatabasePath,
@@ -59,8 +59,10 @@ async function copyDatabase(services: AppServices, directory: StoragePath) {
     const result = await readRegister(services, directory, (source) =>
       sql`vacuum into ${systemPath}`.execute(source),
     );
-    if (result && (await runWithStagedDatabase(services, (staged) => passesCheck(staged, 'quick_check'))))
-      return;
+    const isIntact =
+      result !== null &&
+      (await runWithStagedDatabase(services, (staged) => passesCheck(staged, 'quick_check')));
+    if (isIntact) return;
   } catch (error) {
     if (!isDamagedDatabaseError(error)) throw error;
   }

@@ -1,7 +1,7 @@
 import { migrateDatabase } from '../../database/migrateDatabase';
+import { runWithDatabase } from '../../database/runWithDatabase';
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
 import { summarizeRegister, type RegisterSummary } from '../backup/registerSummary';
-import { runWithDatabase } from '../../database/runWithDatabase';
 import { discardFiles } from '../cleanup/discardFiles';
 import { getDatabasePath, STAGING_DIRECTORY } from '../register/registerDirectories';
 import type { AppServices } from '../register/registerServices';
