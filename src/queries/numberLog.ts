@@ -3,6 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { getYear } from '../domain/dates/calendarDates';
 import { joinLogPages, listLogPage, type LogCursor, type LogPage } from '../domain/numbering/log/logPages';
 import { getLogOutline, type LogSection } from '../domain/numbering/log/logSections';
+import { findRetiredNumber } from '../domain/numbering/takenNumbers';
 import type { Direction } from '../domain/records/record';
 import { useRegisterQuery } from './useRegisterQuery';
 import { useServices } from './useServices';
@@ -37,4 +38,8 @@ export function useLogGroups(sections: readonly LogSection[]) {
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     select: selectGroups,
   });
+}
+
+export function useRetiredNumber(input: { registerNo: string; direction?: Direction }) {
+  return useRegisterQuery(['retiredNumber', input], ({ database }) => findRetiredNumber(database, input));
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAppLink } from '../../src/domain/links/appLinks';
+import { deleteRecord } from '../../src/domain/records/deleteRecord';
 import { updateRecord } from '../../src/domain/records/updateRecord';
 import { interceptSql } from '../support/browser/sqlFaults';
 import { findRow, listRowTitles, searchFor } from '../support/listActions';
@@ -94,6 +95,16 @@ test('a former number finds its record, and the result shows that number', async
   await searchFor(registerNo);
 
   expect(await screen.findByText(`Former number: ${registerNo}`)).toBeOnTheScreen();
+});
+
+test('the number of a deleted record is explained', async () => {
+  const { id: recordId, registerNo } = await createOutgoingRecord(services);
+  await deleteRecord(services, recordId);
+  await renderApp(services);
+
+  await searchFor(registerNo.toLowerCase());
+
+  expect(await screen.findByText(/^OUT-2026-GEN-0001 belonged to a deleted record/)).toBeOnTheScreen();
 });
 
 test('a pasted label link finds its record', async () => {

@@ -30,6 +30,25 @@ test.each(['IN-2026-GEN-0415', 'IN-2026-GEN-0007', 'Annex 4120'])(
   },
 );
 
+test('warns of an override that differs from a logged number only in its padding', async () => {
+  await createIncomingRecord(services);
+
+  expect(await listWarningTitles({ registerNo: 'IN-2026-GEN-001' })).toEqual(['Use serial 1 again?']);
+});
+
+test('warns of an override that repeats the serial of another month', async () => {
+  await saveFormat(services, { pattern: '{SERIAL}/{MONTH_ROMAN}/{YEAR}', hasDirectionPrefix: false });
+  await createIncomingRecord(services, { documentDate: '2026-02-27' });
+
+  expect(await listWarningTitles({ registerNo: '0001/III/2026' })).toEqual(['Use serial 1 again?']);
+});
+
+test('accepts an override whose serial only another sequence has', async () => {
+  await createIncomingRecord(services, { documentDate: '2025-12-01' });
+
+  expect(await listWarningTitles({ registerNo: 'IN-2026-GEN-0001' })).toEqual([]);
+});
+
 test('warns of a date that starts a sequence in another year', async () => {
   expect(await listWarningTitles({ documentDate: '2062-03-02' })).toEqual(['Start numbering for 2062?']);
 });

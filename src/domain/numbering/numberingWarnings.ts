@@ -7,7 +7,7 @@ import { getNumberFormats, type NumberFormat } from './numberFormats';
 import { createNumberLocator } from './numberPositions';
 import { planNumber } from './planNumbers';
 import { getSequence, restartsEachYear } from './sequences';
-import { findTakenNumbers } from './takenNumbers';
+import { findNumberBySerial, findTakenNumbers } from './takenNumbers';
 
 /** An override that skips this many serials is more likely a typing mistake than intended. */
 const FAR_AHEAD_SKIP_COUNT = 10;
@@ -24,6 +24,11 @@ interface Candidate {
   categoryCode: string;
   /** `-MM-DD`, which completes `year` to a date. */
   monthAndDay: string;
+}
+
+interface Override {
+  registerNo: string;
+  serial: number;
 }
 
 async function checkYear(
@@ -43,10 +48,31 @@ async function checkYear(
   ];
 }
 
-async function checkSerial(
+async function checkRepeatedSerial(
+  { database, localization: { t } }: RegisterServices,
+  candidate: Candidate,
+  override: Override,
+): Promise<NumberingWarning[]> {
+  const loggedNo = await findNumberBySerial(
+    database,
+    getSequence(candidate.format, candidate),
+    override.serial,
+  );
+  if (loggedNo === null) return [];
+  const values = { ...override, loggedNo };
+  return [
+    {
+      title: t('numbering.warnings.repeatedSerial.title', values),
+      message: t('numbering.warnings.repeatedSerial.message', values),
+      confirmLabel: t('numbering.warnings.repeatedSerial.confirm'),
+    },
+  ];
+}
+
+async function checkSkippedSerials(
   { database, localization: { t } }: RegisterServices,
   { format, year, categoryCode, monthAndDay }: Candidate,
-  override: { registerNo: string; serial: number },
+  override: Override,
 ): Promise<NumberingWarning[]> {
   const next = await planNumber(database, format, { documentDate: `${year}${monthAndDay}`, categoryCode });
   const skipCount = override.serial - next.serial;
@@ -80,6 +106,7 @@ export async function listNumberingWarnings(
   const candidate = { format, year, categoryCode, monthAndDay };
   return [
     ...(await checkYear(services, candidate)),
-    ...(await checkSerial(services, candidate, { registerNo, serial })),
+    ...(await checkRepeatedSerial(services, candidate, { registerNo, serial })),
+    ...(await checkSkippedSerials(services, candidate, { registerNo, serial })),
   ];
 }

@@ -2,8 +2,9 @@ import { selectJsonValues } from '../../database/jsonRows';
 import type { NumberLogTable } from '../../database/schema/numbering';
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
 import { DomainError } from '../errors/domainError';
-import type { Direction } from '../records/record';
+import { DIRECTIONS, type Direction } from '../records/record';
 import { getNumberKey } from './numberKey';
+import type { Sequence } from './sequences';
 
 interface TakenNumber extends Pick<
   NumberLogTable,
@@ -36,6 +37,33 @@ export async function findTakenNumbers(
     .where('numberKey', 'in', selectJsonValues(registerNos.map(getNumberKey)))
     .execute();
   return new Map(takenNumbers.map((takenNumber) => [takenNumber.numberKey, takenNumber]));
+}
+
+/** The log entry of a number that no record has any more. Without `direction`, both are searched. */
+export async function findRetiredNumber(
+  database: RegisterDatabase,
+  { registerNo, direction }: { registerNo: string; direction?: Direction },
+): Promise<TakenNumber | null> {
+  for (const searchedDirection of direction ? [direction] : DIRECTIONS) {
+    const [takenNumber] = (await findTakenNumbers(database, searchedDirection, [registerNo])).values();
+    if (takenNumber && takenNumber.state !== 'assigned') return takenNumber;
+  }
+  return null;
+}
+
+/** A logged number with this serial. Two numbers can share a serial and differ in padding or month. */
+export async function findNumberBySerial(
+  database: RegisterDatabase,
+  sequence: Sequence,
+  serial: number,
+): Promise<string | null> {
+  const entry = await database
+    .selectFrom('numberLog')
+    .select('registerNo')
+    .where((builder) => builder.and({ ...sequence, serial }))
+    .limit(1)
+    .executeTakeFirst();
+  return entry?.registerNo ?? null;
 }
 
 export function createTakenNumberError({

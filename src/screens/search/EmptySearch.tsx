@@ -2,26 +2,36 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 
+import { describeError } from '../../domain/errors/domainError';
+import { createTakenNumberError } from '../../domain/numbering/takenNumbers';
 import type { RecordFilter } from '../../domain/records/recordFilter';
 import { useLocalization } from '../../i18n/useLocalization';
+import { useRetiredNumber } from '../../queries/numberLog';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface EmptySearchProps {
+  /** The text as typed. `filter` holds only its normalized words. */
+  query: string;
   filter: RecordFilter;
   onSearchAll: () => void;
   onSearchExtended: () => void;
 }
 
-function NoMatches({ filter, onSearchAll, onSearchExtended }: EmptySearchProps) {
+function NoMatches({ query, filter, onSearchAll, onSearchExtended }: EmptySearchProps) {
   const { t } = useLocalization();
+  const { data: retiredNumber } = useRetiredNumber({ registerNo: query, direction: filter.direction });
   useAnnouncement(t('search.noMatches.title'));
   return (
     <EmptyState
       icon={SearchX}
       title={t('search.noMatches.title')}
-      description={t('search.noMatches.description')}
+      description={
+        retiredNumber
+          ? describeError(t, createTakenNumberError(retiredNumber))
+          : t('search.noMatches.description')
+      }
     >
       {filter.direction && (
         <Button label={t('search.noMatches.searchAll')} variant="secondary" onPress={onSearchAll} />

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { RecordList } from '../../components/recordList/RecordList';
 import { SearchField } from '../../components/SearchField';
@@ -23,12 +23,15 @@ export function SearchScreen() {
   const [query, setQuery] = useState('');
   const [direction, setDirection] = useState<Direction>();
   const [isExtended, setIsExtended] = useState(false);
+  // On a small phone, the keyboard and the controls leave little room for results.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const list = useRecordPages(toSearchFilter({ query, direction, isExtended }));
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <TabScreen
         title={t('common.tabs.search')}
+        isTitleHidden={isKeyboardVisible}
         controls={
           <>
             <SearchField onSearch={setQuery} />
