@@ -25,6 +25,14 @@ test('sorts by name, and trailing numbers by value', async () => {
   expect(locations.map(({ name }) => name)).toEqual(['attic', 'Box 2', 'Box 10', 'Cabinet']);
 });
 
+test('sorts an accented letter with its base letter', async () => {
+  const database = await createRegisterWithLocations(['Sótano', 'Ático', 'Caja']);
+
+  const { locations } = await listArchiveLocationPage(database, 0);
+
+  expect(locations.map(({ name }) => name)).toEqual(['Ático', 'Caja', 'Sótano']);
+});
+
 test('continues on a second page after 100 locations', async () => {
   const database = await createRegisterWithLocations(
     Array.from({ length: 101 }, (_, index) => `Box ${index + 1}`),

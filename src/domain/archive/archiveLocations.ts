@@ -15,19 +15,22 @@ export interface ArchiveLocationPage {
   nextOffset: number | null;
 }
 
-/** Sorted by name, with a trailing number compared by value: "Box 2" precedes "Box 10". */
+/**
+ * Sorted by name, with a trailing number compared by value: "Box 2" precedes "Box 10". `suggestions`
+ * holds the count of each location, so no record is read.
+ */
 export async function listArchiveLocationPage(
   database: RegisterDatabase,
   offset: number,
 ): Promise<ArchiveLocationPage> {
   const locations = await database
-    .selectFrom('records')
-    .select(({ fn }) => ['archiveLocation as name', fn.countAll<number>().as('recordCount')])
-    .where('archiveLocation', '>', '')
-    .groupBy('archiveLocation')
-    .orderBy(sql`rtrim(archiveLocation, '0123456789') collate nocase`)
-    .orderBy(sql`length(archiveLocation)`)
-    .orderBy('archiveLocation')
+    .selectFrom('suggestions')
+    .select(['value as name', 'recordCount'])
+    .where('field', '=', 'archiveLocation')
+    .orderBy(sql`rtrim(searchKey, '0123456789')`)
+    .orderBy(sql`length(searchKey)`)
+    .orderBy('searchKey')
+    .orderBy('value')
     .limit(LOCATION_PAGE_SIZE)
     .offset(offset)
     .execute();

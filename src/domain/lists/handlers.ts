@@ -1,13 +1,13 @@
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
 
-/** The distinct handlers of incoming records, in alphabetical order, without the empty one. */
+/** The distinct handlers, sorted without regard to case and accents. `suggestions` has one row for each. */
 export async function listHandlers(database: RegisterDatabase): Promise<string[]> {
   const rows = await database
-    .selectFrom('records')
-    .select('handler')
-    .where('handler', '>', '')
-    .groupBy('handler')
-    .orderBy('handler', (order) => order.collate('nocase'))
+    .selectFrom('suggestions')
+    .select('value')
+    .where('field', '=', 'handler')
+    .orderBy('searchKey')
+    .orderBy('value')
     .execute();
-  return rows.map((row) => row.handler);
+  return rows.map((row) => row.value);
 }

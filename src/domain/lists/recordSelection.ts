@@ -12,8 +12,9 @@ export async function listSelectableIds(database: RegisterDatabase, filter: Reco
     .select('id')
     .limit(SELECTION_LIMIT + 1)
     .execute();
-  if (rows.length > SELECTION_LIMIT)
+  if (rows.length > SELECTION_LIMIT) {
     throw new DomainError('ledger.selection.tooMany', { limit: SELECTION_LIMIT });
+  }
   return rows.map((row) => row.id);
 }
 

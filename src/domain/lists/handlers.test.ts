@@ -1,0 +1,21 @@
+import { insertLetters } from '../../../tests/support/listFixtures';
+import { createTestServices } from '../../../tests/support/testServices';
+import { listHandlers } from './handlers';
+
+async function createRegisterWithHandlers(handlers: string[]) {
+  const services = await createTestServices();
+  await insertLetters(services, handlers.length, (index) => ({ handler: handlers[index] }));
+  return services.database;
+}
+
+test('lists each handler once, and omits the empty one', async () => {
+  const database = await createRegisterWithHandlers(['Rivera', '', 'Rivera']);
+
+  expect(await listHandlers(database)).toEqual(['Rivera']);
+});
+
+test('sorts without regard to case and accents', async () => {
+  const database = await createRegisterWithHandlers(['Zhang', 'Đặng', 'de Vries', 'Álvarez']);
+
+  expect(await listHandlers(database)).toEqual(['Álvarez', 'Đặng', 'de Vries', 'Zhang']);
+});
