@@ -15,6 +15,8 @@ export async function findRemovedNumber(
     .select(['registerNo', 'state'])
     .where('recordId', '=', recordId)
     .where('state', 'in', ['deleted', 'lost'])
+    // A restore can lose a later number of a record that it keeps. Only a deletion then removes the record.
+    .orderBy((builder) => builder('state', '=', 'deleted'), 'desc')
     .orderBy('assignedAt', 'desc')
     .$narrowType<Pick<RemovedNumber, 'state'>>()
     .executeTakeFirst();

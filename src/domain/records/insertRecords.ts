@@ -3,7 +3,7 @@ import type { RegisterTransaction } from '../../database/schema/registerSchema';
 import { assignNumbers } from '../numbering/assignNumbers';
 import { addSuggestions } from '../suggestions/suggestionCounts';
 import { toRecordInput, type RecordInput, type RegisterRecord } from './record';
-import { appendHistory } from './recordHistory';
+import { appendHistory, type NewHistoryEntry } from './recordHistory';
 import { buildSearchColumns } from './searchColumns';
 
 export interface NewRecord extends RecordInput {
@@ -34,6 +34,16 @@ function buildRecordRow(
   return Object.assign(row, buildSearchColumns(row, []));
 }
 
+/** A record that is imported as voided gets that entry too, which keeps its reason after a reinstatement. */
+function buildFirstEntries(
+  { id: recordId, createdAt: occurredAt, registerNo, voidReason }: ReturnType<typeof buildRecordRow>,
+  kind: InsertOptions['historyKind'],
+): NewHistoryEntry[] {
+  const firstEntry = { recordId, occurredAt, kind, newValue: registerNo };
+  if (voidReason === null) return [firstEntry];
+  return [firstEntry, { recordId, occurredAt, kind: 'voided', newValue: voidReason }];
+}
+
 /**
  * Numbers and stores records that `createRecordSchema` has already parsed, in array order.
  * The statement count does not depend on the record count.
@@ -58,12 +68,7 @@ export async function insertRecords(
   await insertJsonRows(transaction, 'records', rows);
   await appendHistory(
     transaction,
-    rows.map((row) => ({
-      recordId: row.id,
-      occurredAt: createdAt,
-      kind: historyKind,
-      newValue: row.registerNo,
-    })),
+    rows.flatMap((row) => buildFirstEntries(row, historyKind)),
   );
   await addSuggestions(transaction, rows, createdAt);
   return rows.map(({ id, registerNo }) => ({ id, registerNo }));

@@ -38,11 +38,17 @@ test('trims surrounding whitespace', () => {
   expect(parseRecord({ title: '  Lease \n' }).data?.title).toBe('Lease');
 });
 
+test.each(['title', 'organization'])('refuses a %s that has only invisible characters', (field) => {
+  expect(getErrorsByField({ [field]: '\u200b \u200e' })).toEqual({
+    [field]: expect.stringMatching(/^Enter/),
+  });
+});
+
 test('reports every invalid field at once', () => {
   expect(getErrorsByField({ title: ' ', organization: ' ', deadline: '2026-03-01' })).toEqual({
     title: 'Enter a title.',
     organization: 'Enter the sender.',
-    deadline: 'The deadline can’t be before the received date.',
+    deadline: 'The deadline cannot be before the received date. Choose a later date.',
   });
 });
 

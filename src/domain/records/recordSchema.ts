@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import type { Translate } from '../../i18n/localization';
-import { createOptionalTextSchema, createRequiredTextSchema } from '../validation/textSchemas';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  hasVisibleText,
+} from '../validation/textSchemas';
 import { DIRECTIONS, RECORD_LIMITS, RECORD_STATUSES, type RecordInput } from './record';
 
 function clearFieldsOfOtherDirection(input: RecordInput): RecordInput {
@@ -30,7 +34,7 @@ export function createRecordSchema(t: Translate) {
       notes: createOptionalTextSchema(t, RECORD_LIMITS.notes),
     })
     .overwrite(clearFieldsOfOtherDirection)
-    .refine((input) => input.organization !== '', {
+    .refine((input) => hasVisibleText(input.organization), {
       path: ['organization'],
       error: (issue) => t(`records.errors.organizationRequired.${(issue.input as RecordInput).direction}`),
     })

@@ -1,3 +1,4 @@
+import { insertLetters } from '../../../tests/support/listFixtures';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
 import { listChangesSinceCreation } from '../../../tests/support/recordHistoryReads';
 import { createTestServices } from '../../../tests/support/testServices';
@@ -23,7 +24,7 @@ test('voiding needs a reason', async () => {
   const services = await createTestServices();
   const { id } = await createIncomingRecord(services);
 
-  await expect(voidRecord(services, { recordId: id, reason: ' ' })).rejects.toThrow('Say why');
+  await expect(voidRecord(services, { recordId: id, reason: ' ' })).rejects.toThrow('Enter the reason');
 });
 
 test('a voided record cannot be edited', async () => {
@@ -61,4 +62,13 @@ test('reinstating a record that is not voided writes no history', async () => {
   await reinstateRecord(services, record.id);
 
   expect(await listChangesSinceCreation(services, record)).toEqual([]);
+});
+
+test('a record that is inserted as voided has the reason in its history', async () => {
+  const services = await createTestServices();
+  await insertLetters(services, 1, () => ({ id: 'imported-record', voidReason: 'Anulado' }));
+
+  expect(await listChangesSinceCreation(services, { id: 'imported-record' })).toMatchObject([
+    { kind: 'voided', newValue: 'Anulado' },
+  ]);
 });

@@ -1,4 +1,5 @@
 import type { RegisterTransaction } from '../../database/schema/registerSchema';
+import { loadCategoryCodeLookup } from '../categories/categories';
 import { addSuggestions, removeSuggestions } from '../suggestions/suggestionCounts';
 import type { RegisterRecord } from './record';
 import { appendHistory, type NewHistoryEntry } from './recordHistory';
@@ -45,10 +46,10 @@ async function buildHistoryEntries(
   differences: Difference[],
   occurredAt: string,
 ): Promise<NewHistoryEntry[]> {
-  const categories = await transaction.selectFrom('categories').select(['id', 'code']).execute();
+  const getCategoryCode = await loadCategoryCodeLookup(transaction);
   // History names a category by its code, which a reader can use and which never changes.
   const toHistoryValue = (values: FieldValues, field: keyof FieldValues) =>
-    field === 'categoryId' ? categories.find(({ id }) => id === values.categoryId)?.code : values[field];
+    field === 'categoryId' && values.categoryId ? getCategoryCode(values.categoryId) : values[field];
 
   return differences.flatMap(({ record, fields, oldValues, newValues }) =>
     fields.map((field) => ({

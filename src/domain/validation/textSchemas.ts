@@ -19,8 +19,13 @@ export function createOptionalTextSchema(t: Translate, limit: number) {
     });
 }
 
+/** Pasted text can consist of zero-width characters, which `trim` keeps. */
+export function hasVisibleText(text: string): boolean {
+  return /[^\s\p{Cc}\p{Cf}]/u.test(text);
+}
+
 export function createRequiredTextSchema(t: Translate, limit: number, requiredMessage: string) {
-  return createOptionalTextSchema(t, limit).refine((text) => text !== '', requiredMessage);
+  return createOptionalTextSchema(t, limit).refine(hasVisibleText, requiredMessage);
 }
 
 /** A use case's own check of its input. A form runs the same schema first, to place errors by field. */
