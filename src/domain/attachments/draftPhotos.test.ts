@@ -1,9 +1,10 @@
 import { addTestPhoto, addTestPhotos, listPhotoFileNames } from '../../../tests/support/photoFixtures';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
+import { discardDraft } from '../drafts/drafts';
 import { listRecordHistory } from '../records/recordHistory';
 import { listAttachments } from './attachmentReads';
-import { attachDraftPhotos, deleteDraftPhotos } from './draftPhotos';
+import { attachDraftPhotos } from './draftPhotos';
 
 let services: TestServices;
 let recordId: string;
@@ -45,7 +46,7 @@ test('discarding deletes the photos of the draft and no others', async () => {
   const recordPhoto = await addTestPhoto(services, recordId);
   await addTestPhoto(services, null);
 
-  await deleteDraftPhotos(services);
+  await discardDraft(services);
 
   expect(await listAttachments(services.database, null)).toEqual([]);
   expect(await listPhotoFileNames(services)).toEqual([

@@ -1,7 +1,5 @@
 import type { RegisterTransaction } from '../../database/schema/registerSchema';
-import type { RegisterServices } from '../register/registerServices';
 import { listAttachments } from './attachmentReads';
-import { deletePhotoFiles } from './photoFiles';
 import { logPhotoChanges } from './photoHistory';
 
 /** Gives the draft's photos to the record that `transaction` has just created from the draft. */
@@ -18,11 +16,9 @@ export async function attachDraftPhotos(
   });
 }
 
-export async function deleteDraftPhotos(services: RegisterServices) {
-  const deletedAttachments = await services.database.transaction().execute(async (transaction) => {
-    const attachments = await listAttachments(transaction, null);
-    await transaction.deleteFrom('attachments').where('recordId', 'is', null).execute();
-    return attachments;
-  });
-  await deletePhotoFiles(services, deletedAttachments);
+/** Resolves to the deleted rows. The caller deletes their files after the commit. */
+export async function deleteDraftPhotoRows(transaction: RegisterTransaction) {
+  const attachments = await listAttachments(transaction, null);
+  await transaction.deleteFrom('attachments').where('recordId', 'is', null).execute();
+  return attachments;
 }

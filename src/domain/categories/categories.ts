@@ -25,6 +25,20 @@ export async function loadCategoryCodeLookup(database: RegisterDatabase) {
   };
 }
 
+/** The category `preferredId` when it is active, and otherwise the oldest active one. */
+export function chooseActiveCategory(
+  database: RegisterDatabase,
+  preferredId: string | null,
+): Promise<Category> {
+  return database
+    .selectFrom('categories')
+    .selectAll()
+    .where('isActive', '=', 1)
+    .orderBy((builder) => builder('id', 'is', preferredId), 'desc')
+    .orderBy('createdAt')
+    .executeTakeFirstOrThrow();
+}
+
 function buildCategory({ clock, cryptography }: RegisterServices, { code, name }: CategoryInput): Category {
   return { id: cryptography.createId(), code, name, isActive: 1, createdAt: getCurrentInstant(clock) };
 }

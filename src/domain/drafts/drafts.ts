@@ -1,5 +1,6 @@
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
-import { deleteDraftPhotos } from '../attachments/draftPhotos';
+import { deleteDraftPhotoRows } from '../attachments/draftPhotos';
+import { deletePhotoFiles } from '../attachments/photoFiles';
 import type { RegisterServices } from '../register/registerServices';
 import type { RecordFormValues } from './formValues';
 
@@ -32,8 +33,11 @@ export async function deleteDraftContent(database: RegisterDatabase) {
   await database.deleteFrom('draft').execute();
 }
 
-/** The photos go first: without their draft they would show up in the next form. */
+/** One transaction, so that an interruption leaves neither text without its photos nor the reverse. */
 export async function discardDraft(services: RegisterServices) {
-  await deleteDraftPhotos(services);
-  await deleteDraftContent(services.database);
+  const deletedAttachments = await services.database.transaction().execute(async (transaction) => {
+    await deleteDraftContent(transaction);
+    return deleteDraftPhotoRows(transaction);
+  });
+  await deletePhotoFiles(services, deletedAttachments);
 }

@@ -1,5 +1,5 @@
-import type { RegisterDatabase } from '../../database/schema/registerSchema';
 import { countCodePoints } from '../../i18n/countCodePoints';
+import { chooseActiveCategory } from '../categories/categories';
 import { getToday } from '../dates/calendarDates';
 import { findRecord } from '../records/getRecord';
 import { createEmptyRecordInput, RECORD_LIMITS, type Direction, type RecordInput } from '../records/record';
@@ -18,21 +18,9 @@ function createDraft(target: Draft['target'], values: RecordFormValues): Draft {
   return { target, initialValues: values, values };
 }
 
-/** `preferredId` when that category is active, and otherwise the oldest active category. */
-async function chooseCategoryId(database: RegisterDatabase, preferredId: string | null): Promise<string> {
-  const category = await database
-    .selectFrom('categories')
-    .select('id')
-    .where('isActive', '=', 1)
-    .orderBy((builder) => builder('id', 'is', preferredId), 'desc')
-    .orderBy('createdAt')
-    .executeTakeFirstOrThrow();
-  return category.id;
-}
-
 async function startNewRecord({ database, clock }: RegisterServices, direction: Direction) {
   const { lastCategoryId, defaultHandler } = await getSettings(database);
-  const categoryId = await chooseCategoryId(database, lastCategoryId);
+  const { id: categoryId } = await chooseActiveCategory(database, lastCategoryId);
   const values = createNewRecordValues({
     ...createEmptyRecordInput({ direction, categoryId, documentDate: getToday(clock) }),
     handler: direction === 'in' ? defaultHandler : '',
@@ -43,7 +31,7 @@ async function startNewRecord({ database, clock }: RegisterServices, direction: 
 async function startReply({ database, clock, localization }: RegisterServices, incomingRecordId: string) {
   const incoming = await findRecord(database, incomingRecordId);
   if (!incoming) return null;
-  const categoryId = await chooseCategoryId(database, incoming.categoryId);
+  const { id: categoryId } = await chooseActiveCategory(database, incoming.categoryId);
   const replyTitle = localization.t('form.reply.recordTitle', { title: incoming.title });
   const values = createNewRecordValues({
     ...createEmptyRecordInput({ direction: 'out', categoryId, documentDate: getToday(clock) }),

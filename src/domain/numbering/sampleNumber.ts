@@ -1,16 +1,14 @@
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
-import { listCategories } from '../categories/categories';
+import { chooseActiveCategory } from '../categories/categories';
 import type { CalendarDate } from '../dates/calendarDates';
 import { getSettings } from '../settings/settings';
 import type { NumberFormat } from './numberFormats';
 import { planNumber } from './planNumbers';
 
-/** The code of the category that was used last, or else of the first active one. */
+/** The code of the category that a new form starts with. */
 export async function getSampleCategoryCode(database: RegisterDatabase): Promise<string> {
   const { lastCategoryId } = await getSettings(database);
-  const activeCategories = (await listCategories(database)).filter(({ isActive }) => isActive);
-  const category = activeCategories.find(({ id }) => id === lastCategoryId) ?? activeCategories[0];
-  if (!category) throw new Error('Table categories has no active row');
+  const category = await chooseActiveCategory(database, lastCategoryId);
   return category.code;
 }
 
