@@ -1,3 +1,5 @@
+import { useIsMutating } from '@tanstack/react-query';
+
 import { addPhotos } from '../domain/attachments/addPhotos';
 import { listAttachments } from '../domain/attachments/attachmentReads';
 import { deletePhoto } from '../domain/attachments/deletePhoto';
@@ -19,13 +21,17 @@ function toRecordIds(recordId: string | null): string[] {
   return recordId === null ? [] : [recordId];
 }
 
+function getAddPhotosKey(recordId: string | null) {
+  return ['addPhotos', recordId];
+}
+
 export function useAttachments(recordId: string | null) {
   return useRegisterQuery(['attachments', recordId], ({ database }) => listAttachments(database, recordId));
 }
 
 /** False for a voided record, and until the record has been read. */
 export function useArePhotosEditable(recordId: string | null): boolean {
-  const { data: record } = useRecord(recordId ?? '');
+  const { data: record } = useRecord(recordId);
   return recordId === null || Boolean(record && !isVoided(record));
 }
 
@@ -40,7 +46,13 @@ export function useAddPhotos(recordId: string | null) {
     (services, { sourcePaths, control }: { sourcePaths: StoragePath[]; control: JobControl }) =>
       addPhotos(services, { recordId, sourcePaths }, control),
     () => toRecordIds(recordId),
+    getAddPhotosKey(recordId),
   );
+}
+
+/** True while photos are being added to the draft, from a picker or from a recovered camera result. */
+export function useIsAddingDraftPhotos(): boolean {
+  return useIsMutating({ mutationKey: getAddPhotosKey(null) }) > 0;
 }
 
 export function useUpdatePhoto(recordId: string | null) {
@@ -53,6 +65,8 @@ export function useDeletePhoto(recordId: string | null) {
 
 export function useRecoverPendingPhotos() {
   return useRegisterMutation(recoverPendingPhotos, {
+    // The target is unknown until the use case has read it, and may be the draft.
+    mutationKey: getAddPhotosKey(null),
     // Nearly every launch recovers nothing, and must not read the first screen twice.
     refreshQueries: async ({ queryClient, services, result }) => {
       if (result) await refreshRecordQueries(queryClient, services.database, toRecordIds(result.recordId));

@@ -1,6 +1,7 @@
 import { createCategory, listCategories, updateCategory } from '../domain/categories/categories';
 import { useRegisterMutation } from './useRegisterMutation';
 import { useRegisterQuery } from './useRegisterQuery';
+import { useSingleSubmission } from './useSingleSubmission';
 
 /** Active and inactive ones, by code. */
 export function useCategories() {
@@ -8,7 +9,7 @@ export function useCategories() {
 }
 
 export function useCreateCategory() {
-  return useRegisterMutation(createCategory);
+  return useSingleSubmission(useRegisterMutation(createCategory));
 }
 
 export function useUpdateCategory() {

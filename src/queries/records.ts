@@ -6,10 +6,16 @@ import { deleteRecord } from '../domain/records/deleteRecord';
 import { findDuplicateRecord, type DuplicateQuery } from '../domain/records/findDuplicateRecord';
 import { findRecord } from '../domain/records/getRecord';
 import { listRecordHistory } from '../domain/records/recordHistory';
-import { linkRecords, listLinkedRecords, unlinkRecords } from '../domain/records/recordLinks';
+import {
+  linkRecords,
+  listLinkedRecords,
+  unlinkRecords,
+  type RecordPair,
+} from '../domain/records/recordLinks';
 import { reinstateRecord, voidRecord } from '../domain/records/voidRecord';
 import { useRecordMutation } from './useRecordMutation';
 import { useRegisterQuery } from './useRegisterQuery';
+import { useSingleSubmission } from './useSingleSubmission';
 
 /** The data is null for an unknown record, and for a null `recordId`. */
 export function useRecord(recordId: string | null) {
@@ -53,17 +59,21 @@ export function useDeleteRecord() {
 }
 
 export function useVoidRecord() {
-  return useRecordMutation(voidRecord, ({ recordId }) => [recordId]);
+  return useSingleSubmission(useRecordMutation(voidRecord, ({ recordId }) => [recordId]));
 }
 
 export function useReinstateRecord() {
   return useRecordMutation(reinstateRecord, (recordId) => [recordId]);
 }
 
+function listPairIds({ recordId, otherRecordId }: RecordPair) {
+  return [recordId, otherRecordId];
+}
+
 export function useLinkRecords() {
-  return useRecordMutation(linkRecords, ({ recordId, otherRecordId }) => [recordId, otherRecordId]);
+  return useSingleSubmission(useRecordMutation(linkRecords, listPairIds));
 }
 
 export function useUnlinkRecords() {
-  return useRecordMutation(unlinkRecords, ({ recordId, otherRecordId }) => [recordId, otherRecordId]);
+  return useRecordMutation(unlinkRecords, listPairIds);
 }

@@ -5,6 +5,7 @@ import { patchRecordPages } from '../domain/lists/patchRecordPages';
 import { listRecordPage } from '../domain/lists/recordPages';
 import type { RecordFilter } from '../domain/records/recordFilter';
 import { RECORD_PAGES_KEY, type FilteredPage } from './recordLists';
+import { refetchQueries } from './refetchQueries';
 
 /** Above this many changed records, reading the loaded pages again is the smaller job. */
 const MAX_PATCHED_RECORD_COUNT = 500;
@@ -12,12 +13,6 @@ const MAX_PATCHED_RECORD_COUNT = 500;
 interface RecordWrite {
   database: RegisterDatabase;
   changedIds: readonly string[];
-}
-
-/** Cancels first, because invalidation alone lets a first read that began before the write finish. */
-async function refetchQueries(queryClient: QueryClient, predicate: (query: Query) => boolean) {
-  await queryClient.cancelQueries({ predicate });
-  await queryClient.invalidateQueries({ predicate });
 }
 
 /** Returns false, and changes nothing, when the list has no settled pages to patch. */

@@ -1,3 +1,5 @@
+import type { MutationKey } from '@tanstack/react-query';
+
 import type { RegisterServices } from '../domain/register/registerServices';
 import { refreshRecordQueries } from './refreshRecordQueries';
 import { useRegisterMutation } from './useRegisterMutation';
@@ -6,8 +8,10 @@ import { useRegisterMutation } from './useRegisterMutation';
 export function useRecordMutation<Input, Result>(
   runUseCase: (services: RegisterServices, input: Input) => Promise<Result>,
   getChangedIds: (input: Input, result: Result) => readonly string[],
+  mutationKey?: MutationKey,
 ) {
   return useRegisterMutation(runUseCase, {
+    mutationKey,
     refreshQueries: ({ queryClient, services, input, result }) =>
       refreshRecordQueries(queryClient, services.database, getChangedIds(input, result)),
   });

@@ -1,6 +1,7 @@
-import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type MutationKey, type QueryClient } from '@tanstack/react-query';
 
 import type { RegisterServices } from '../domain/register/registerServices';
+import { refetchQueries } from './refetchQueries';
 import { useServices } from './useServices';
 
 interface RefreshContext<Input, Result> {
@@ -11,6 +12,7 @@ interface RefreshContext<Input, Result> {
 }
 
 interface RegisterMutationOptions<Input, Result> {
+  mutationKey?: MutationKey;
   /** Replaces the default after a success, which is to invalidate every query. */
   refreshQueries?: (context: RefreshContext<Input, Result>) => Promise<unknown>;
 }
@@ -18,18 +20,15 @@ interface RegisterMutationOptions<Input, Result> {
 /** Runs a use case. It settles with the write, and the screens refresh in the background. */
 export function useRegisterMutation<Input = void, Result = void>(
   runUseCase: (services: RegisterServices, input: Input) => Promise<Result>,
-  { refreshQueries }: RegisterMutationOptions<Input, Result> = {},
+  { mutationKey, refreshQueries }: RegisterMutationOptions<Input, Result> = {},
 ) {
   const services = useServices();
   const queryClient = useQueryClient();
 
-  /** Invalidation alone would let a first read that began before the write deliver its old result. */
-  async function refreshAllQueries() {
-    await queryClient.cancelQueries({ predicate: (query) => query.state.data === undefined });
-    await queryClient.invalidateQueries();
-  }
+  const refreshAllQueries = () => refetchQueries(queryClient);
 
   return useMutation({
+    mutationKey,
     mutationFn: (input: Input) => runUseCase(services, input),
     onSuccess: (result, input) => {
       const refresh = refreshQueries?.({ queryClient, services, input, result }).catch(refreshAllQueries);

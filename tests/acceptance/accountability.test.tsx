@@ -7,7 +7,7 @@ import { voidRecord } from '../../src/domain/records/voidRecord';
 import { chooseMenuAction, launchOnRecordDetail } from '../support/detailActions';
 import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
 import { createTestServices, type TestServices } from '../support/testServices';
-import { answerDialog, fillField, findDialog, pressButton } from '../support/userActions';
+import { answerDialog, fillField, findDialog, pressButton, pressButtonTwice } from '../support/userActions';
 
 let services: TestServices;
 let record: RegisterRecord;
@@ -63,7 +63,18 @@ describe('voiding', () => {
     await chooseMenuAction('Void');
     await submitVoidReason('  ');
 
-    expect(await screen.findByText('Say why this record is void.')).toBeOnTheScreen();
+    expect(await screen.findByText('Enter the reason for voiding this record.')).toBeOnTheScreen();
+  });
+
+  test('succeeds on a double tap', async () => {
+    await launchOnRecordDetail(services, record.id);
+    await chooseMenuAction('Void');
+    await fillField('Void reason', 'Entered twice');
+
+    await pressButtonTwice('Void record');
+
+    await waitFor(() => expect(screen.queryByLabelText('Void reason')).not.toBeOnTheScreen());
+    expect(await screen.findByText('Reason: Entered twice')).toBeOnTheScreen();
   });
 
   test('strikes the record through and shows the reason', async () => {

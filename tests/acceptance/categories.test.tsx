@@ -4,7 +4,7 @@ import { updateCategory } from '../../src/domain/categories/categories';
 import { createAdmCategory } from '../support/numberingSetup';
 import { openSettingsScreen, toggleSwitch } from '../support/settingsActions';
 import { createTestServices } from '../support/testServices';
-import { fillField, findDialog, pressButton } from '../support/userActions';
+import { fillField, findDialog, pressButton, pressButtonTwice } from '../support/userActions';
 
 async function submitNewCategory(code: string, name: string) {
   await pressButton('Add category');
@@ -23,6 +23,18 @@ test('an added category appears in the list', async () => {
   await submitNewCategory('fin', 'Finance');
 
   expect(await findRow('FIN · Finance')).toBeOnTheScreen();
+});
+
+test('a double tap on Save does not report the new code as taken', async () => {
+  await openSettingsScreen('Categories');
+  await pressButton('Add category');
+  await fillField('Code', 'FIN');
+  await fillField('Name', 'Finance');
+
+  await pressButtonTwice('Save');
+
+  expect(await findRow('FIN · Finance')).toBeOnTheScreen();
+  expect(screen.queryByText(/is already the code/)).not.toBeOnTheScreen();
 });
 
 test('a code that is taken gets an error that names its category', async () => {

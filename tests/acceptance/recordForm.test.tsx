@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import {
@@ -9,7 +9,9 @@ import {
   saveRecordForm,
 } from '../support/recordFormActions';
 import { renderApp } from '../support/renderApp';
-import { fillField, pickDate, pressButton } from '../support/userActions';
+import { registerCleanup } from '../support/testCleanup';
+import { createTestServices } from '../support/testServices';
+import { fillField, pickDate, pressButton, pressButtonTwice } from '../support/userActions';
 
 /** The label of the input that the app last focused. React Native's mock records the calls. */
 function getFocusedLabel(): string | undefined {
@@ -58,16 +60,24 @@ describe('saving', () => {
 
   test.each(['Save', 'Save and add another'])('a double tap on "%s" stores one record', async (name) => {
     const services = await renderFilledForm('in');
-    const button = screen.getByRole('button', { name });
 
-    // One `act` scope, so that the second tap arrives before the first has disabled the button.
-    act(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await pressButtonTwice(name);
 
     await waitFor(() => expect(services.system.hapticCount).toBeGreaterThan(0));
     await waitFor(() => expect(screen.queryByDisplayValue('Meter replacement')).not.toBeOnTheScreen());
+    expect(await listStoredRecords(services)).toHaveLength(1);
+  });
+
+  test('does not wait for reminders that are still being scheduled', async () => {
+    const services = await createTestServices();
+    const replaceSchedule = jest
+      .spyOn(services.notifications, 'replaceSchedule')
+      .mockReturnValue(new Promise((resolve) => registerCleanup(() => resolve())));
+    await renderFilledForm('in', services);
+    await waitFor(() => expect(replaceSchedule).toHaveBeenCalled());
+
+    await saveRecordForm();
+
     expect(await listStoredRecords(services)).toHaveLength(1);
   });
 
@@ -112,7 +122,9 @@ describe('validation', () => {
     await pressButton('Save');
 
     await screen.findByRole('button', { name: 'Save', disabled: false });
-    expect(screen.getByRole('alert')).toHaveTextContent('The deadline can’t be before the received date.');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'The deadline cannot be before the received date. Choose a later date.',
+    );
     expect(await listStoredRecords(services)).toEqual([]);
   });
 

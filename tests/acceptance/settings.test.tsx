@@ -4,7 +4,7 @@ import { listFeedback } from '../../src/domain/feedback/feedback';
 import { getSettings } from '../../src/domain/settings/settings';
 import { renderApp } from '../support/renderApp';
 import { openSettingsScreen } from '../support/settingsActions';
-import { fillField, openTab, pressButton, pressControl } from '../support/userActions';
+import { fillField, openTab, pressButton, pressButtonTwice, pressControl } from '../support/userActions';
 
 describe('feedback', () => {
   // Any use of a network API fails the test: see setUpEveryTest.ts.
@@ -18,6 +18,16 @@ describe('feedback', () => {
     expect(await listFeedback(services.database)).toMatchObject([
       { text: 'Please add a dark PDF', rating: null },
     ]);
+  });
+
+  test('a double tap on Send saves one entry', async () => {
+    const services = await openSettingsScreen('Feedback');
+    await fillField('Your feedback', 'Quick');
+
+    await pressButtonTwice('Send');
+
+    await waitFor(() => expect(services.shareSheet.sharedTexts).toEqual(['Quick']));
+    expect(await listFeedback(services.database)).toHaveLength(1);
   });
 
   test('shares the rating with the text', async () => {

@@ -32,6 +32,15 @@ export function pressButton(name: Name) {
   return pressControl('button', name);
 }
 
+/** Presses twice in one `act` scope, so that the second press precedes the render that the first causes. */
+export async function pressButtonTwice(name: Name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export function openTab(name: 'Ledger' | 'Search' | 'Export' | 'Settings') {
   // React Navigation gives a tab the button role on iOS.
   return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);

@@ -14,7 +14,7 @@ import { createRecordFormSchema, type RecordFormValues } from '../../domain/draf
 import type { RegisterRecord } from '../../domain/records/record';
 import { useLocalization } from '../../i18n/useLocalization';
 import type { RootStackParamList } from '../../navigation/routes';
-import { useHasPendingWrite } from '../../queries/drafts';
+import { useIsAddingDraftPhotos } from '../../queries/attachments';
 import { Button } from '../../ui/Button';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { ScrollScreen } from '../../ui/ScrollScreen';
@@ -67,7 +67,7 @@ export function RecordForm({ draft, banner, focusesTitle = false, onAddAnother }
   });
 
   // A photo that is stored after the save would miss its record.
-  const isBusy = useHasPendingWrite() || isSaving;
+  const isBusy = useIsAddingDraftPhotos() || isSaving;
 
   function focusFirstError(errors: FieldErrors<RecordFormValues>) {
     const field = VALIDATED_FIELDS.find((name) => errors[name]);

@@ -6,8 +6,7 @@ import { AppState } from 'react-native';
 import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard';
 import { discardDraft, saveDraft, type Draft } from '../../domain/drafts/drafts';
 import { listEditedFields } from '../../domain/drafts/formValues';
-import { useAttachments } from '../../queries/attachments';
-import { useHasPendingWrite } from '../../queries/drafts';
+import { useAttachments, useIsAddingDraftPhotos } from '../../queries/attachments';
 import { useServices } from '../../queries/useServices';
 import type { RecordFormControl } from './recordFormControl';
 
@@ -29,7 +28,7 @@ export function useDraftStorage(form: RecordFormControl, draft: Draft) {
     control: form.control,
     compute: (values) => listEditedFields(draft.initialValues, values).length > 0,
   });
-  const hasUnsavedChanges = useHasPendingWrite() || hasEdits || hasPhotos;
+  const hasUnsavedChanges = useIsAddingDraftPhotos() || hasEdits || hasPhotos;
 
   async function saveNow() {
     if (!isSuspended.current) await saveDraft(services, { ...draft, values: form.getValues() });
