@@ -21,14 +21,23 @@ export function buildWorksheet(rows: unknown[][], mergedRanges: string[] = []): 
   return { ...utils.aoa_to_sheet(rows), '!merges': mergedRanges.map(utils.decode_range) };
 }
 
+interface WorkbookOptions {
+  bookType?: BookType;
+  uses1904Dates?: boolean;
+  hiddenSheetName?: string;
+}
+
 export function buildWorkbookFile(
   sheets: Record<string, WorkSheet>,
-  { bookType = 'xlsx', uses1904Dates = false }: { bookType?: BookType; uses1904Dates?: boolean } = {},
+  { bookType = 'xlsx', uses1904Dates = false, hiddenSheetName }: WorkbookOptions = {},
 ): TestFile {
   const workbook: WorkBook = {
     SheetNames: Object.keys(sheets),
     Sheets: sheets,
-    Workbook: { WBProps: { date1904: uses1904Dates } },
+    Workbook: {
+      WBProps: { date1904: uses1904Dates },
+      Sheets: Object.keys(sheets).map((name) => ({ Hidden: name === hiddenSheetName ? 1 : 0 })),
+    },
   };
   const bytes = new Uint8Array(write(workbook, { type: 'buffer', bookType, bookSST: true }));
   return { name: `register.${bookType}`, bytes };

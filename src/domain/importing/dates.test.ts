@@ -45,6 +45,11 @@ test.each([
   '2026年03月02日 下午3:05',
   '2026年3月2日星期一',
   '２０２６－０３－０２',
+  '2\u00a0March\u00a02026',
+  '2º de marzo de 2026',
+  'ngày 02 tháng 3 năm 2026',
+  '115/03/02',
+  '民國115年3月2日',
   '46083',
   '46083.75',
 ])('%s is 2 March 2026 in every order', (text) => {
@@ -68,6 +73,55 @@ test('one date past the 12th decides the order of the whole column', async () =>
 
 test('another date column decides the order of a column that leaves it open', async () => {
   expect(await planDates(['03/04/2026;04/25/2026'])).toEqual(['2026-03-04']);
+});
+
+test('a date column that fills no field decides the order too', async () => {
+  const file = buildTextFile(['From,Subject,Received,Date closed', 'Board,One,03/04/2026,04/25/2026']);
+
+  const { records } = await planFile(await createTestServices(), file);
+
+  expect(records[0]?.values.documentDate).toBe('2026-03-04');
+});
+
+test('reads a Russian date that ends in the word for year', async () => {
+  expect(await planDates(['25.03.2026 г.'])).toEqual(['2026-03-25']);
+});
+
+test.each(['25/03/1026', '25/03/2206'])('rejects the mistyped year of %s', async (text) => {
+  expect(await planDates([text])).toEqual([]);
+});
+
+describe('a date without a year', () => {
+  async function planUnderTitle(title: string, dateText: string) {
+    const services = await createTestServices();
+    const file = buildTextFile([`${title};;`, 'From;Subject;Received', `Board;One;${dateText}`]);
+    return { services, plan: await planFile(services, file) };
+  }
+
+  test.each(['3月2日', '2 March', '02-Mar'])('%s takes the year of the title', async (dateText) => {
+    const { plan } = await planUnderTitle('2025年收文登记簿', dateText);
+
+    expect(plan.records[0]?.values.documentDate).toBe('2025-03-02');
+  });
+
+  test('is listed as adjusted', async () => {
+    const { services, plan } = await planUnderTitle('Mail 2025', '2 March');
+
+    expect(describeReports(services, plan, 'adjusted')).toEqual([
+      '3: “2 March” has no year, so it takes 2025 from the sheet’s title.',
+    ]);
+  });
+
+  test.each([
+    ['Mail', '2 March'],
+    ['Mail 2024/25', '2 March'],
+    ['Mail 2024 to 2025', '2 March'],
+    ['Mail 2025', '2/3'],
+  ])('is rejected under the title %s when it is %s', async (title, dateText) => {
+    const { plan } = await planUnderTitle(title, dateText);
+
+    expect(plan.reports.rejected).toHaveLength(1);
+  });
 });
 
 test('dates that read alike in both orders need no question', async () => {
@@ -105,11 +159,11 @@ test.each(['-', '—', 'N/A', 'n.a.', '无'])('%s is an empty deadline', async (
 });
 
 test('a row without a date takes that of the row above on request', async () => {
-  const file = buildDateFile(['2026-03-02', '', '2026-03-05', '-']);
+  const file = buildDateFile(['2026-03-02', '', '2026-03-05', '-', '-do-']);
 
   const { records } = await planFile(await createTestServices(), file, { usesDateAbove: true });
 
-  expect(records.map(({ values }) => values.documentDate.slice(-2))).toEqual(['02', '02', '05', '05']);
+  expect(records.map(({ values }) => values.documentDate.slice(-2))).toEqual(['02', '02', '05', '05', '05']);
 });
 
 test('a deadline in words moves to the notes', async () => {

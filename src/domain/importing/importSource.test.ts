@@ -63,10 +63,40 @@ describe('text files', () => {
     ]);
   });
 
-  test('reads GBK', async () => {
-    const hex = 'c8d5c6da2cc0b4cec4b5a5cebb2cb1eacce20a323032362d30312d30322ccad0b2c6d5febed62ccda8d6aa0a';
+  test.each([
+    ['GBK', ['市财政局', '通知'], 'c0b4cec4b5a5cebb2cb1eacce20acad0b2c6d5febed62ccda8d6aa'],
+    ['Big5', ['教育部', '開會通知'], 'a8d3a4e5bef7c3f62ca544a6ae0ab1d0a87cb3a12cb67db77cb371aabe'],
+    [
+      'Windows-1251',
+      ['Администрация', 'О договоре'],
+      'cef220eaeee3ee2cd1eee4e5f0e6e0ede8e50ac0e4ece8ede8f1f2f0e0f6e8ff2cce20e4eee3eee2eef0e5',
+    ],
+  ])('reads %s', async (_, cells, hex) => {
+    expect(await readCells(buildFile(Buffer.from(hex, 'hex')))).toEqual([cells]);
+  });
 
-    expect(await readCells(buildFile(Buffer.from(hex, 'hex')))).toEqual([['2026-01-02', '市财政局', '通知']]);
+  test('finds the separator below title lines that have none', async () => {
+    const titleLines = ['Incoming mail', 'Registry', 'Year 2026', 'Confidential'];
+
+    expect(await readCells(buildTextFile([...titleLines, 'From\tSubject', 'Smith, J\tOne']))).toEqual([
+      ['Smith, J', 'One'],
+    ]);
+  });
+
+  test('reads a file that starts with a sep= line', async () => {
+    expect(await readCells(buildTextFile(['sep=;', 'From;Subject', 'Smith, J;One']))).toEqual([
+      ['Smith, J', 'One'],
+    ]);
+  });
+
+  test('unwraps a number that is written as a text formula', async () => {
+    expect(await readCells(buildTextFile(['No,Subject', '="00417",One']))).toEqual([['00417', 'One']]);
+  });
+
+  test('removes no-break spaces around a value and keeps those inside it', async () => {
+    const file = buildTextFile(['From,Subject', '\u00a0Board\u3000,10\u00a0km\u00a0']);
+
+    expect(await readCells(file)).toEqual([['Board', '10\u00a0km']]);
   });
 
   test('detects the encoding from a first accented letter that is far into the file', async () => {

@@ -4,7 +4,8 @@ import type { Translate } from '../../i18n/localization';
 import { hasValue, type Sheet, type SheetRow } from '../spreadsheets/sheet';
 import { matchHeader, type HeaderMatch } from './headerMeanings';
 import { locateHeader } from './locateHeader';
-import { matchDirection } from './valueWordings';
+import { parseDateText } from './parseDateText';
+import { isBlankValue, matchDirection } from './valueWordings';
 
 export interface TableColumn {
   /** The index of its cell in a row. */
@@ -19,6 +20,8 @@ export interface TableColumn {
 /** A sheet, divided at its header. */
 export interface ImportTable extends Sheet {
   titleRows: SheetRow[];
+  /** Set when the sheet's name and its title rows state exactly one year. */
+  titleYear: string | undefined;
   headerRows: SheetRow[];
   /** The rows below the header. */
   rows: SheetRow[];
@@ -62,18 +65,34 @@ export function matchesMostValues(values: string[], matches: (value: string) => 
   return values.length > 0 && values.filter(matches).length >= values.length / 2;
 }
 
+/** Digits alone, such as 45001, are more often a number than a date that lost its format. */
+export function holdsWrittenDates(sheet: Sheet, { sampleValues }: TableColumn): boolean {
+  const values = sampleValues.filter((value) => !isBlankValue(value));
+  return matchesMostValues(values, (value) => /\D/.test(value) && parseDateText(value, sheet));
+}
+
 /** The values decide, because "Type" and "Dirección" have other meanings too. */
 function isDirectionColumn({ headerMatch, sampleValues }: TableColumn): boolean {
   return headerMatch?.meaning === 'direction' && matchesMostValues(sampleValues, matchDirection);
 }
 
+/** "2024/25" states two years. */
+function findTitleYear(sheetName: string, titleRows: SheetRow[]): string | undefined {
+  const title = [sheetName, ...titleRows.flatMap(({ cells }) => cells)].join(' ');
+  const years = new Set(title.match(/\b(19|20)\d\d([-–/]\d+)?\b/g));
+  const [year] = years;
+  return years.size === 1 && year?.length === 4 ? year : undefined;
+}
+
 export function createImportTable(t: Translate, sheet: Sheet): ImportTable {
   const { rowIndex, rowCount, headers } = locateHeader(sheet);
+  const titleRows = sheet.rows.slice(0, rowIndex);
   const rows = sheet.rows.slice(rowIndex + rowCount);
   const columns = listColumns(t, headers, rows);
   return {
     ...sheet,
-    titleRows: sheet.rows.slice(0, rowIndex),
+    titleRows,
+    titleYear: findTitleYear(sheet.name, titleRows),
     headerRows: sheet.rows.slice(rowIndex, rowIndex + rowCount),
     rows,
     columns,

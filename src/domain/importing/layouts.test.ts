@@ -26,6 +26,9 @@ test.each([
   ['N.º de registro|Fecha de recepción|Remitente|Asunto|Nº de oficio', 'in', 'externalDocNo'],
   ['收文编号|收文日期|发文单位|文 件 标 题|发文字号', 'in', 'externalDocNo'],
   ['收文號|收文時間|來文機關|主旨|發文日期', 'in', 'letterDate'],
+  ['FOI Ref|Date request received|Requester|Summary of request|Due date', 'in', 'deadline'],
+  ['FOIA #|Logged|Requestor|Records Requested|Assigned to', 'in', 'handler'],
+  ['Nº Orden|Fecha Entrada|Procedencia|Extracto del asunto|Fecha Doc.', 'in', 'letterDate'],
   ['Our Ref.|Date sent|Addressee|Re:|Signed by', 'out', 'signer'],
   ['Núm. de oficio|Fecha|Destinatario|Extracto|Firmante', 'out', 'signer'],
   ['文号|成文日期|主送单位|事由|存放位置', 'out', 'archiveLocation'],
@@ -51,6 +54,12 @@ test('a column that counts the rows is left out beside the register number', asy
   ]);
 
   expect(await suggestMapping(file)).toBe('in: ignore registerNo documentDate organization title');
+});
+
+test('a column of five-digit numbers is not taken for the date', async () => {
+  const file = buildTextFile(['Ticket ID,Opened,From,Title', '45001,2026-03-02,Board,One']);
+
+  expect(await suggestMapping(file)).toBe('in: registerNo documentDate organization title');
 });
 
 test('a row index that another program wrote as 1.0 is left out too', async () => {
@@ -145,38 +154,10 @@ test('suggests the register, not the cover sheet before it', async () => {
   expect(table.name).toBe('Mail');
 });
 
-test('lists titles, headings, repeated headers and totals as rows that are not records', async () => {
-  const services = await createTestServices();
-  const file = buildTextFile([
-    'Incoming mail,,,,',
-    'No,Date,From,Subject,Status',
-    'March,,,,',
-    '1,2026-03-02,Board,One,Done',
-    'No,Date,From,Subject,Status',
-    '2,,,,',
-    ',,Total,1,',
-  ]);
+test.each(['同上', '〃', '-do-', 'Ditto'])('%s repeats the organization of the row above', async (mark) => {
+  const file = buildTextFile(['Date,From,Subject', '2026-03-02,Board,One', `2026-03-03,${mark},Two`]);
 
-  const plan = await planFile(services, file);
-
-  expect(describeReports(services, plan, 'skipped')).toEqual([
-    '1: It is above the column headers.',
-    '3: It has no date and describes no document.',
-    '5: It repeats the column headers or the title.',
-    '6: It has no date and describes no document.',
-    '7: It has no date and describes no document.',
-  ]);
-});
-
-test('a record without a date is rejected, not skipped', async () => {
-  const services = await createTestServices();
-
-  const plan = await planFile(
-    services,
-    buildTextFile(['Date,From,Subject', ',Board,One', ',Total Energies,Two']),
-  );
-
-  expect(describeReports(services, plan, 'rejected')).toEqual(['2: It has no date.', '3: It has no date.']);
+  expect(await planValues(file)).toMatchObject([{ organization: 'Board' }, { organization: 'Board' }]);
 });
 
 test('a direction column gives each row its direction and its columns', async () => {

@@ -1,9 +1,8 @@
 import type { Direction } from '../records/record';
 import type { HeaderMeaning } from './headerWordings';
 import { DATE_FIELDS, type ColumnTarget, type ColumnTargets, type ImportField } from './importFields';
-import { matchesMostValues, type ImportTable, type TableColumn } from './importTable';
-import { parseDateText } from './parseDateText';
-import { isBlankValue } from './valueWordings';
+import { holdsWrittenDates, matchesMostValues, type ImportTable, type TableColumn } from './importTable';
+import { listWords } from './wordings';
 
 type FieldMeanings = [ImportField, HeaderMeaning[]][];
 
@@ -39,11 +38,6 @@ const FIELD_MEANINGS: Record<Direction, FieldMeanings> = {
   ],
 };
 
-function holdsDates(table: ImportTable, { sampleValues }: TableColumn): boolean {
-  const values = sampleValues.filter((value) => !isBlankValue(value));
-  return matchesMostValues(values, (value) => parseDateText(value, table));
-}
-
 function findColumn(
   table: ImportTable,
   freeColumns: TableColumn[],
@@ -52,7 +46,8 @@ function findColumn(
   const candidates = meanings.flatMap((meaning) =>
     freeColumns.filter(({ headerMatch }) => headerMatch?.meaning === meaning),
   );
-  const hasFittingValues = (column: TableColumn) => holdsDates(table, column) === DATE_FIELDS.includes(field);
+  const hasFittingValues = (column: TableColumn) =>
+    holdsWrittenDates(table, column) === DATE_FIELDS.includes(field);
   return candidates.find(({ headerMatch }) => headerMatch?.isExact) ?? candidates.find(hasFittingValues);
 }
 
@@ -64,6 +59,13 @@ function isRowIndex({ headerMatch, sampleValues }: TableColumn): boolean {
   return headerMatch.meaning === 'rowIndex'
     ? matchesMostValues(sampleValues, (value) => Number.isInteger(Number(value)))
     : matchesMostValues(sampleValues, isNextIndex);
+}
+
+/** Offices name their numbers freely, as in "FOI ref" or "Ticket ID", and put them in the first column. */
+function isLeadingNumberColumn(table: ImportTable, column: TableColumn): boolean {
+  const namesNumber = listWords(column.label).some((word) => ['number', 'ref', 'id'].includes(word));
+  const isLeading = column === table.columns.find((candidate) => !isRowIndex(candidate));
+  return namesNumber && isLeading && !column.headerMatch?.isExact;
 }
 
 function chooseTargetOfFreeColumn(table: ImportTable, column: TableColumn): ColumnTarget {
@@ -79,14 +81,21 @@ export function matchColumns(table: ImportTable, direction: Direction): ColumnTa
   const targets: ColumnTargets = {};
   const listFreeColumns = () => table.columns.filter(({ index }) => !targets[index]);
 
+  function assignUnlessMatched(
+    field: ImportField,
+    fits: (table: ImportTable, column: TableColumn) => boolean,
+  ) {
+    if (Object.values(targets).includes(field)) return;
+    const column = listFreeColumns().find((candidate) => fits(table, candidate));
+    if (column) targets[column.index] = field;
+  }
+
   for (const fieldMeanings of FIELD_MEANINGS[direction]) {
     const column = findColumn(table, listFreeColumns(), fieldMeanings);
     if (column) targets[column.index] = fieldMeanings[0];
   }
-  if (!Object.values(targets).includes('documentDate')) {
-    const dateColumn = listFreeColumns().find((column) => holdsDates(table, column));
-    if (dateColumn) targets[dateColumn.index] = 'documentDate';
-  }
+  assignUnlessMatched('documentDate', holdsWrittenDates);
+  assignUnlessMatched('registerNo', isLeadingNumberColumn);
   for (const column of listFreeColumns()) targets[column.index] = chooseTargetOfFreeColumn(table, column);
   return targets;
 }

@@ -110,6 +110,18 @@ describe('numbers that restart each year', () => {
     ]);
   });
 
+  test.each([
+    ['2026', '2026/2026'],
+    ['12026', '12026/2026'],
+    ['2026-15', '2026-15'],
+  ])('%s becomes %s', async (registerNo, expectedRegisterNo) => {
+    const file = buildIncomingFile([`${registerNo},2026-03-02,Lab,One`]);
+
+    const { records } = await planFile(await createTestServices(), file, { appendsYear: true });
+
+    expect(records[0]?.values.registerNo).toBe(expectedRegisterNo);
+  });
+
   test('are present in a second import that does not append the year', async () => {
     const services = await createTestServices();
     await importFile(services, buildIncomingFile(rows), { appendsYear: true });
@@ -184,6 +196,7 @@ describe('statuses', () => {
   test.each([
     ['CLOSED', 'completed'],
     ['En trámite', 'in_progress'],
+    ['Cerrada', 'completed'],
     ['已归档', 'archived'],
     ['N/A', 'pending'],
   ])('%s is %s', async (word, status) => {

@@ -88,10 +88,10 @@ export async function planImport(
   control: JobControl = {},
 ): Promise<ImportPlan> {
   const { settings, survey } = request;
-  const registerRevision = await getRegisterRevision(database);
-
-  if (countOpenQuestions(survey, settings) > 0)
+  if (countOpenQuestions(survey, settings) > 0) {
     throw new Error('settings lacks an answer to a question of survey');
+  }
+  const registerRevision = await getRegisterRevision(database);
 
   const { drafts, skippedRows, missingDateCount } = await readDrafts(
     t,

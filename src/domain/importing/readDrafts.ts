@@ -7,9 +7,9 @@ import { processInBatches } from './processInBatches';
 import type { DraftValues, RecordDraft } from './recordDraft';
 import { createRowReader } from './rowReader';
 import type { RowReport } from './rowReports';
-import { isHeadingOrFooter, isRepeatedHeader } from './skippedRows';
+import { createSkipCauseFinder, type SkipCause } from './skippedRows';
 import type { ValueSurvey } from './surveyValues';
-import { matchDirection } from './valueWordings';
+import { isDittoMark, matchDirection } from './valueWordings';
 
 const RECIPIENT_SEPARATOR = '; ';
 
@@ -33,10 +33,12 @@ export async function readDrafts(
   const { table, settings } = request;
   const context = { ...request, defaultVoidReason: t('importing.placeholders.voidReason') };
   const rowReaders = { in: createRowReader(context, 'in'), out: createRowReader(context, 'out') };
+  const findSkipCause = createSkipCauseFinder(request, request.survey.dateColumns);
   const drafts: RecordDraft[] = [];
   const skippedRows: RowReport[] = [];
   const letterByKey = new Map<string, RecordDraft>();
   let missingDateCount = 0;
+  let organizationAbove = '';
 
   function readDraft(row: SheetRow): RecordDraft {
     if (!table.directionColumn) return rowReaders[settings.direction](row);
@@ -58,7 +60,7 @@ export async function readDrafts(
     drafts.push(draft);
   }
 
-  function skipRow(row: SheetRow, cause: 'aboveHeader' | 'repeatedHeader' | 'notRecord') {
+  function skipRow(row: SheetRow, cause: SkipCause) {
     skippedRows.push({ row, messages: [{ code: `importing.skipped.${cause}` }] });
   }
 
@@ -76,14 +78,20 @@ export async function readDrafts(
     }
   }
 
+  function replaceDittoMark({ values, adjustments }: RecordDraft) {
+    if (!isDittoMark(values.organization) || organizationAbove === '') return;
+    const messageValues = { mark: values.organization, text: organizationAbove };
+    adjustments.push({ code: 'importing.adjustments.dittoMark', values: messageValues });
+    values.organization = organizationAbove;
+  }
+
   function addRow(row: SheetRow) {
+    const skipCause = findSkipCause(row);
+    if (skipCause) return skipRow(row, skipCause);
     const draft = readDraft(row);
-    const { documentDate, title, organization } = draft.values;
-    if (documentDate !== '') return addDraft(draft);
-    if (isRepeatedHeader(table, row)) return skipRow(row, 'repeatedHeader');
-    const hasNoContent = title === '' && organization === '';
-    if (hasNoContent || isHeadingOrFooter(table, row)) return skipRow(row, 'notRecord');
     if (!draft.hasDateText) fillMissingDate(draft);
+    replaceDittoMark(draft);
+    organizationAbove = draft.values.organization;
     addDraft(draft);
   }
 

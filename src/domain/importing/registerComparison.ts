@@ -13,9 +13,11 @@ function getContentKey({ documentDate, organization, title }: RecordContent): st
   return JSON.stringify([documentDate, organization, title]);
 }
 
+/** A plain serial can equal its year, so only a number with further digits counts as stating it. */
 function appendYear({ registerNo, documentDate }: DraftValues): string {
   const year = String(getYear(documentDate));
-  return registerNo.includes(year) ? registerNo : `${registerNo}/${year}`;
+  const statesYear = registerNo.includes(year) && /\d\D+\d/.test(registerNo);
+  return statesYear ? registerNo : `${registerNo}/${year}`;
 }
 
 function describePresence(registerNo: string): RowMessage {

@@ -4,10 +4,10 @@ import type { SheetRow } from '../spreadsheets/sheet';
 import { isField, type ImportField } from './importFields';
 import type { ImportRequest } from './importSettings';
 import type { TableColumn } from './importTable';
-import { parseDateText } from './parseDateText';
+import { parseDateText, parseDateWithoutYear } from './parseDateText';
 import { appendNote, type DraftValues, type RecordDraft } from './recordDraft';
 import type { ValueSurvey } from './surveyValues';
-import { isBlankValue, matchAnswer, matchStatus } from './valueWordings';
+import { isBlankValue, isDittoMark, matchAnswer, matchStatus } from './valueWordings';
 import { getWordingKey } from './wordings';
 
 interface ReadingContext extends ImportRequest {
@@ -38,6 +38,17 @@ export function createRowReader(context: ReadingContext, direction: Direction) {
     return isBlankValue(text) ? '' : text;
   }
 
+  function readDateInTitleYear(draft: RecordDraft, values: { label: string; text: string }) {
+    const { titleYear: year } = table;
+    const date = year && parseDateWithoutYear(values.text, year);
+    if (!date) {
+      draft.problems.push({ code: 'importing.problems.unreadableDate', values });
+      return null;
+    }
+    draft.adjustments.push({ code: 'importing.adjustments.titleYear', values: { ...values, year } });
+    return date;
+  }
+
   /** An optional date that is free text, such as "ASAP", moves to the notes. */
   function readDate(draft: RecordDraft, field: DateField): CalendarDate | null {
     const column = columnByField[field];
@@ -50,10 +61,9 @@ export function createRowReader(context: ReadingContext, direction: Direction) {
     if (date) return date;
 
     const values = { label: column.label, text };
+    if (!reading && field === 'documentDate') return readDateInTitleYear(draft, values);
     if (reading) {
       draft.problems.push({ code: 'importing.problems.impossibleDate', values });
-    } else if (field === 'documentDate') {
-      draft.problems.push({ code: 'importing.problems.unreadableDate', values });
     } else {
       appendNote(draft.values, values);
       draft.adjustments.push({ code: 'importing.adjustments.dateMovedToNotes', values });
@@ -96,9 +106,10 @@ export function createRowReader(context: ReadingContext, direction: Direction) {
       notes: getText(row, 'notes'),
       voidReason: getTextUnlessBlank(row, 'voidReason'),
     };
-    const hasDateText = getTextUnlessBlank(row, 'documentDate') !== '';
+    const dateText = getTextUnlessBlank(row, 'documentDate');
+    const hasDateText = dateText !== '' && !isDittoMark(dateText);
     const draft: RecordDraft = { row, mergedRows: [], values, hasDateText, adjustments: [], problems: [] };
-    values.documentDate = readDate(draft, 'documentDate') ?? '';
+    if (hasDateText) values.documentDate = readDate(draft, 'documentDate') ?? '';
     values.letterDate = readDate(draft, 'letterDate');
     values.deadline = readDate(draft, 'deadline');
     readStatus(draft);

@@ -9,13 +9,15 @@ const catalogs = Object.values(CATALOGS);
 
 const STATUS_BY_KEY = indexWordings<ImportedStatus>([
   {
-    pending: `pending, new, open, not started, to do, pendiente, nuevo, abierto, 待办, 待办理, 待处理, 未办, 未办理`,
+    pending: `pending, new, open, not started, to do, pendiente, nuevo, nueva, abierto, abierta,
+      待办, 待办理, 待处理, 未办, 未办理`,
     in_progress: `in progress, inprogress, ongoing, processing, in process, under way, underway, en curso,
       en tramite, en proceso, en progreso, 办理中, 处理中, 进行中, 在办`,
     completed: `completed, complete, done, closed, finished, resolved, answered, replied, completado,
-      finalizado, terminado, cerrado, resuelto, atendido, contestado, tramitado, 已完成, 完成, 已办结, 办结, 已办,
-      已办理, 已处理`,
-    archived: `archived, filed, archivado, 已归档, 归档, 已存档, 存档`,
+      finalizado, terminado, cerrado, resuelto, atendido, contestado, tramitado, completada, finalizada,
+      terminada, cerrada, resuelta, atendida, contestada, tramitada, 已完成, 完成, 已办结, 办结, 已办, 已办理,
+      已处理`,
+    archived: `archived, filed, archivado, archivada, 已归档, 归档, 已存档, 存档`,
     voided: `void, voided, annulled, anulado, anulada, 作废, 已作废`,
   },
   ...catalogs.map(({ common }) => ({ ...common.statuses, voided: common.voided })),
@@ -57,8 +59,14 @@ export function isBlankValue(text: string): boolean {
   );
 }
 
+/** True for what people type instead of repeating the cell above. */
+export function isDittoMark(text: string): boolean {
+  return /^(〃|同上|-do-|ditto|[ií]dem)$/i.test(text);
+}
+
 /** "Total" needs a colon, a figure or a word for what it counts after it: "Total Energies" is a sender. */
-const TOTAL_LABEL = /^(sub|grand )?total(es|s)?\s*($|[:\d]|(of|de|general|records|letters|documents)\b)/i;
+const TOTAL_LABEL =
+  /^(sub|grand )?total(es|s)?\s*($|[:\d]|(of|de|general|records|letters|documents|requests|entries|items|received|sent)\b)/i;
 const SIGN_OFF_LABEL = /^((prepared|checked|approved) by|(elaborado|revisado) por|page \d+)\b/i;
 const CHINESE_FOOTER_LABEL = /^([合总小共]\s*计|制表|审核人)/;
 

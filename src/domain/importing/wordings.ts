@@ -5,7 +5,7 @@ const FILLER_WORDS = new Set(['of', 'the', 'on', 'de', 'del', 'la', 'el', 'en'])
 const CANONICAL_WORDS = new Map([
   ...['no', 'nr', 'nro', 'num', 'n', 'numero', '#'].map((word) => [word, 'number'] as const),
   ...['reference', 'referencia'].map((word) => [word, 'ref'] as const),
-  ['doc', 'document'],
+  ...['doc', 'documento'].map((word) => [word, 'document'] as const),
   ['organisation', 'organization'],
   ['senders', 'sender'],
 ]);

@@ -29,7 +29,8 @@ async function readEncodingSample(files: FileStore, file: PickedFile): Promise<U
 
 export async function detectEncoding(files: FileStore, file: PickedFile): Promise<TextEncoding> {
   const matches = analyse(await readEncodingSample(files, file));
-  // chardet ranks Latin-1 above valid UTF-8 in English text with fewer than four accented letters.
+  // chardet ranks Latin-1 above valid UTF-8 in English text with fewer than four accented letters, and has
+  // no option for that. Its first match would turn "Müller" into "MÃ¼ller".
   const bestMatch =
     matches.find(({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE) ??
     matches[0];

@@ -5,6 +5,8 @@ export function addFormulaGuard(value: string): string {
   return /^'*[=+\-@]/.test(value) ? `'${value}` : value;
 }
 
+/** Also unwraps `="00417"`, with which other systems keep a spreadsheet program from dropping zeros. */
 export function removeFormulaGuard(value: string): string {
+  if (value[0] === '=') return value.replace(/^="([^"]*)"$/, '$1');
   return value[0] === "'" && /^'+[=+\-@]/.test(value) ? value.slice(1) : value;
 }

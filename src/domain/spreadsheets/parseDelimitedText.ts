@@ -3,16 +3,16 @@ import Papa from 'papaparse';
 import { DomainError } from '../errors/domainError';
 import { yieldToEventLoop } from '../jobs/jobControl';
 import { removeFormulaGuard } from './formulaGuard';
-import { checkRowCount } from './readingLimits';
+import { checkRowCountWithHeaders } from './readingLimits';
 import { hasValue, type SheetRow } from './sheet';
 import { SEPARATOR_NAMES, SEPARATORS, type SeparatorName } from './textFormat';
 
 const CHUNK_CHARACTER_COUNT = 128 * 1024;
-/** Title and header rows do not count toward the row limit. The exact check follows header detection. */
-const HEADER_ROW_ALLOWANCE = 100;
 
 export function detectSeparator(text: string): SeparatorName {
-  const { meta } = Papa.parse(text.slice(0, CHUNK_CHARACTER_COUNT), {
+  // The parser judges by the first ten lines, so title lines without any separator are left out.
+  const sample = text.slice(0, CHUNK_CHARACTER_COUNT).replace(/^[^,;\t|]*\n/, '');
+  const { meta } = Papa.parse(sample, {
     delimitersToGuess: Object.values(SEPARATORS),
     skipEmptyLines: true,
     preview: 1,
@@ -37,7 +37,7 @@ export function parseDelimitedText(text: string, separatorName: SeparatorName): 
       const cells = values.map((value) => removeFormulaGuard(value.trim()));
       if (cells.some(hasValue)) rows.push({ rowNumber: parsedRowCount, cells });
     }
-    checkRowCount('text', rows.length - HEADER_ROW_ALLOWANCE);
+    checkRowCountWithHeaders('text', rows.length);
     await yieldToEventLoop();
   }
 

@@ -1,25 +1,13 @@
-import { read, SSF, utils, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
+import { read, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { DomainError } from '../errors/domainError';
-import { checkUnpackedSize } from './readingLimits';
-import { convertSerialToDate } from './serialDates';
-import { hasValue, type Sheet, type SheetRow } from './sheet';
+import { getCellText } from './cellText';
+import { countArchiveRows, countMarkupRows, countXlsRows } from './countWorkbookRows';
+import { checkRowCountWithHeaders, checkUnpackedSize } from './readingLimits';
+import { hasValue, type DateSystem, type Sheet, type SheetRow } from './sheet';
 
-type DateSystem = Pick<Sheet, 'uses1904Dates'>;
-
-/** 9999-12-31 in the 1904 system. A serial below 1 is a time of day. */
-const LAST_DATE_SERIAL = 2_957_003;
 const MANIFEST_BYTE_LIMIT = 1_000_000;
-
-/** The text that the cell shows, except that a date is ISO 8601 and a long number is not rounded. */
-function getCellText(cell: CellObject | undefined, dateSystem: DateSystem): string {
-  if (cell?.t === 'e') return utils.format_cell(cell);
-  if (typeof cell?.v !== 'number') return String(cell?.v ?? '').trim();
-  if (cell.z === undefined || cell.z === 'General') return String(cell.v);
-  const isDate = cell.v >= 1 && cell.v <= LAST_DATE_SERIAL && SSF.is_date(cell.z);
-  return isDate ? convertSerialToDate(cell.v, dateSystem) : utils.format_cell(cell).trim();
-}
 
 /** A cell merged over several rows applies to each of them, but only the first row stores its value. */
 function fillMergedCells(worksheet: WorkSheet, cellsByRowIndex: (string[] | undefined)[]) {
@@ -43,9 +31,15 @@ function listRows(worksheet: WorkSheet, dateSystem: DateSystem): SheetRow[] {
   return cellsByRowIndex.flatMap((cells, rowIndex) => (cells ? { rowNumber: rowIndex + 1, cells } : []));
 }
 
+/** Hidden sheets come last: they hold lookup lists and old copies more often than the register. */
+function listSheetNames({ SheetNames: names, Workbook: properties }: WorkBook): string[] {
+  const hiddenNames = names.filter((_, index) => properties?.Sheets?.[index]?.Hidden);
+  return [...names.filter((name) => !hiddenNames.includes(name)), ...hiddenNames];
+}
+
 function listSheets(workbook: WorkBook): Sheet[] {
   const uses1904Dates = Boolean(workbook.Workbook?.WBProps?.date1904);
-  return workbook.SheetNames.map((name) => {
+  return listSheetNames(workbook).map((name) => {
     const worksheet = workbook.Sheets[name];
     // The parser leaves out a sheet that it fails to parse.
     if (!worksheet) throw new DomainError('spreadsheets.errors.unreadable');
@@ -62,8 +56,8 @@ function convertParserErrors<Result>(parse: () => Result): Result {
   }
 }
 
-/** Parses XLS bytes, or the HTML or XML that some systems save under that extension. Blocks the UI. */
-export function parseWorkbook(content: Uint8Array | string): Sheet[] {
+/** Blocks the UI, so each caller checks the limits first. */
+function parseWorkbook(content: Uint8Array | string): Sheet[] {
   const workbook = convertParserErrors(() =>
     read(content, {
       type: typeof content === 'string' ? 'string' : 'array',
@@ -78,7 +72,19 @@ export function parseWorkbook(content: Uint8Array | string): Sheet[] {
   return listSheets(workbook);
 }
 
-/** Parses XLSX or ODS bytes, after checking the sizes that the archive's directory declares. */
+export function parseXlsWorkbook(bytes: Uint8Array): Sheet[] {
+  const rowCount = convertParserErrors(() => countXlsRows(bytes));
+  checkRowCountWithHeaders('workbook', rowCount);
+  return parseWorkbook(bytes);
+}
+
+/** Parses the HTML or XML that some systems save under the extension of XLS. */
+export function parseMarkupWorkbook(markup: string): Sheet[] {
+  checkRowCountWithHeaders('workbook', countMarkupRows(markup));
+  return parseWorkbook(markup);
+}
+
+/** Parses XLSX or ODS bytes, after checking the declared unpacked size and the row count. */
 export function parseZippedWorkbook(bytes: Uint8Array): Sheet[] {
   let unpackedByteCount = 0;
   const { 'META-INF/manifest.xml': odsManifest } = convertParserErrors(() =>
@@ -93,5 +99,6 @@ export function parseZippedWorkbook(bytes: Uint8Array): Sheet[] {
   if (odsManifest && strFromU8(odsManifest).includes('encryption-data')) {
     throw new DomainError('spreadsheets.errors.passwordProtected');
   }
+  for (const rowCount of countArchiveRows(bytes)) checkRowCountWithHeaders('workbook', rowCount);
   return parseWorkbook(bytes);
 }

@@ -4,7 +4,7 @@ import { DomainError } from '../errors/domainError';
 import { yieldToEventLoop } from '../jobs/jobControl';
 import { decodeTextFile, detectEncoding } from './decodeTextFile';
 import { detectSeparator, parseDelimitedText } from './parseDelimitedText';
-import { parseWorkbook, parseZippedWorkbook } from './parseWorkbook';
+import { parseMarkupWorkbook, parseXlsWorkbook, parseZippedWorkbook } from './parseWorkbook';
 import { checkFileSize } from './readingLimits';
 import type { Sheet } from './sheet';
 import type { TextFormat } from './textFormat';
@@ -18,7 +18,7 @@ export interface Spreadsheet {
 /** By the first four bytes, because the extension of a picked file is often wrong or absent. */
 const WORKBOOK_PARSERS = new Map([
   ['504b0304', parseZippedWorkbook],
-  ['d0cf11e0', parseWorkbook],
+  ['d0cf11e0', parseXlsWorkbook],
 ]);
 const PDF_SIGNATURE = '25504446';
 
@@ -38,7 +38,7 @@ async function readTextFile(
   if (text.includes('\0')) throw new DomainError('spreadsheets.errors.unreadable');
   if (/^\s*<(\?xml|!doctype|html|head|meta|style|table)/i.test(text)) {
     checkFileSize('workbook', file.byteCount);
-    return { sheets: parseWorkbook(text.trim()), textFormat: null };
+    return { sheets: parseMarkupWorkbook(text.trim()), textFormat: null };
   }
   const separatorName = chosenFormat.separatorName ?? detectSeparator(text);
   const rows = await parseDelimitedText(text, separatorName);

@@ -12,6 +12,9 @@ const READING_LIMITS = {
   unpackedByteCount: 60 * BYTES_PER_MEGABYTE,
 } as const;
 
+/** Title and header rows do not count toward the row limit. */
+const HEADER_ROW_ALLOWANCE = 100;
+
 export function checkFileSize(fileKind: FileKind, byteCount: number) {
   const limit = READING_LIMITS[fileKind].byteCount;
   if (byteCount > limit) {
@@ -29,4 +32,9 @@ export function checkUnpackedSize(byteCount: number) {
 export function checkRowCount(fileKind: FileKind, rowCount: number) {
   const limit = READING_LIMITS[fileKind].rowCount;
   if (rowCount > limit) throw new DomainError(`spreadsheets.errors.tooManyRows.${fileKind}`, { limit });
+}
+
+/** For a count that is taken before the header is located. `checkRowCount` follows with the exact one. */
+export function checkRowCountWithHeaders(fileKind: FileKind, rowCount: number) {
+  checkRowCount(fileKind, rowCount - HEADER_ROW_ALLOWANCE);
 }

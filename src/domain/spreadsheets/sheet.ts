@@ -13,6 +13,8 @@ export interface Sheet {
   uses1904Dates: boolean;
 }
 
+export type DateSystem = Pick<Sheet, 'uses1904Dates'>;
+
 export function hasValue(cell: string): boolean {
   return cell !== '';
 }

@@ -134,6 +134,8 @@ export const importing = {
     shortened: '{{label}} is shortened to {{limit, number}} characters. The full text is in the notes.',
     dateMovedToNotes: '“{{text}}” in {{label}} is not a date, so it is in the notes.',
     placeholder: 'An empty cell becomes “{{text}}”.',
+    titleYear: '“{{text}}” has no year, so it takes {{year}} from the sheet’s title.',
+    dittoMark: '“{{mark}}” becomes “{{text}}”, as in the row above.',
     dateAbove: 'It has no date, so it takes that of row {{rowNumber}}.',
     merged: 'This is the same document as row {{rowNumber}}. One record names all its recipients.',
   },

@@ -138,6 +138,8 @@ export const importing: Catalog['importing'] = {
       '{{label}} se acorta a {{limit, number}} caracteres. El texto completo queda en las observaciones.',
     dateMovedToNotes: '«{{text}}» en {{label}} no es una fecha, así que pasa a las observaciones.',
     placeholder: 'Una celda vacía pasa a ser «{{text}}».',
+    titleYear: '«{{text}}» no tiene año, así que toma {{year}} del título de la hoja.',
+    dittoMark: '«{{mark}}» pasa a ser «{{text}}», como en la fila anterior.',
     dateAbove: 'No tiene fecha, así que toma la de la fila {{rowNumber}}.',
     merged:
       'Es el mismo documento que el de la fila {{rowNumber}}. Un solo asiento recoge todos sus destinatarios.',

@@ -125,6 +125,8 @@ export const importing: CatalogWithoutSingular['importing'] = {
     shortened: '“{{label}}”已缩短为 {{limit, number}} 个字符，全文见备注。',
     dateMovedToNotes: '“{{label}}”中的“{{text}}”不是日期，已放入备注。',
     placeholder: '空单元格已填入“{{text}}”。',
+    titleYear: '“{{text}}”缺少年份，采用工作表标题中的 {{year}} 年。',
+    dittoMark: '“{{mark}}”已按上一行填为“{{text}}”。',
     dateAbove: '缺少日期，沿用第 {{rowNumber}} 行的日期。',
     merged: '与第 {{rowNumber}} 行是同一份公文，所有主送单位合并在一条记录中。',
   },
