@@ -8,7 +8,7 @@ import { useLocalization } from '../i18n/useLocalization';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { createThemedStyles, useColors } from '../ui/theme';
-import { radius, spacing, typography } from '../ui/tokens';
+import { radius, ROW_INSET, spacing, typography } from '../ui/tokens';
 
 const DEBOUNCE_MS = 250;
 
@@ -71,7 +71,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: 14,
+    paddingLeft: ROW_INSET,
     paddingRight: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.button,

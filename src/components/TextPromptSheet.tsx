@@ -1,16 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { useLocalization } from '../i18n/useLocalization';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormTextField';
+import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
-import { spacing } from '../ui/tokens';
+import { SheetFormButtons } from '../ui/SheetFormButtons';
 import type { SheetController } from '../ui/useSheet';
 import { SaveErrorNotice } from './SaveErrorNotice';
 
@@ -43,7 +40,6 @@ export function TextPromptSheet({
   mutation,
   secondaryAction,
 }: TextPromptSheetProps) {
-  const { t } = useLocalization();
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
     values: { text: initialText },
@@ -52,44 +48,34 @@ export function TextPromptSheet({
   const submitText = handleSubmit(({ text }) => onSubmit(text));
   const setText = (text: string) => setValue('text', text, { shouldValidate: true });
 
-  // One row in the footer stays above the keyboard, also on a small phone.
   const buttons = (
-    <View style={styles.buttons}>
-      <Button
-        {...(secondaryAction ?? { label: t('common.cancel'), onPress: controller.close })}
-        variant="secondary"
-        style={styles.button}
-      />
-      <Button label={submitLabel} isBusy={mutation?.isPending} onPress={submitText} style={styles.button} />
-    </View>
+    <SheetFormButtons
+      submitLabel={submitLabel}
+      cancelLabel={secondaryAction?.label}
+      isBusy={mutation?.isPending}
+      onSubmit={submitText}
+      onCancel={secondaryAction?.onPress ?? controller.close}
+    />
   );
 
   return (
     <Sheet {...controller.sheetProps} title={title} footer={buttons}>
-      {description !== undefined && (
-        <Text variant="detail" color="textSecondary" style={styles.description}>
-          {description}
-        </Text>
-      )}
-      <Card>
-        <FormTextField
-          {...fieldProps}
-          control={control}
-          name="text"
-          autoFocus
-          returnKeyType="done"
-          onSubmitEditing={() => submitText()}
-        >
-          {renderSuggestions?.(currentText, setText)}
-        </FormTextField>
-      </Card>
       <SaveErrorNotice error={mutation?.error ?? null} />
+      {/* The description follows the field, which so stays in view when the keyboard leaves little room. */}
+      <Section footer={description}>
+        <Card>
+          <FormTextField
+            {...fieldProps}
+            control={control}
+            name="text"
+            autoFocus
+            returnKeyType="done"
+            onSubmitEditing={() => submitText()}
+          >
+            {renderSuggestions?.(currentText, setText)}
+          </FormTextField>
+        </Card>
+      </Section>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  description: { paddingHorizontal: spacing.xs },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
-});

@@ -18,7 +18,7 @@ export function Badge({ label, tone, icon }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon glyph={icon} size={13} color={foreground} />}
-      <Text variant="chip" color={foreground}>
+      <Text variant="chip" color={foreground} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -27,6 +27,7 @@ export function Badge({ label, tone, icon }: BadgeProps) {
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -34,4 +35,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radius.round,
   },
+  label: { flexShrink: 1 },
 });

@@ -1,22 +1,37 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from './theme';
 import { contentColumn, spacing } from './tokens';
 
-/** Holds a stack screen's main actions within thumb reach, above the home indicator. */
+/** With large text, a failure notice above the actions could fill the screen. The bar then scrolls. */
+const MAX_WINDOW_FRACTION = 0.45;
+
+/** Holds a stack screen's main actions within thumb reach, under the notice of their failure. */
 export function BottomBar({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View style={styles.content}>{children}</View>
+      <ScrollView
+        ref={scrollRef}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        style={[styles.scrollView, { maxHeight: windowHeight * MAX_WINDOW_FRACTION }]}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  scrollView: { flexGrow: 0 },
   content: { ...contentColumn, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

@@ -82,10 +82,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
-  regular: { minHeight: 50, paddingHorizontal: spacing.lg },
-  small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.md },
+  regular: { minHeight: 50 },
+  small: { minHeight: MIN_TOUCH_SIZE },
   label: { flexShrink: 1 },
 });

@@ -1,11 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { Text } from './Text';
-import { MIN_TOUCH_SIZE, spacing } from './tokens';
+import { BAR_MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from './tokens';
 import { Touchable } from './Touchable';
-
-/** A navigation bar keeps its height at every text size, so its labels grow less than content. */
-const MAX_FONT_SCALE = 1.3;
 
 interface HeaderButtonProps {
   label: string;
@@ -20,7 +17,7 @@ export function HeaderButton({ label, onPress, isPrimary = false, isDisabled = f
       <Text
         variant={isPrimary ? 'bodyStrong' : 'bodyMedium'}
         color={isDisabled ? 'textTertiary' : 'accent'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       >
         {label}
       </Text>

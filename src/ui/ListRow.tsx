@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorName } from './colors';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { spacing, type TextVariant } from './tokens';
+import { ROW_INSET, spacing, type TextVariant } from './tokens';
 import { Touchable } from './Touchable';
 
 export interface RowContentProps {
@@ -32,19 +32,17 @@ export function RowContent({
     <>
       {leading}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text color={titleColor} style={styles.lineText}>
-            {title}
-          </Text>
-          {value ? (
-            <Text variant={valueVariant} color="textTertiary" numberOfLines={2} style={styles.lineText}>
-              {value}
+        <View style={styles.shrinking}>
+          <Text color={titleColor}>{title}</Text>
+          {subtitle ? (
+            <Text variant="caption" color="textTertiary">
+              {subtitle}
             </Text>
           ) : null}
         </View>
-        {subtitle ? (
-          <Text variant="caption" color="textTertiary">
-            {subtitle}
+        {value ? (
+          <Text variant={valueVariant} color="textTertiary" numberOfLines={2} style={styles.shrinking}>
+            {value}
           </Text>
         ) : null}
       </View>
@@ -88,20 +86,22 @@ export const rowStyles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: ROW_INSET,
     paddingVertical: 10,
   },
+  /** A row whose content is several lines of text. */
+  lines: { gap: 2, paddingHorizontal: ROW_INSET, paddingVertical: 11 },
 });
 
 const styles = StyleSheet.create({
-  texts: { flex: 1 },
   // A value that does not fit beside the title moves under it.
-  titleLine: {
+  texts: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  lineText: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
 });

@@ -29,7 +29,7 @@ export function Message({ icon, tone, illustration, title, description, children
         {title}
       </Text>
       {description !== undefined && (
-        <Text variant="detail" color="textSecondary" align="center">
+        <Text variant="detail" color="textSecondary" align="center" style={styles.description}>
           {description}
         </Text>
       )}
@@ -41,5 +41,6 @@ export function Message({ icon, tone, illustration, title, description, children
 const styles = StyleSheet.create({
   message: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: spacing.sm },
   picture: { alignItems: 'center', paddingBottom: spacing.sm },
-  actions: { gap: spacing.sm, paddingTop: spacing.md },
+  description: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  actions: { gap: spacing.sm, paddingTop: spacing.xs },
 });

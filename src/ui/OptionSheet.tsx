@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 
-import { CardSegment } from './Card';
+import { ListSheet } from './ListSheet';
 import { OptionRow } from './OptionRow';
-import { Sheet } from './Sheet';
-import { spacing } from './tokens';
 import type { SheetController } from './useSheet';
 
 export interface SheetOption<Value> {
@@ -29,28 +26,21 @@ interface OptionSheetProps<Value> {
 /** Chooses one of any number of options. */
 export function OptionSheet<Value>({ controller, title, options, value, onSelect }: OptionSheetProps<Value>) {
   return (
-    <Sheet {...controller.sheetProps} title={title} isScrollable={false}>
-      <FlatList
-        data={options}
-        initialNumToRender={20}
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.list}
-        renderItem={({ item: option, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === options.length - 1}>
-            <OptionRow
-              title={option.label}
-              subtitle={option.description}
-              value={option.detail}
-              leading={option.leading}
-              isSelected={option.value === value}
-              isDisabled={option.isDisabled}
-              onPress={() => controller.closeThen(() => onSelect(option.value))}
-            />
-          </CardSegment>
-        )}
-      />
-    </Sheet>
+    <ListSheet
+      controller={controller}
+      title={title}
+      items={options}
+      renderItem={(option) => (
+        <OptionRow
+          title={option.label}
+          subtitle={option.description}
+          value={option.detail}
+          leading={option.leading}
+          isSelected={option.value === value}
+          isDisabled={option.isDisabled}
+          onPress={() => controller.closeThen(() => onSelect(option.value))}
+        />
+      )}
+    />
   );
 }
-
-const styles = StyleSheet.create({ list: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm } });

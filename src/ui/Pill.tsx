@@ -1,18 +1,21 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useLocalization } from '../i18n/useLocalization';
 import { TONES } from './colors';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
-import { createThemedStyles, useColors } from './theme';
+import { createThemedStyles, useColors, useIsLargeText } from './theme';
 import { MIN_TOUCH_SIZE, radius, spacing, type TextVariant } from './tokens';
 import { Touchable } from './Touchable';
 
 /** A pill looks 36 high. The rest of its touch target is transparent margin. */
 const OUTLINE_INSET = (MIN_TOUCH_SIZE - 36) / 2;
+
+const CLEAR_BUTTON_WIDTH = 36;
+const MAX_WIDTH = 260;
 
 interface PillProps {
   label: string;
@@ -43,11 +46,13 @@ export function Pill({
   const { t } = useLocalization();
   const styles = useStyles();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const { width: windowWidth } = useWindowDimensions();
   const { foreground, background } = TONES[tone];
   const color = isSelected || tone === 'danger' ? foreground : 'textSecondary';
   const isClearable = isSelected && onClear !== undefined;
   return (
-    <View style={styles.pill}>
+    <View style={[styles.pill, { maxWidth: isLargeText ? windowWidth - 4 * spacing.lg : MAX_WIDTH }]}>
       <View
         style={[
           styles.outline,
@@ -61,7 +66,7 @@ export function Pill({
         style={[styles.body, isClearable && styles.clearableBody]}
       >
         {icon && <Icon glyph={icon} size={16} color={color} />}
-        <Text variant={variant} color={color} numberOfLines={1} style={styles.label}>
+        <Text variant={variant} color={color} numberOfLines={isLargeText ? 2 : 1} style={styles.label}>
           {label}
         </Text>
         {opensSheet && !isClearable && <Icon glyph={ChevronDown} size={16} color={color} />}
@@ -70,7 +75,7 @@ export function Pill({
         <Touchable
           label={t('common.clearNamed', { name: label })}
           onPress={() => onClear()}
-          hitSlop={{ left: spacing.sm, right: spacing.xs }}
+          hitSlop={{ left: MIN_TOUCH_SIZE - CLEAR_BUTTON_WIDTH }}
           style={styles.clearButton}
         >
           <Icon glyph={X} size={16} color={color} />
@@ -102,14 +107,14 @@ export function PillGroup({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  pill: { flexDirection: 'row', maxWidth: 260 },
+  pill: { flexDirection: 'row' },
   outline: {
     position: 'absolute',
     top: OUTLINE_INSET,
     bottom: OUTLINE_INSET,
     left: 0,
     right: 0,
-    borderRadius: radius.round,
+    borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
@@ -126,7 +131,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.sm,
   },
   clearableBody: { paddingRight: 0 },
-  clearButton: { width: 36, alignItems: 'center', justifyContent: 'center' },
+  clearButton: { width: CLEAR_BUTTON_WIDTH, alignItems: 'center', justifyContent: 'center' },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },

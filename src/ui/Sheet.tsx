@@ -70,7 +70,7 @@ function SheetPanel({
         <View collapsable={false} style={styles.header}>
           <View style={styles.grabber} />
           {title !== undefined && (
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" numberOfLines={2}>
               {title}
             </Text>
           )}
@@ -95,6 +95,7 @@ function SheetPanel({
 export function Sheet({ isOpen, ...panelProps }: SheetProps) {
   const { t } = useLocalization();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       visible={isOpen}
@@ -106,7 +107,12 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps) {
       onRequestClose={panelProps.onClose}
     >
       <GestureHandlerRootView style={styles.backdrop}>
-        <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          // The keyboard covers the home indicator, which the panel clears by itself.
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.keyboardArea}
+        >
           <Pressable
             role="button"
             aria-label={t('common.closeSheet')}

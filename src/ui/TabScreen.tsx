@@ -3,13 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './Text';
-import { contentColumn, MIN_TOUCH_SIZE, spacing } from './tokens';
-
-/** The title is already large, and at twice its size it would leave no room for the list. */
-const MAX_TITLE_SCALE = 1.3;
+import { BAR_MAX_FONT_SCALE, contentColumn, MIN_TOUCH_SIZE, spacing } from './tokens';
 
 interface TabScreenProps {
   title: string;
+  isTitleHidden?: boolean;
   /** Icon buttons beside the title. */
   actions?: ReactNode;
   /** Controls that stay under the title. */
@@ -18,17 +16,24 @@ interface TabScreenProps {
   children: ReactNode;
 }
 
-export function TabScreen({ title, actions, controls, children }: TabScreenProps) {
+export function TabScreen({ title, isTitleHidden = false, actions, controls, children }: TabScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
-        <View style={styles.titleRow}>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.title}>
-            {title}
-          </Text>
-          {actions}
-        </View>
+        {!isTitleHidden && (
+          <View style={styles.titleRow}>
+            <Text
+              role="heading"
+              variant="display"
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {actions}
+          </View>
+        )}
         {controls}
       </View>
       {children}

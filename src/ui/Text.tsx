@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import type { ColorName } from './colors';
 import { useColors } from './theme';
-import { typography, type TextVariant } from './tokens';
+import { MAX_FONT_SCALES, typography, type TextVariant } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,6 +23,7 @@ export function Text({
   const textDecorationLine = isStruckThrough ? 'line-through' : 'none';
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align ?? 'left', textDecorationLine },

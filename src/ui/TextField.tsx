@@ -6,7 +6,7 @@ import { useLocalization } from '../i18n/useLocalization';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 import { useColors } from './theme';
-import { spacing, typography, type TextVariant } from './tokens';
+import { MAX_FONT_SCALES, ROW_INSET, spacing, typography, type TextVariant } from './tokens';
 
 const COUNTER_THRESHOLD = 0.8;
 
@@ -74,6 +74,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.textTertiary}
         cursorColor={colors.accent}
+        maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         // iOS misplaces the text of a single-line input that has a line height.
         style={[
@@ -99,7 +100,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: 14, paddingVertical: 10 },
+  field: { paddingHorizontal: ROW_INSET, paddingVertical: 10 },
   labelRow: { flexDirection: 'row', gap: spacing.sm },
   label: { flex: 1 },
   input: { padding: 0, outlineWidth: 0, outlineStyle: 'solid' },

@@ -2,6 +2,9 @@ import { Platform, type TextStyle, type ViewStyle } from 'react-native';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
+/** From the edge of a card to the content of its rows. */
+export const ROW_INSET = 14;
+
 export const radius = { small: 10, button: 14, card: 16, sheet: 24, round: 999 } as const;
 
 export const MIN_TOUCH_SIZE = Platform.OS === 'android' ? 48 : 44;
@@ -35,6 +38,17 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Styles that are large or wide already grow less than body text, so that words and numbers stay whole. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  heading: 1.6,
+  number: 1.6,
+  numberLarge: 1.5,
+};
+
+/** For text in a bar that never scrolls away, which would otherwise leave no room for the content. */
+export const BAR_MAX_FONT_SCALE = 1.3;
 
 /** The content container of a screen's list or scroll view. */
 export const screenContent = {

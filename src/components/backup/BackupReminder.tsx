@@ -10,7 +10,7 @@ import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import { ROW_INSET, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useErrorDialog } from '../useDialogs';
 import { describeBackupStatus } from './describeBackupStatus';
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingLeft: 14,
+    paddingLeft: ROW_INSET,
     paddingVertical: 10,
   },
   texts: { flex: 1 },

@@ -5,7 +5,7 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useIsLargeText } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
+import { ROW_INSET, spacing } from '../../ui/tokens';
 import { BackupStatusLine } from './BackupStatusLine';
 
 export function BackupStatusCard() {
@@ -28,7 +28,7 @@ export function BackupStatusCard() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, padding: 14 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, padding: ROW_INSET },
   // With less width than this beside it, the button moves to its own line.
   status: { flexBasis: 160, flexGrow: 1 },
 });

@@ -23,12 +23,16 @@ export function RestoreFlow() {
   }
 
   const footer = (
-    <Button
-      label={t(error ? 'backup.restore.chooseAnotherFile' : 'backup.restore.chooseFile')}
-      icon={FolderOpen}
-      isBusy={picker.isPending}
-      onPress={() => picker.mutate(undefined, { onSuccess: stagePickedFile })}
-    />
+    <>
+      {' '}
+      <RestoreFailureNotice error={error} />
+      <Button
+        label={t(error ? 'backup.restore.chooseAnotherFile' : 'backup.restore.chooseFile')}
+        icon={FolderOpen}
+        isBusy={picker.isPending}
+        onPress={() => picker.mutate(undefined, { onSuccess: stagePickedFile })}
+      />
+    </>
   );
   return (
     <RestoreSteps restore={restore} source="backup">
@@ -38,7 +42,6 @@ export function RestoreFlow() {
           title={t('backup.restore.action')}
           description={t('backup.restore.introDescription')}
         />
-        <RestoreFailureNotice error={error} />
         <RestoreAssurances />
       </ScrollScreen>
     </RestoreSteps>

@@ -6,6 +6,7 @@ import { countAllRecords } from '../../domain/backup/registerSummary';
 import { useLocalization } from '../../i18n/useLocalization';
 import type { RestoreController, RestorePreview } from '../../queries/restore';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Message } from '../../ui/Message';
 import { Notice } from '../../ui/Notice';
 import { ScrollScreen } from '../../ui/ScrollScreen';
@@ -44,13 +45,16 @@ function RestoreConfirmation({ restore, source, preview }: RestoreProps & { prev
   useAnnouncement(title);
   const footer = (
     <>
-      <Button label={t('backup.restore.confirm')} onPress={restore.commit.mutate} />
-      <Button label={t('common.cancel')} variant="plain" size="small" onPress={restore.cancelRestore} />
+      {' '}
+      <RestoreFailureNotice error={restore.commit.error} />
+      <ButtonRow>
+        <Button label={t('common.cancel')} variant="secondary" onPress={restore.cancelRestore} />
+        <Button label={t('backup.restore.confirm')} onPress={restore.commit.mutate} />
+      </ButtonRow>
     </>
   );
   return (
     <ScrollScreen footer={footer}>
-      <RestoreFailureNotice error={restore.commit.error} />
       <Message icon={ShieldCheck} tone="success" title={title} description={t('backup.restore.verified')} />
       <LossWarning preview={preview} />
       <RestoreComparison preview={preview} sourceName={t(`backup.restore.sources.${source}.name`)} />

@@ -7,11 +7,11 @@ import type { NextNumber } from '../../domain/numbering/nextNumbers';
 import { createNextSerialSchema } from '../../domain/numbering/numberingSchemas';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useSetNextSerial } from '../../queries/numbering';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FormTextField } from '../../ui/FormTextField';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
+import { SheetFormButtons } from '../../ui/SheetFormButtons';
 import { useToast } from '../../ui/Toast';
 import { NumberStamp } from '../NumberStamp';
 import { SaveErrorNotice } from '../SaveErrorNotice';
@@ -64,7 +64,13 @@ export function NextNumberSheet({ nextNumber, onClosed }: NextNumberSheetProps) 
       onClose={() => setIsOpen(false)}
       onClosed={onClosed}
       title={t('numbering.nextNumbers.sheetTitle')}
-      footer={<Button label={t('common.save')} isBusy={setNextSerial.isPending} onPress={submitForm} />}
+      footer={
+        <SheetFormButtons
+          isBusy={setNextSerial.isPending}
+          onSubmit={submitForm}
+          onCancel={() => setIsOpen(false)}
+        />
+      }
     >
       <SaveErrorNotice error={setNextSerial.error} />
       <NumberStamp registerNo={previewNo} appearance="preview" />

@@ -7,8 +7,6 @@ import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
-const HEADER_HEIGHT = 36;
-
 interface MonthHeaderProps {
   date: CalendarDate;
   /** Defined while the list is selecting. */
@@ -26,7 +24,7 @@ export function MonthHeader({ date, onSelect }: MonthHeaderProps) {
       {onSelect && (
         <Touchable
           label={t('ledger.selection.selectNamedMonth', { month })}
-          hitSlop={{ top: MIN_TOUCH_SIZE - HEADER_HEIGHT }}
+
           onPress={() => onSelect()}
           style={styles.button}
         >
@@ -40,14 +38,19 @@ export function MonthHeader({ date, onSelect }: MonthHeaderProps) {
 }
 
 const styles = StyleSheet.create({
+  // As high as its button, so that the rows stay where they are when a selection starts.
   header: {
-    minHeight: HEADER_HEIGHT,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    marginTop: spacing.sm,
+    alignContent: 'flex-end',
+    alignItems: 'flex-end',
   },
-  title: { flexGrow: 1, paddingVertical: spacing.sm },
-  button: { minHeight: HEADER_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -10,7 +10,7 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { CardSegment } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { createThemedStyles } from '../../ui/theme';
-import { radius, spacing } from '../../ui/tokens';
+import { radius, ROW_INSET, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { describeRecord, describeRowDate, type RowDateStyle } from './describeRecord';
 import { RecordSummary } from './RecordSummary';
@@ -84,7 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: ROW_INSET,
     paddingVertical: 11,
   },
   selectedRow: { backgroundColor: colors.accentMuted },

@@ -28,7 +28,9 @@ interface RecordSummaryProps {
 export function RecordSummary({ record, today, dateText, words, matchedLines }: RecordSummaryProps) {
   const { t, formatNumber } = useLocalization();
   const isRecordVoided = isVoided(record);
-  const isOrganizationShortened = !useIsLargeText() && !words;
+  const isLargeText = useIsLargeText();
+  const isOrganizationShortened = !isLargeText && !words;
+  const maxTitleLineCount = isLargeText ? 4 : 2;
   const hasPhotos = record.photoCount > 0;
   return (
     <View style={styles.summary}>
@@ -54,7 +56,7 @@ export function RecordSummary({ record, today, dateText, words, matchedLines }: 
         variant="bodyStrong"
         color={isRecordVoided ? 'textTertiary' : 'textPrimary'}
         isStruckThrough={isRecordVoided}
-        numberOfLines={words ? undefined : 2}
+        numberOfLines={words ? undefined : maxTitleLineCount}
       />
       <View style={styles.line}>
         <HighlightedText

@@ -7,13 +7,10 @@ import { Icon, type IconGlyph } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, useColors } from '../../ui/theme';
-import { contentColumn, radius, spacing } from '../../ui/tokens';
+import { BAR_MAX_FONT_SCALE, contentColumn, radius, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useBottomInset } from './useBottomInset';
-
-/** The bar stays on screen, so at twice its size it would leave no room for the list. */
-const MAX_FONT_SCALE = 1.3;
 
 interface SelectionBarProps {
   selectedCount: number;
@@ -34,7 +31,7 @@ export function SelectionBar({ selectedCount, isSaving, actions, onSelectAll, on
     <View style={[styles.bar, { paddingBottom: bottomInset + spacing.md }]}>
       <View style={styles.summary}>
         <IconButton label={t('ledger.selection.cancel')} icon={X} color="textSecondary" onPress={onCancel} />
-        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.count}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.count}>
           {countText}
         </Text>
         {isSaving && <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />}
@@ -56,7 +53,7 @@ export function SelectionBar({ selectedCount, isSaving, actions, onSelectAll, on
             style={styles.action}
           >
             <Icon glyph={icon} color="accent" />
-            <Text variant="chip" color="accent" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text variant="chip" color="accent" align="center" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
               {label}
             </Text>
           </Touchable>

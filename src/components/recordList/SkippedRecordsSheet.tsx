@@ -1,13 +1,12 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { BulkChangeResult } from '../../domain/records/bulkChanges';
 import type { Translate } from '../../i18n/localization';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Button } from '../../ui/Button';
-import { CardSegment } from '../../ui/Card';
-import { Sheet } from '../../ui/Sheet';
+import { rowStyles } from '../../ui/ListRow';
+import { ListSheet } from '../../ui/ListSheet';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
 import type { SheetController } from '../../ui/useSheet';
 
 export function describeChangedCount(t: Translate, { changedIds }: BulkChangeResult): string {
@@ -24,43 +23,25 @@ export function SkippedRecordsSheet({ controller, result }: SkippedRecordsSheetP
   const { t } = useLocalization();
   const { skipped } = result;
   return (
-    <Sheet
-      {...controller.sheetProps}
+    <ListSheet
+      controller={controller}
       title={t('ledger.selection.skippedTitle', { count: skipped.length })}
-      isScrollable={false}
-      footer={<Button label={t('common.done')} onPress={controller.close} />}
-    >
-      <FlatList
-        data={skipped}
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <Text variant="detail" color="textSecondary" style={styles.summary}>
-            {describeChangedCount(t, result)}
+      description={describeChangedCount(t, result)}
+      items={skipped}
+      renderItem={(record) => (
+        <View accessible style={rowStyles.lines}>
+          <Text variant="numberSmall" color="accent">
+            {record.registerNo}
           </Text>
-        }
-        renderItem={({ item: record, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === skipped.length - 1}>
-            <View accessible style={styles.row}>
-              <Text variant="numberSmall" color="accent">
-                {record.registerNo}
-              </Text>
-              <Text variant="bodyStrong" numberOfLines={2}>
-                {record.title}
-              </Text>
-              <Text variant="detail" color="textSecondary">
-                {t(`records.skipCauses.${record.cause}`)}
-              </Text>
-            </View>
-          </CardSegment>
-        )}
-      />
-    </Sheet>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {record.title}
+          </Text>
+          <Text variant="detail" color="textSecondary">
+            {t(`records.skipCauses.${record.cause}`)}
+          </Text>
+        </View>
+      )}
+      footer={<Button label={t('common.done')} onPress={controller.close} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  summary: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
-  row: { gap: 2, paddingHorizontal: 14, paddingVertical: 11 },
-});

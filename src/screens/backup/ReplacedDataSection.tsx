@@ -7,6 +7,7 @@ import type { ReplacedData } from '../../domain/restore/replacedData';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useDiscardReplacedData, useReplacedData } from '../../queries/restore';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { RowContent } from '../../ui/ListRow';
@@ -52,7 +53,7 @@ function ReplacedDataCard({ replacedData, onUndo }: UndoProps & { replacedData: 
           subtitle={contents}
         />
       </View>
-      <View style={styles.actions}>
+      <ButtonRow>
         {summary && (
           <Button
             label={t('backup.replaced.undo')}
@@ -60,7 +61,6 @@ function ReplacedDataCard({ replacedData, onUndo }: UndoProps & { replacedData: 
             size="small"
             isDisabled={discarding.isPending}
             onPress={() => onUndo(replacedData)}
-            style={styles.action}
           />
         )}
         <Button
@@ -69,9 +69,8 @@ function ReplacedDataCard({ replacedData, onUndo }: UndoProps & { replacedData: 
           size="small"
           isBusy={discarding.isPending}
           onPress={confirmDiscard}
-          style={styles.action}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
@@ -95,6 +94,4 @@ export function ReplacedDataSection({ onUndo }: UndoProps) {
 
 const styles = StyleSheet.create({
   description: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
 });

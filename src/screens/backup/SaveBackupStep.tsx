@@ -14,6 +14,7 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { useSaveBackup, useShareBackup } from '../../queries/backup';
 import { useAppServices } from '../../queries/useServices';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
@@ -77,30 +78,33 @@ export function SaveBackupStep({ backupFile, onSaved }: { backupFile: BackupFile
   }
   const footer = (
     <>
-      <Button
-        label={t('backup.save.toLocation')}
-        icon={FolderDown}
-        isBusy={saving.isPending}
-        isDisabled={sharing.isPending}
-        onPress={saveToLocation}
-      />
-      <Button
-        label={t('common.share')}
-        icon={Share}
-        variant="secondary"
-        isBusy={sharing.isPending}
-        isDisabled={saving.isPending}
-        onPress={shareFile}
-      />
-    </>
-  );
-  return (
-    <ScrollScreen footer={footer}>
+      {' '}
       <FailureNotice
         error={saving.error ?? sharing.error}
         title={t('backup.save.failedTitle')}
         fallbackKey="backup.save.failed"
       />
+      <ButtonRow>
+        <Button
+          label={t('common.share')}
+          icon={Share}
+          variant="secondary"
+          isBusy={sharing.isPending}
+          isDisabled={saving.isPending}
+          onPress={shareFile}
+        />
+        <Button
+          label={t('backup.save.toLocation')}
+          icon={FolderDown}
+          isBusy={saving.isPending}
+          isDisabled={sharing.isPending}
+          onPress={saveToLocation}
+        />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <ScrollScreen footer={footer}>
       <Message
         icon={HardDriveDownload}
         title={t('backup.save.title')}

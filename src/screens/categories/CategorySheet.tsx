@@ -14,10 +14,10 @@ import { describeError } from '../../domain/errors/domainError';
 import type { MessageKey } from '../../i18n/localization';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useCreateCategory, useUpdateCategory } from '../../queries/categories';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FormTextField } from '../../ui/FormTextField';
 import { Sheet } from '../../ui/Sheet';
+import { SheetFormButtons } from '../../ui/SheetFormButtons';
 import { useToast } from '../../ui/Toast';
 import { ActiveSwitch } from './ActiveSwitch';
 
@@ -75,7 +75,9 @@ export function CategorySheet({ category, canDeactivate, onClosed }: CategoryShe
       onClose={requestClose}
       onClosed={onClosed}
       title={category ? t('categories.editTitle', { code: category.code }) : t('categories.newTitle')}
-      footer={<Button label={t('common.save')} isBusy={isPending || isSuccess} onPress={submitForm} />}
+      footer={
+        <SheetFormButtons isBusy={isPending || isSuccess} onSubmit={submitForm} onCancel={requestClose} />
+      }
     >
       <SaveErrorNotice error={isCodeTakenError(error) ? null : error} />
       <Card>

@@ -69,13 +69,20 @@ export function CheckDataScreen() {
     );
   }
   return (
-    <ScrollScreen footer={<Button label={t('integrity.start')} onPress={mutate} />}>
+    <ScrollScreen
+      footer={
+        <>
+          {' '}
+          <FailureNotice error={error} fallbackKey="integrity.failed" />
+          <Button label={t('integrity.start')} onPress={mutate} />
+        </>
+      }
+    >
       <Message
         icon={Stethoscope}
         title={t('integrity.intro.title')}
         description={t('integrity.intro.description')}
       />
-      <FailureNotice error={error} fallbackKey="integrity.failed" />
       <CheckList tone="accent" />
     </ScrollScreen>
   );

@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import { ROW_INSET, spacing } from '../../ui/tokens';
 import { RatingStars } from './RatingStars';
 
 interface FeedbackHistoryProps {
@@ -59,7 +59,7 @@ export function FeedbackHistory({ onShare }: FeedbackHistoryProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingLeft: 14, paddingRight: spacing.xs, paddingVertical: 10 },
+  row: { flexDirection: 'row', paddingLeft: ROW_INSET, paddingRight: spacing.xs, paddingVertical: 10 },
   texts: { flex: 1, gap: spacing.xs },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

@@ -57,15 +57,18 @@ export function FeedbackScreen() {
   return (
     <ScrollScreen
       footer={
-        <Button
-          label={t('settings.feedback.send')}
-          icon={Send}
-          isBusy={saveFeedback.isPending}
-          onPress={submitForm}
-        />
+        <>
+          {' '}
+          <SaveErrorNotice error={saveFeedback.error} />
+          <Button
+            label={t('settings.feedback.send')}
+            icon={Send}
+            isBusy={saveFeedback.isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
-      <SaveErrorNotice error={saveFeedback.error} />
       <Section footer={t('settings.feedback.explanation')}>
         <Card>
           <FormTextField

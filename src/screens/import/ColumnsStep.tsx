@@ -56,13 +56,14 @@ export function ColumnsStep({ flow, session }: StepProps) {
 
   return (
     <ScrollScreen
-      footer={<ContinueFooter obstacle={obstacle} onContinue={() => flow.startReview(session)} />}
+      footer={
+        <ContinueFooter error={flow.error} obstacle={obstacle} onContinue={() => flow.startReview(session)} />
+      }
     >
       <StepHeading
         stepName="columns"
         title={t('importing.columns.title')}
         description={t('importing.columns.description')}
-        error={flow.error}
       />
       {table.directionColumn && <DirectionSwitch value={direction} onChange={setDirection} />}
       <Card>

@@ -17,11 +17,11 @@ import { useSaveRejectedRows } from '../../queries/importing';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow, rowStyles } from '../../ui/ListRow';
+import { ListSheet } from '../../ui/ListSheet';
 import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
 import { useSheet } from '../../ui/useSheet';
-import { listItemStyles, ListSheet } from './ListSheet';
 import { PlannedRecordRow } from './PlannedRecordRow';
 
 const APPEARANCES = {
@@ -35,7 +35,7 @@ const APPEARANCES = {
 function ReportRow({ report }: { report: RowReport }) {
   const { t } = useLocalization();
   return (
-    <View accessible style={listItemStyles.item}>
+    <View accessible style={rowStyles.lines}>
       <Text variant="captionStrong" color="accent">
         {t('importing.reports.row', { rowNumber: report.row.rowNumber })}
       </Text>

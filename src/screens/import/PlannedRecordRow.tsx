@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { StatusChip, VoidedChip } from '../../components/StatusChip';
 import type { PlannedRecord } from '../../domain/importing/planRecords';
 import { useLocalization } from '../../i18n/useLocalization';
+import { rowStyles } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { listItemStyles } from './ListSheet';
 
 export function PlannedRecordRow({ record: { rowNumber, values } }: { record: PlannedRecord }) {
   const { t, formatDate } = useLocalization();
   return (
-    <View accessible style={listItemStyles.item}>
+    <View accessible style={rowStyles.lines}>
       <View style={styles.line}>
         <Text
           variant="numberSmall"
@@ -39,5 +39,5 @@ export function PlannedRecordRow({ record: { rowNumber, values } }: { record: Pl
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   leading: { flexGrow: 1, flexShrink: 1 },
-  organization: { flex: 1 },
+  organization: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

@@ -1,3 +1,4 @@
+import { FailureNotice } from '../../components/FailureNotice';
 import { selectNextTable } from '../../domain/importing/importSession';
 import type { ImportPlan } from '../../domain/importing/planImport';
 import type { Translate } from '../../i18n/localization';
@@ -78,8 +79,15 @@ export function PreviewStep(props: StepProps & { plan: ImportPlan }) {
   const { t } = useLocalization();
   const effects = listEffects(t, plan);
   return (
-    <ScrollScreen footer={<PreviewFooter {...props} />}>
-      <StepHeading stepName="preview" {...describePlan(t, plan)} error={flow.error} />
+    <ScrollScreen
+      footer={
+        <>
+          <FailureNotice error={flow.error} fallbackKey="common.errors.unexpected" />
+          <PreviewFooter {...props} />
+        </>
+      }
+    >
+      <StepHeading stepName="preview" {...describePlan(t, plan)} />
       <OutcomeCard session={session} plan={plan} />
       <PreviewOptions {...props} />
       {effects.length > 0 && <Notice message={effects.join('\n\n')} />}

@@ -81,7 +81,6 @@ export function QuestionsStep({ flow, session, survey }: StepProps & { survey: V
         stepName="columns"
         title={t('importing.questions.title')}
         description={t('importing.questions.description')}
-        error={flow.error}
       />
       {dateQuestions.map((question) => (
         <DateQuestionSection
@@ -116,6 +115,7 @@ export function QuestionsStep({ flow, session, survey }: StepProps & { survey: V
       />
       <BottomBar>
         <ContinueFooter
+          error={flow.error}
           obstacle={openCount > 0 ? t('importing.questions.remaining', { count: openCount }) : undefined}
           onContinue={() => flow.startReview(session)}
         />

@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { StyleSheet, View } from 'react-native';
 
 import { FailureNotice } from '../../components/FailureNotice';
 import { useConfirmation } from '../../components/useDialogs';
@@ -9,10 +8,10 @@ import { selectNextTable } from '../../domain/importing/importSession';
 import type { ImportPlan } from '../../domain/importing/planImport';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Message } from '../../ui/Message';
 import { ScrollScreen } from '../../ui/ScrollScreen';
 import { useToast } from '../../ui/Toast';
-import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { OutcomeCard } from './OutcomeCard';
 import type { StepProps } from './stepProps';
@@ -45,31 +44,30 @@ export function ResultStep({ flow, session, plan, result, onOpenLedger }: Result
 
   const footer = (
     <>
-      {nextSession && (
-        <Button
-          label={t('importing.result.anotherSheet')}
-          variant="secondary"
-          onPress={() => flow.updateSession(nextSession)}
-        />
-      )}
-      <Button label={t('importing.result.openLedger')} onPress={onOpenLedger} />
+      {' '}
+      <FailureNotice error={flow.error} fallbackKey="common.errors.unexpected" />
+      <ButtonRow>
+        {nextSession && (
+          <Button
+            label={t('importing.result.anotherSheet')}
+            variant="secondary"
+            onPress={() => flow.updateSession(nextSession)}
+          />
+        )}
+        <Button label={t('importing.result.openLedger')} onPress={onOpenLedger} />
+      </ButtonRow>
     </>
   );
   return (
     <ScrollScreen footer={footer}>
-      <FailureNotice error={flow.error} fallbackKey="common.errors.unexpected" />
-      <View style={styles.message}>
-        <Message
-          icon={CircleCheck}
-          tone="success"
-          title={title}
-          description={t('importing.result.description')}
-        />
-      </View>
+      <Message
+        icon={CircleCheck}
+        tone="success"
+        title={title}
+        description={t('importing.result.description')}
+      />
       <OutcomeCard session={session} plan={plan} />
       <Button label={t('importing.result.undo')} variant="plain" icon={Undo2} onPress={confirmUndo} />
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ message: { paddingTop: spacing.xl, paddingBottom: spacing.sm } });

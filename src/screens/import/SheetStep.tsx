@@ -4,7 +4,6 @@ import { DirectionSwitch } from '../../components/DirectionSwitch';
 import { selectTable } from '../../domain/importing/importSession';
 import type { ImportTable } from '../../domain/importing/importTable';
 import { useLocalization } from '../../i18n/useLocalization';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { OptionRow } from '../../ui/OptionRow';
@@ -12,6 +11,7 @@ import { ScrollScreen } from '../../ui/ScrollScreen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { ContinueFooter } from './ContinueFooter';
 import { StepHeading } from './StepHeading';
 import type { StepProps } from './stepProps';
 import { TextFormatSection } from './TextFormatSection';
@@ -66,12 +66,11 @@ export function SheetStep({ flow, session }: StepProps) {
   const rowCount = t('importing.rowCount', { count: table.rows.length });
   const showColumns = () => flow.updateSession({ ...session, step: { name: 'columns' } });
   return (
-    <ScrollScreen footer={<Button label={t('common.continue')} onPress={showColumns} />}>
+    <ScrollScreen footer={<ContinueFooter error={flow.error} onContinue={showColumns} />}>
       <StepHeading
         stepName="sheet"
         title={source.file.name}
         description={[table.name, rowCount].filter(Boolean).join(' · ')}
-        error={flow.error}
       />
       {source.tables.length > 1 && <SheetChoice flow={flow} session={session} />}
       {table.directionColumn ? (

@@ -19,20 +19,23 @@ export function StartStep({ flow }: { flow: ImportFlow }) {
   const { t } = useLocalization();
   const limits = { workbookLimit: SPREADSHEET_ROW_LIMITS.xlsx, textLimit: SPREADSHEET_ROW_LIMITS.csv };
   const footer = (
-    <Button
-      label={t('importing.start.chooseFile')}
-      icon={FolderOpen}
-      isBusy={flow.isPicking}
-      onPress={flow.pickFile}
-    />
-  );
-  return (
-    <ScrollScreen footer={footer}>
+    <>
+      {' '}
       <FailureNotice
         error={flow.error}
         title={t('importing.start.failedTitle')}
         fallbackKey="importing.errors.readFailed"
       />
+      <Button
+        label={t('importing.start.chooseFile')}
+        icon={FolderOpen}
+        isBusy={flow.isPicking}
+        onPress={flow.pickFile}
+      />
+    </>
+  );
+  return (
+    <ScrollScreen footer={footer}>
       <Message
         illustration={<TrayIllustration />}
         title={t('importing.start.title')}

@@ -1,10 +1,9 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FailureNotice } from '../../components/FailureNotice';
 import { useLocalization } from '../../i18n/useLocalization';
+import { StepMarker } from '../../ui/StepMarker';
 import { Text } from '../../ui/Text';
-import { createThemedStyles } from '../../ui/theme';
-import { radius, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const STEP_NAMES = ['sheet', 'columns', 'preview'] as const;
@@ -13,12 +12,10 @@ interface StepHeadingProps {
   stepName: (typeof STEP_NAMES)[number];
   title: string;
   description: string;
-  error: Error | null;
 }
 
-export function StepHeading({ stepName, title, description, error }: StepHeadingProps) {
+export function StepHeading({ stepName, title, description }: StepHeadingProps) {
   const { t } = useLocalization();
-  const styles = useStyles();
   const stepIndex = STEP_NAMES.indexOf(stepName);
   const position = t('importing.steps.position', {
     stepNumber: stepIndex + 1,
@@ -31,17 +28,10 @@ export function StepHeading({ stepName, title, description, error }: StepHeading
       <View accessible aria-label={position} style={styles.steps}>
         {STEP_NAMES.map((name, index) => (
           <View key={name} style={styles.step}>
-            <View style={[styles.bar, index <= stepIndex && styles.reachedBar]} />
-            <Text
-              variant={index === stepIndex ? 'captionStrong' : 'caption'}
-              color={index === stepIndex ? 'accent' : 'textTertiary'}
-            >
-              {t(`importing.steps.${name}`)}
-            </Text>
+            <StepMarker label={t(`importing.steps.${name}`)} index={index} currentIndex={stepIndex} />
           </View>
         ))}
       </View>
-      <FailureNotice error={error} fallbackKey="common.errors.unexpected" />
       <View style={styles.texts}>
         <Text role="heading" variant="heading">
           {title}
@@ -54,11 +44,9 @@ export function StepHeading({ stepName, title, description, error }: StepHeading
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   heading: { gap: spacing.lg },
   steps: { flexDirection: 'row', gap: spacing.xs },
-  step: { flex: 1, gap: 6 },
-  bar: { height: 4, borderRadius: radius.round, backgroundColor: colors.border },
-  reachedBar: { backgroundColor: colors.accent },
+  step: { flex: 1 },
   texts: { gap: spacing.xs },
-}));
+});

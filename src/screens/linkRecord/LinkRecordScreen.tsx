@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { QueryContent } from '../../components/QueryContent';
 import { RecordContent } from '../../components/RecordContent';
@@ -42,7 +43,7 @@ function LinkPicker({ record }: { record: RegisterRecord }) {
   }
 
   return (
-    <View style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.screen}>
       <View style={styles.controls}>
         <Text variant="detail" color="textSecondary" numberOfLines={3}>
           {t(`detail.links.instruction.${record.direction}`, { title: record.title })}
@@ -59,7 +60,7 @@ function LinkPicker({ record }: { record: RegisterRecord }) {
           />
         )}
       </QueryContent>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -16,6 +16,7 @@ import { Badge } from '../../ui/Badge';
 import { CardSegment } from '../../ui/Card';
 import type { Tone } from '../../ui/colors';
 import type { IconGlyph } from '../../ui/Icon';
+import { rowStyles } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -76,12 +77,12 @@ export const LogRow = memo(function LogRow({ line, isFirst, isLast }: LogRowProp
         <Touchable
           label={label}
           onPress={() => navigation.navigate('RecordDetail', { recordId: record.id })}
-          style={styles.row}
+          style={rowStyles.lines}
         >
           {content}
         </Touchable>
       ) : (
-        <View accessible aria-label={label} style={styles.row}>
+        <View accessible aria-label={label} style={rowStyles.lines}>
           {content}
         </View>
       )}
@@ -90,7 +91,6 @@ export const LogRow = memo(function LogRow({ line, isFirst, isLast }: LogRowProp
 });
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
   numberLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

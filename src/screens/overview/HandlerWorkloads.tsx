@@ -8,7 +8,7 @@ import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
-import { radius, spacing } from '../../ui/tokens';
+import { radius, ROW_INSET, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useOpenList } from './useOpenList';
 
@@ -82,7 +82,7 @@ export function HandlerWorkloads({ workloads }: { workloads: HandlerWorkload[] }
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { gap: 6, paddingHorizontal: 14, paddingVertical: 11 },
+  row: { gap: 6, paddingHorizontal: ROW_INSET, paddingVertical: 11 },
   texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexGrow: 1, flexShrink: 1 },
   track: { flexDirection: 'row', gap: 2 },

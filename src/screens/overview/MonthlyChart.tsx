@@ -6,8 +6,8 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { createThemedStyles } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
+import { createThemedStyles, useIsLargeText } from '../../ui/theme';
+import { ROW_INSET, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useOpenList } from './useOpenList';
 
@@ -18,6 +18,7 @@ function MonthColumn({ month, maxCount }: { month: MonthVolume; maxCount: number
   const { t, formatMonthAndYear, formatShortMonth, formatNumber } = useLocalization();
   const styles = useStyles();
   const openList = useOpenList();
+  const isLargeText = useIsLargeText();
   const { dateRange } = month;
   const monthName = formatMonthAndYear(dateRange.from);
   return (
@@ -30,7 +31,7 @@ function MonthColumn({ month, maxCount }: { month: MonthVolume; maxCount: number
       onPress={() => openList(monthName, { dateRange })}
       style={styles.column}
     >
-      <View style={styles.bars}>
+      <View style={[styles.bars, isLargeText && styles.spacedBars]}>
         {DIRECTIONS.map((direction) => (
           <View key={direction} style={styles.barColumn}>
             <Text variant="caption" color="textTertiary">
@@ -85,12 +86,14 @@ export function MonthlyChart({ months }: { months: MonthVolume[] }) {
 
 const useStyles = createThemedStyles((colors) => ({
   chart: { gap: spacing.sm, paddingVertical: 14 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, paddingHorizontal: 14 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, paddingHorizontal: ROW_INSET },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 8, height: 8, borderRadius: 2 },
   columns: { flexGrow: 1, paddingHorizontal: spacing.sm },
   column: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xs, paddingHorizontal: 2 },
   bars: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 3 },
+  // Large counts are wider than their bars, and would read as one number.
+  spacedBars: { gap: spacing.md, paddingHorizontal: spacing.md },
   barColumn: { alignItems: 'center' },
   bar: { width: 18, minHeight: 2, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
   in: { backgroundColor: colors.accent },

@@ -13,7 +13,7 @@ import { useArePhotosEditable } from '../../queries/attachments';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
-import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
+import { BAR_MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 import { DeletePhotoButton } from './DeletePhotoButton';
 import { PhotoDetails } from './PhotoDetails';
 import { PhotoGallery } from './PhotoGallery';
@@ -48,7 +48,12 @@ export function PhotoBrowser({ recordId, attachments, initialAttachmentId }: Pho
   }
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       <View style={styles.toolbar}>
         <IconButton label={t('common.close')} icon={X} color="onPhoto" onPress={navigation.goBack} />
         <View style={styles.pager}>
@@ -59,7 +64,12 @@ export function PhotoBrowser({ recordId, attachments, initialAttachmentId }: Pho
             isDisabled={index === 0}
             onPress={() => showPhoto(index - 1)}
           />
-          <Text role="heading" variant="bodyStrong" color="onPhoto" maxFontSizeMultiplier={1.3}>
+          <Text
+            role="heading"
+            variant="bodyStrong"
+            color="onPhoto"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          >
             {t('photos.viewer.position', { position: index + 1, total: photoCount })}
           </Text>
           <IconButton

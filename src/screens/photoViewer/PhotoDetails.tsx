@@ -13,7 +13,7 @@ import { Icon } from '../../ui/Icon';
 import { Pill, PillRow } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
-import { contentColumn, MIN_TOUCH_SIZE, radius, spacing } from '../../ui/tokens';
+import { contentColumn, MIN_TOUCH_SIZE, radius, ROW_INSET, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useSheet } from '../../ui/useSheet';
 
@@ -107,7 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: ROW_INSET,
     paddingVertical: spacing.md,
     borderWidth: 1,
     borderColor: colors.border,

@@ -12,7 +12,7 @@ import { useLinkedRecords, useUnlinkRecords } from '../../queries/records';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow, rowStyles } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
@@ -117,5 +117,5 @@ export function LinkedRecords({ record }: { record: RegisterRecord }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
-  summary: { flex: 1, gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
+  summary: { ...rowStyles.lines, flex: 1 },
 });

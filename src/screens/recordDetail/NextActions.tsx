@@ -3,12 +3,11 @@ import Archive from 'lucide-react-native/icons/archive';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import Reply from 'lucide-react-native/icons/reply';
-import { StyleSheet, View } from 'react-native';
 
 import type { RecordStatus, RegisterRecord } from '../../domain/records/record';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Button } from '../../ui/Button';
-import { spacing } from '../../ui/tokens';
+import { ButtonRow } from '../../ui/ButtonRow';
 
 const NEXT_STEPS = {
   pending: { status: 'in_progress', icon: Play },
@@ -31,14 +30,13 @@ export function NextActions({ record, onSelectStatus }: NextActionsProps) {
   const navigation = useNavigation();
   const nextStep = NEXT_STEPS[record.status];
   return (
-    <View style={styles.actions}>
+    <ButtonRow>
       {record.direction === 'in' && (
         <Button
           label={t('detail.reply')}
           icon={Reply}
           variant="secondary"
           onPress={() => navigation.navigate('RecordForm', { mode: 'reply', incomingRecordId: record.id })}
-          style={styles.reply}
         />
       )}
       {nextStep && (
@@ -46,15 +44,8 @@ export function NextActions({ record, onSelectStatus }: NextActionsProps) {
           label={t(`detail.status.next.${nextStep.status}`)}
           icon={nextStep.icon}
           onPress={() => onSelectStatus(nextStep.status)}
-          style={styles.nextStep}
         />
       )}
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  reply: { flexGrow: 1, paddingHorizontal: spacing.md },
-  nextStep: { flexGrow: 5, flexShrink: 1, paddingHorizontal: spacing.md },
-});

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { RECORD_STATUSES, type RecordStatus } from '../../domain/records/record';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
-import { useColors, useIsLargeText } from '../../ui/theme';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../../ui/tokens';
+import { StepMarker } from '../../ui/StepMarker';
+import { useIsLargeText } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
 interface StatusStepsProps {
@@ -16,7 +16,6 @@ interface StatusStepsProps {
 
 export function StatusSteps({ status, isReadOnly, onSelect }: StatusStepsProps) {
   const { t } = useLocalization();
-  const colors = useColors();
   const isLargeText = useIsLargeText();
   const currentIndex = RECORD_STATUSES.indexOf(status);
   const activeColor = isReadOnly ? 'textSecondary' : 'accent';
@@ -29,27 +28,17 @@ export function StatusSteps({ status, isReadOnly, onSelect }: StatusStepsProps) 
       >
         {RECORD_STATUSES.map((step, index) => {
           const label = t(`common.statuses.${step}`);
-          const isCurrent = index === currentIndex;
-          const barColor = index <= currentIndex ? colors[activeColor] : colors.surfaceMuted;
           return (
             <Touchable
               key={step}
               role="radio"
               label={label}
-              aria-checked={isCurrent}
+              aria-checked={index === currentIndex}
               disabled={isReadOnly}
               onPress={() => onSelect(step)}
               style={[styles.step, isLargeText && styles.largeStep]}
             >
-              <View style={[styles.bar, { backgroundColor: barColor }]} />
-              <Text
-                variant="chip"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                color={isCurrent ? activeColor : 'textTertiary'}
-              >
-                {label}
-              </Text>
+              <StepMarker label={label} index={index} currentIndex={currentIndex} activeColor={activeColor} />
             </Touchable>
           );
         })}
@@ -65,11 +54,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
-    gap: 6,
     paddingTop: spacing.md,
     paddingBottom: 10,
   },
   largeSteps: { flexWrap: 'wrap' },
   largeStep: { minWidth: '45%' },
-  bar: { height: 5, borderRadius: radius.round },
 });

@@ -10,11 +10,10 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { Card } from '../../ui/Card';
 import { FieldError } from '../../ui/FieldError';
 import { IconButton } from '../../ui/IconButton';
-import { rowStyles } from '../../ui/ListRow';
 import { Pill, PillGroup } from '../../ui/Pill';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import { ROW_INSET, spacing } from '../../ui/tokens';
 import type { RecordFormControl } from './recordFormControl';
 
 /** Counted from the received date. */
@@ -120,7 +119,7 @@ export function DateFields({ form, direction }: { form: RecordFormControl; direc
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: rowStyles.row.paddingHorizontal, paddingVertical: spacing.xs },
+  field: { paddingHorizontal: ROW_INSET, paddingVertical: spacing.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   label: { flexGrow: 1, paddingRight: spacing.md },
   shortcuts: { paddingVertical: spacing.xs },

@@ -67,5 +67,5 @@ export function ManualNumberField({ form, label }: { form: RecordFormControl; la
 
 const styles = StyleSheet.create({
   row: { minHeight: 36, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  labels: { flexGrow: 1, flexBasis: 96 },
+  labels: { flexGrow: 1, flexShrink: 1 },
 });
