@@ -17,3 +17,7 @@ test.each([
 ])('formats %d bytes as %s', (byteCount, expectedText) => {
   expect(createFormatters('en-GB').formatByteCount(byteCount)).toBe(expectedText);
 });
+
+test('starts a month heading with a capital letter', () => {
+  expect(createFormatters('es-ES').formatMonthHeading('2026-03-18')).toBe('Marzo de 2026');
+});

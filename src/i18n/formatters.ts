@@ -8,6 +8,8 @@ export interface Formatters {
   formatDayAndMonth: (date: string) => string;
   /** March 2026 */
   formatMonthAndYear: (date: string) => string;
+  /** As `formatMonthAndYear`, with a capital letter where month names have none: Marzo de 2026 */
+  formatMonthHeading: (date: string) => string;
   /** Mar */
   formatShortMonth: (date: string) => string;
   /** 18 Mar 2026, 09:41, in the device's time zone. */
@@ -37,6 +39,7 @@ export function createFormatters(localeTag: string): Formatters {
     hour: 'numeric',
     minute: '2-digit',
   });
+  const formatMonthAndYear = createDateFormatter(localeTag, { month: 'long', year: 'numeric' });
   const numberFormat = new Intl.NumberFormat(localeTag, { maximumFractionDigits: 1 });
 
   function formatByteCount(byteCount: number) {
@@ -52,7 +55,8 @@ export function createFormatters(localeTag: string): Formatters {
   return {
     formatDate: createDateFormatter(localeTag, dateOptions),
     formatDayAndMonth: createDateFormatter(localeTag, { day: 'numeric', month: 'short' }),
-    formatMonthAndYear: createDateFormatter(localeTag, { month: 'long', year: 'numeric' }),
+    formatMonthAndYear,
+    formatMonthHeading: (date) => formatMonthAndYear(date).replace(/^./, (letter) => letter.toUpperCase()),
     formatShortMonth: createDateFormatter(localeTag, { month: 'short' }),
     formatInstant: (instant) => instantFormat.format(new Date(instant)),
     formatNumber: (value) => numberFormat.format(value),

@@ -52,11 +52,7 @@ export function StartupErrorScreen({ error }: { error: unknown }) {
           isBusy={databaseExport.isPending}
           onPress={databaseExport.mutate}
         />
-        <Button
-          label={t('startup.openFailed.restore')}
-          variant="plain"
-          onPress={() => setIsRestoring(true)}
-        />
+        <Button label={t('backup.restore.action')} variant="plain" onPress={() => setIsRestoring(true)} />
         <TechnicalDetails error={error} />
       </EmptyState>
     </SafeAreaView>

@@ -14,8 +14,8 @@ interface MonthHeaderProps {
 }
 
 export function MonthHeader({ date, onSelect }: MonthHeaderProps) {
-  const { t, formatMonthAndYear } = useLocalization();
-  const month = formatMonthAndYear(date);
+  const { t, formatMonthHeading } = useLocalization();
+  const month = formatMonthHeading(date);
   return (
     <View style={styles.header}>
       <View style={styles.title}>

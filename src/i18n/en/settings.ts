@@ -1,15 +1,5 @@
 export const settings = {
   sections: { register: 'Register', data: 'Data', app: 'App' },
-  links: {
-    categories: 'Categories',
-    numberingFormat: 'Numbering format',
-    nextNumbers: 'Next numbers',
-    backup: 'Backup and restore',
-    import: 'Import a spreadsheet',
-    numberLog: 'Number log',
-    checkData: 'Check data',
-    reminders: 'Deadline reminders',
-  },
   on: 'On',
   off: 'Off',
   defaultHandler: {

@@ -5,7 +5,6 @@ export const startup = {
       'Nothing was deleted. Try again. If it keeps failing, export the database file to keep a copy, then restore a backup.',
     exportDatabase: 'Export database file',
     exportFailed: 'The database file could not be exported. Free some space and try again.',
-    restore: 'Restore a backup',
   },
   crash: {
     title: 'Something went wrong',

@@ -2,16 +2,6 @@ import type { Catalog } from '../catalog';
 
 export const settings: Catalog['settings'] = {
   sections: { register: 'Registro', data: 'Datos', app: 'App' },
-  links: {
-    categories: 'Categorías',
-    numberingFormat: 'Formato de número',
-    nextNumbers: 'Próximos números',
-    backup: 'Copia de seguridad',
-    import: 'Importar hoja de cálculo',
-    numberLog: 'Control de números',
-    checkData: 'Comprobar datos',
-    reminders: 'Avisos de plazos',
-  },
   on: 'Sí',
   off: 'No',
   defaultHandler: {

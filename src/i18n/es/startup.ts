@@ -7,7 +7,6 @@ export const startup: Catalog['startup'] = {
       'No se ha eliminado nada. Inténtelo de nuevo. Si sigue fallando, exporte la base de datos para conservarla y restaure una copia de seguridad.',
     exportDatabase: 'Exportar base de datos',
     exportFailed: 'No se pudo exportar la base de datos. Libere espacio e inténtelo de nuevo.',
-    restore: 'Restaurar una copia',
   },
   crash: {
     title: 'Algo ha fallado',

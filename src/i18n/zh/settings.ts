@@ -2,16 +2,6 @@ import type { CatalogWithoutSingular } from '../catalog';
 
 export const settings: CatalogWithoutSingular['settings'] = {
   sections: { register: '登记簿', data: '数据', app: '应用' },
-  links: {
-    categories: '类别',
-    numberingFormat: '编号格式',
-    nextNumbers: '下一个编号',
-    backup: '备份与恢复',
-    import: '导入表格',
-    numberLog: '编号日志',
-    checkData: '检查数据',
-    reminders: '到期提醒',
-  },
   on: '已开启',
   off: '已关闭',
   defaultHandler: {

@@ -52,20 +52,20 @@ export function SettingsScreen() {
           <Card>
             <SettingsLink
               icon={Tags}
-              title={t('settings.links.categories')}
+              title={t('categories.title')}
               value={categories && formatNumber(categories.length)}
               onPress={() => navigate('Categories')}
             />
             <SettingsLink
               icon={Hash}
-              title={t('settings.links.numberingFormat')}
+              title={t('numbering.format.title')}
               value={sampleNumber}
               valueVariant="numberSmall"
               onPress={() => navigate('NumberingFormat')}
             />
             <SettingsLink
               icon={ChevronsRight}
-              title={t('settings.links.nextNumbers')}
+              title={t('numbering.nextNumbers.title')}
               onPress={() => navigate('NextNumbers')}
             />
             <SettingsLink
@@ -86,22 +86,18 @@ export function SettingsScreen() {
           <Card>
             <SettingsLink
               icon={HardDriveDownload}
-              title={t('settings.links.backup')}
+              title={t('backup.title')}
               onPress={() => navigate('Backup')}
             />
-            <SettingsLink
-              icon={Sheet}
-              title={t('settings.links.import')}
-              onPress={() => navigate('Import')}
-            />
+            <SettingsLink icon={Sheet} title={t('importing.title')} onPress={() => navigate('Import')} />
             <SettingsLink
               icon={ListOrdered}
-              title={t('settings.links.numberLog')}
+              title={t('numbering.log.title')}
               onPress={() => navigate('NumberLog')}
             />
             <SettingsLink
               icon={ShieldCheck}
-              title={t('settings.links.checkData')}
+              title={t('integrity.title')}
               onPress={() => navigate('CheckData')}
             />
           </Card>
@@ -110,7 +106,7 @@ export function SettingsScreen() {
           <Card>
             <SettingsLink
               icon={Bell}
-              title={t('settings.links.reminders')}
+              title={t('reminders.title')}
               value={reminderPlan && t(REMINDER_STATE_KEYS[reminderPlan.state])}
               onPress={() => navigate('Reminders')}
             />
