@@ -80,11 +80,13 @@ function createTableWriter(flow: PageFlow, section: TableSection, t: Translate) 
   }
 
   function writeRow({ cells, longText, remark, isStruckThrough }: TableRow, reservedHeight: number) {
-    const className = isStruckThrough ? 'struck' : '';
     const parts: RowPart[] = [
-      { cellLines: wrapCells(cells, columns), style: { columns, lineHeight, className } },
+      {
+        cellLines: wrapCells(cells, columns),
+        style: { columns, lineHeight, className: isStruckThrough ? 'struck' : '' },
+      },
     ];
-    if (longText) parts.push(createSpanningPart(longText, className));
+    if (longText) parts.push(createSpanningPart(longText, isStruckThrough ? 'muted' : ''));
     if (remark) parts.push(createSpanningPart(remark, 'remark'));
     // No line is drawn between the parts of one row.
     for (const { style } of parts.slice(0, -1)) style.className += ' joined';

@@ -22,6 +22,13 @@ test('a label shows the number, date and title', async () => {
   expect(readPdfText(await printLabels(services, records))).toBe('IN-2026-GEN-0001 2 Mar 2026 <b>Road works');
 });
 
+test('the label of a voided record says so', async () => {
+  const services = await createTestServices();
+  const records = await insertTestRecords(services, 1, () => ({ voidReason: 'Registered twice' }));
+
+  expect(readPdfText(await printLabels(services, records))).toContain('2 Mar 2026 · Voided');
+});
+
 test('the QR code holds only the link to the record', async () => {
   const services = await createTestServices();
   const records = await insertTestRecords(services, 1);

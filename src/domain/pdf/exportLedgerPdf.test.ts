@@ -74,6 +74,16 @@ describe('content', () => {
     );
   });
 
+  test('leaves the long notes of a voided record legible', async () => {
+    const services = await createTestServices();
+    const printToFile = stubPrinter(services);
+    await insertTestRecords(services, 1, () => ({ notes: 'First\nSecond', voidReason: 'Registered twice' }));
+
+    await printLedger(services);
+
+    expect(printToFile.mock.calls[0][0].html).toMatch(/<tr class="muted joined"><td[^>]*>First/);
+  });
+
   test('runs oldest first, and 9, 10, 11 within one date', async () => {
     const services = await createTestServices();
     const formats = await getNumberFormats(services.database);

@@ -42,16 +42,18 @@ const QUIET_ZONE_WIDTH = 4;
 
 /** The number is always whole. A title that does not fit ends in an ellipsis. */
 function createLabelText(
-  { formatDate }: Localization,
+  { t, formatDate }: Localization,
   record: RegisterRecord,
   { width, height }: Size,
 ): Block {
   const modifiers: TextModifier[] = isVoided(record) ? ['struck'] : [];
   const numberFont =
     estimateTextWidth(record.registerNo, FONTS.heading) <= width ? FONTS.heading : FONTS.smallBold;
+  const date = formatDate(record.documentDate);
+  const dateLine = isVoided(record) ? `${date} · ${t('common.voided')}` : date;
   const heading = stackBlocks([
     createTextBlock(record.registerNo, { font: numberFont, width, modifiers }),
-    createTextBlock(formatDate(record.documentDate), { font: FONTS.body, width, modifiers: ['muted'] }),
+    createTextBlock(dateLine, { font: FONTS.body, width, modifiers: ['muted'] }),
     createSpacer(3),
   ]);
   const titleBox = { font: FONTS.body, width: width - estimateTextWidth('…', FONTS.body), modifiers };

@@ -27,12 +27,12 @@ const MARGINS = {
   portrait: { top: 36, right: 42, bottom: 30, left: 54 },
 };
 
-const FACT_COLUMN_COUNTS = { landscape: 4, portrait: 3 };
+/** Keeps one or two facts near the left margin. */
+const MIN_FACT_COLUMN_COUNT = 3;
 
 /** A document whose pages carry the office name, the title, the creation time and the page number. */
 export interface Report {
   flow: PageFlow;
-  orientation: Orientation;
   toPrintJob: () => PrintJob;
 }
 
@@ -86,14 +86,14 @@ export async function createReport(
 
   return {
     flow,
-    orientation,
     toPrintJob: () => createPrintJob({ title, language, pageSize, pages: flow.pages.map(renderPage) }),
   };
 }
 
 /** Labelled values, side by side. */
-export function appendFacts({ flow, orientation }: Report, facts: Fact[]) {
-  const grid = createGrid({ width: flow.size.width, columnCount: FACT_COLUMN_COUNTS[orientation], gap: 12 });
+export function appendFacts({ flow }: Report, facts: Fact[]) {
+  const columnCount = Math.max(MIN_FACT_COLUMN_COUNT, facts.length);
+  const grid = createGrid({ width: flow.size.width, columnCount, gap: 12 });
   const cells = facts.map(({ label, value }) =>
     stackBlocks([
       createTextBlock(label, { font: FONTS.small, width: grid.columnWidth, modifiers: ['muted'] }),
@@ -101,10 +101,8 @@ export function appendFacts({ flow, orientation }: Report, facts: Fact[]) {
       createTextBlock(value, { font: FONTS.body, width: grid.columnWidth }),
     ]),
   );
-  for (const row of arrangeInRows(cells, grid)) {
-    flow.appendGap(9);
-    flow.appendBlock(row);
-  }
+  flow.appendGap(9);
+  flow.appendBlock(stackBlocks(arrangeInRows(cells, grid)));
 }
 
 export function appendTitle({ flow }: Report, title: string) {

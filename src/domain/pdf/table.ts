@@ -21,7 +21,10 @@ export interface TableRow {
   isStruckThrough?: boolean;
   /** Printed across the table under the row, and never struck through. */
   remark?: string;
-  /** A value that is too long for its column. Printed across the table under the row. */
+  /**
+   * A value that is too long for its column, printed across the table under the row. It is never struck
+   * through, which would make a paragraph of small print illegible.
+   */
   longText?: string;
 }
 
