@@ -31,15 +31,22 @@ async function patchList(queryClient: QueryClient, query: Query, { database, cha
   return true;
 }
 
-/** After a write to `changedIds`: patches those rows in each loaded list, and refetches every other query. */
+/**
+ * After a write to `changedIds`: refetches the queries of those records, patches their rows in each
+ * loaded list, and refetches every other query. One connection runs queries in turn, so this order
+ * keeps the open record from waiting for the count of a search beneath it.
+ */
 export async function refreshRecordQueries(
   queryClient: QueryClient,
   database: RegisterDatabase,
   changedIds: readonly string[],
 ) {
+  const namesChangedRecord = ({ queryKey }: Query) => changedIds.some((id) => queryKey.includes(id));
+  await refetchQueries(queryClient, namesChangedRecord);
+
   const patchedQueries = new Set<Query>();
   for (const query of queryClient.getQueryCache().findAll({ queryKey: [RECORD_PAGES_KEY] })) {
     if (await patchList(queryClient, query, { database, changedIds })) patchedQueries.add(query);
   }
-  await refetchQueries(queryClient, (query) => !patchedQueries.has(query));
+  await refetchQueries(queryClient, (query) => !namesChangedRecord(query) && !patchedQueries.has(query));
 }

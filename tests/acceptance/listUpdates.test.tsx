@@ -74,6 +74,19 @@ test('a status change reads one row, not the three loaded pages', async () => {
   expect(onListRead).toHaveBeenCalledTimes(1);
 });
 
+test('a status change shows on its record before the lists beneath it are read again', async () => {
+  const onListRead = jest.fn();
+  interceptSql(services, /"photoCount"|as "recordCount"/, onListRead);
+  await renderApp(services);
+  await openRow('Letter 160');
+  await screen.findByRole('radio', { name: 'Pending', checked: true });
+  onListRead.mockImplementation(holdForever);
+
+  await pressControl('radio', 'Completed');
+
+  expect(await screen.findByRole('radio', { name: 'Completed', checked: true })).toBeOnTheScreen();
+});
+
 test('a status change renders no other row', async () => {
   await renderApp(services);
   const otherRow = await watchRenders('Letter 159');

@@ -79,9 +79,10 @@ export async function planNumbers<Subject extends NumberSubject>(
     return steps.map(({ subject, sequence }) => {
       const { documentDate, categoryCode } = subject;
       for (let serial = (lastSerials.get(getSequenceKey(sequence)) ?? 0) + 1; ; serial += 1) {
+        if (takenSerialKeys.has(getSerialKey(sequence, serial))) continue;
         const registerNo = formatNumber({ documentDate, categoryCode, serial });
         const numberKey = getNumberKey(registerNo);
-        if (takenSerialKeys.has(getSerialKey(sequence, serial)) || takenNumberKeys.has(numberKey)) continue;
+        if (takenNumberKeys.has(numberKey)) continue;
         takenNumberKeys.add(numberKey);
         lastSerials.set(getSequenceKey(sequence), serial);
         return { subject, sequence, serial, registerNo };

@@ -68,12 +68,7 @@ export function NumberSection({ form, draft: { target, initialValues } }: Number
       {isManual ? (
         <ManualNumberField form={form} label={label} />
       ) : (
-        <NumberRow
-          label={label}
-
-          registerNo={shownNumber}
-          isPreview={takesNextNumber}
-        />
+        <NumberRow label={label} registerNo={shownNumber} isPreview={takesNextNumber} />
       )}
       {hint !== undefined && (
         <Text variant="caption" color="textSecondary">

@@ -14,7 +14,7 @@ const AUTOSAVE_DEBOUNCE_MS = 400;
 
 export type DraftStorage = ReturnType<typeof useDraftStorage>;
 
-/** The draft only backs up the open form. Save reports a storage failure; its backup does not. */
+/** A failed draft write loses nothing while the form is open, and Save reports the same failure. */
 function ignoreStorageFailure() {}
 
 /** Keeps a stored copy of the form until it is saved or discarded, and asks before a discard. */
