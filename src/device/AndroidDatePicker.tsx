@@ -18,7 +18,8 @@ export function AndroidDatePicker({ initialDate, onSelect, onDismiss }: DatePick
       onDismiss: () => dismiss(),
       onError: () => dismiss(),
     });
-    return () => void DateTimePickerAndroid.dismiss('date');
+    // It rejects once the activity is gone, and the dialog with it.
+    return () => void DateTimePickerAndroid.dismiss('date').catch(() => undefined);
   }, [initialDate]);
 
   return null;

@@ -9,7 +9,7 @@ import { IosDatePicker } from './IosDatePicker';
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: () => null,
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
 }));
 
 const CHANGE_EVENT = { nativeEvent: { timestamp: 0, utcOffset: 0 } };

@@ -6,6 +6,7 @@ import { joinPath, TEMPORARY_DIRECTORY, type StoragePath } from '../services/fil
 import type { DocumentPicker } from '../services/sharing';
 import { deviceFileStore } from './deviceFileStore';
 import { hasErrorCode } from './hasErrorCode';
+import { rethrowWriteError } from './rethrowWriteError';
 import { getStorageUri, moveToTemporaryDirectory, prepareFile } from './storageUris';
 
 /** Android's code, then iOS's. */
@@ -92,7 +93,12 @@ export const deviceDocumentPicker: DocumentPicker = {
   async saveFile({ path }) {
     const directory = await pickDirectory();
     if (!directory) return null;
-    const savedFile = await copyIntoDirectory(path, directory);
-    return { readBack: (destination) => savedFile.copy(prepareFile(destination), { overwrite: true }) };
+    const byteCount = new File(getStorageUri(path)).size;
+    const rethrowCopyError = (error: unknown) => rethrowWriteError(error, byteCount);
+    const savedFile = await copyIntoDirectory(path, directory).catch(rethrowCopyError);
+    return {
+      readBack: (destination) =>
+        savedFile.copy(prepareFile(destination), { overwrite: true }).catch(rethrowCopyError),
+    };
   },
 };

@@ -4,6 +4,7 @@ import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-sys
 import { deleteAsync, getInfoAsync, moveAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileStore, StoragePath } from '../services/files';
+import { rethrowWriteError } from './rethrowWriteError';
 import { createDirectoryAt, getStorageUri, prepareFile } from './storageUris';
 
 function getFile(path: StoragePath): File {
@@ -23,9 +24,13 @@ function runWithHandle<Result>(handle: FileHandle, operation: (handle: FileHandl
  * when appending on iOS. A handle throws on both.
  */
 function writeThroughHandle(path: StoragePath, bytes: Uint8Array, mode: FileMode) {
-  const file = prepareFile(path);
-  if (!file.exists) file.create();
-  runWithHandle(file.open(mode), (handle) => handle.writeBytes(bytes));
+  try {
+    const file = prepareFile(path);
+    if (!file.exists) file.create();
+    runWithHandle(file.open(mode), (handle) => handle.writeBytes(bytes));
+  } catch (error) {
+    rethrowWriteError(error, bytes.length);
+  }
 }
 
 export const deviceFileStore: FileStore = {
@@ -60,7 +65,12 @@ export const deviceFileStore: FileStore = {
   writeBytes: async (path, bytes) => writeThroughHandle(path, bytes, FileMode.Truncate),
   appendBytes: async (path, bytes) => writeThroughHandle(path, bytes, FileMode.Append),
   createDirectory: async (path) => createDirectoryAt(getStorageUri(path)),
-  copyFile: async (source, destination) => getFile(source).copy(prepareFile(destination)),
+
+  async copyFile(source, destination) {
+    const file = getFile(source);
+    await file.copy(prepareFile(destination)).catch((error) => rethrowWriteError(error, file.size));
+  },
+
   moveFile: async (source, destination) => getFile(source).move(prepareFile(destination)),
 
   /** `Directory.rename` drops the contents on Android 7, and `Directory.move` can fall back to a copy. */

@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo
 import type { StoragePath } from '../services/files';
 import type { ImageConverter, JpegOptions } from '../services/photos';
 import { deviceFileStore } from './deviceFileStore';
+import { rethrowWriteError } from './rethrowWriteError';
 import { getStorageUri, moveToTemporaryDirectory } from './storageUris';
 
 const JPEG_END_MARKER = [0xff, 0xd9];
@@ -29,6 +30,7 @@ async function saveJpeg(source: StoragePath, { maxEdgeLength, quality }: JpegOpt
     const image = await context.renderAsync();
     return await image
       .saveAsync({ format: SaveFormat.JPEG, compress: quality })
+      .catch(rethrowWriteError)
       .finally(() => image.release());
   } finally {
     context.release();

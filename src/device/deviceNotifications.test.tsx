@@ -29,6 +29,7 @@ function replaceSchedule() {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.spyOn(Date, 'now').mockReturnValue(new Date(2026, 2, 18, 9).getTime());
   pendingRequests = [];
   nativeModule.scheduleNotificationAsync.mockImplementation(async (request) =>
     String(pendingRequests.push(request)),
@@ -47,6 +48,14 @@ test('schedules a notification at its local hour, with its link', async () => {
       trigger: { type: 'date', date: new Date(2026, 2, 19, 8) },
     },
   ]);
+});
+
+test('skips a notification whose time has passed', async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(new Date(2026, 2, 19, 8).getTime());
+
+  await replaceSchedule();
+
+  expect(pendingRequests).toEqual([]);
 });
 
 test('cancels the earlier schedule', async () => {

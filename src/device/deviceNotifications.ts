@@ -14,10 +14,12 @@ import type { LocalNotification, Notifications } from '../services/notifications
 
 const CHANNEL_ID = 'deadlines';
 
-function scheduleNotification({ date, hour, title, body, url }: LocalNotification) {
+async function scheduleNotification({ date, hour, title, body, url }: LocalNotification) {
   // A date and time without an offset is local.
   const localTime = new Date(`${date}T${String(hour).padStart(2, '0')}:00:00`);
-  return scheduleNotificationAsync({
+  // iOS rejects a time that has passed, as 8:00 can have since the plan was read.
+  if (localTime.getTime() <= Date.now()) return;
+  await scheduleNotificationAsync({
     content: { title, body, data: { url }, sound: true },
     trigger: { type: SchedulableTriggerInputTypes.DATE, date: localTime, channelId: CHANNEL_ID },
   });

@@ -10,6 +10,7 @@ import {
 
 import type { PhotoPicker, PhotoPickResult } from '../services/photos';
 import { hasErrorCode } from './hasErrorCode';
+import { rethrowWriteError } from './rethrowWriteError';
 import { moveToTemporaryDirectory } from './storageUris';
 
 /** At quality 1 the picker copies the file unchanged, so the photo is compressed only once. */
@@ -30,7 +31,7 @@ async function toPickResult(pendingResult: Promise<ImagePickerResult>): Promise<
       : { outcome: 'picked', paths: await moveAssets(result.assets) };
   } catch (error) {
     if (hasErrorCode(error, DENIAL_CODES)) return { outcome: 'denied' };
-    throw error;
+    rethrowWriteError(error);
   }
 }
 

@@ -1,6 +1,7 @@
 import { printToFileAsync } from 'expo-print';
 
 import type { Printer } from '../services/printer';
+import { rethrowWriteError } from './rethrowWriteError';
 import { moveToTemporaryDirectory } from './storageUris';
 
 export const devicePrinter: Printer = {
@@ -12,7 +13,7 @@ export const devicePrinter: Printer = {
       height: Math.round(pageHeight),
       // Android's WebView otherwise applies the system's font size, and the pages overflow.
       textZoom: 100,
-    });
+    }).catch(rethrowWriteError);
     return moveToTemporaryDirectory(uri);
   },
 };

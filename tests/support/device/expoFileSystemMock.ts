@@ -14,6 +14,7 @@ let containerDirectory = '';
 /** Call it before each test. The name has a space, so that a missing URI escape shows. */
 export function createAppContainer() {
   containerDirectory = fs.mkdtempSync(join(tmpdir(), 'app container '));
+  Paths.availableDiskSpace = 1e9;
   registerCleanup(() => fs.rmSync(containerDirectory, { recursive: true }));
 }
 
@@ -131,7 +132,7 @@ export class File extends Entry {
 }
 
 export const Paths = {
-  availableDiskSpace: 1e9 as number | undefined,
+  availableDiskSpace: undefined as number | undefined,
   get document() {
     return new Directory(createContainerDirectory('Documents'));
   },
