@@ -76,6 +76,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withoutPushService.ts',
+    './plugins/withoutLibraryPermissions.ts',
     './plugins/withOfflineRelease.ts',
     ['./plugins/withAndroidAccentColor.ts', { light: LIGHT_COLORS.accent, dark: DARK_COLORS.accent }],
     [

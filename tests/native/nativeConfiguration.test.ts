@@ -90,8 +90,12 @@ describe('Android', () => {
     expect(listMergedPermissions([MAIN_MANIFEST])).toContain('INTERNET');
   });
 
-  test('the push permission of firebase-messaging is removed', () => {
-    expect(readProjectFile(MAIN_MANIFEST)).toContain('c2dm.permission.RECEIVE" tools:node="remove"');
+  test.each([
+    ['firebase-messaging', 'c2dm.permission.RECEIVE'],
+    ['ShortcutBadger', 'launcher.permission.WRITE_SETTINGS'],
+    ['installreferrer', 'BIND_GET_INSTALL_REFERRER_SERVICE'],
+  ])('the permission that %s adds, %s, is removed', (_libraryName, permissionName) => {
+    expect(readProjectFile(MAIN_MANIFEST)).toContain(`${permissionName}" tools:node="remove"`);
   });
 
   test('cloud backup is off', () => {
