@@ -1,3 +1,5 @@
+import escapeHtml from 'escape-html';
+
 interface Letter {
   organization: string;
   title: string;
@@ -21,10 +23,6 @@ const BODY_LINES = [
   'Yours faithfully,',
 ];
 
-function escapeXml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-}
-
 /** A signed and stamped letter on a desk, as SVG. The image converter stand-in turns it into a JPEG. */
 export function drawLetter({ organization, title }: Letter): Uint8Array {
   const color = LETTERHEAD_COLORS[organization.length % LETTERHEAD_COLORS.length];
@@ -35,11 +33,11 @@ export function drawLetter({ organization, title }: Letter): Uint8Array {
       <rect x="56" y="54" width="1100" height="1508" fill="#00000026"/>
       <rect x="48" y="44" width="1100" height="1508" fill="#FCFBF7"/>
       <circle cx="196" cy="200" r="46" fill="${color}"/>
-      <text x="196" y="218" font-size="52" text-anchor="middle" fill="#FCFBF7">${escapeXml(organization.charAt(0))}</text>
-      <text x="268" y="200" font-size="52" font-weight="bold" fill="${color}">${escapeXml(organization)}</text>
+      <text x="196" y="218" font-size="52" text-anchor="middle" fill="#FCFBF7">${escapeHtml(organization.charAt(0))}</text>
+      <text x="268" y="200" font-size="52" font-weight="bold" fill="${color}">${escapeHtml(organization)}</text>
       <text x="268" y="242" font-size="26" fill="#6A6A70">14 Market Street, Eastbridge</text>
       <rect x="150" y="286" width="900" height="5" fill="${color}"/>
-      <text x="150" y="480" font-size="38" font-weight="bold">${escapeXml(title)}</text>
+      <text x="150" y="480" font-size="38" font-weight="bold">${escapeHtml(title)}</text>
       ${body.join('')}
       <path d="M160 1240c40-110 70-70 40-10s60-70 80-30 40-30 70-10 60 0 110-20" fill="none" stroke="#1B2F7A" stroke-width="5"/>
       <g transform="rotate(-9 860 1290)" stroke="#23429B" fill="none" opacity="0.8">

@@ -6,6 +6,8 @@ import { joinPath, TEMPORARY_DIRECTORY, type StoragePath } from '../../src/servi
 
 /** A real directory in the role of the app's storage container. */
 export interface Disk {
+  /** Holds `documents/` and `cache/`. */
+  readonly rootDirectory: string;
   /** While true, every file write and SQL write fails. */
   isFull: boolean;
   /** What the system reports as free. It does not limit writes. */
@@ -17,6 +19,7 @@ export interface Disk {
 
 export function createDisk(rootDirectory: string): Disk {
   const disk: Disk = {
+    rootDirectory,
     isFull: false,
     availableByteCount: 64e9,
     getSystemPath(path) {

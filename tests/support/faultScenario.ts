@@ -1,5 +1,4 @@
 import { cpSync } from 'node:fs';
-import { dirname } from 'node:path';
 
 import { createTemporaryPath } from '../../dev/standIns/disk';
 import { cleanUpFiles } from '../../src/domain/cleanup/cleanUpFiles';
@@ -25,14 +24,10 @@ export const FAULT_MODES = [
   { name: 'an operation and all later ones fail', isPersistent: true },
 ];
 
-function getRootDirectory({ disk }: Pick<TestServices, 'disk'>) {
-  return dirname(dirname(disk.getSystemPath(REGISTERS_DIRECTORY)));
-}
-
 /** Ids and the printed bytes are fixed, so that every run that completes reaches the same state. */
 function copyDevice(template: TestServices) {
   const appServices = createTestAppServices();
-  cpSync(getRootDirectory(template), getRootDirectory(appServices), { recursive: true });
+  cpSync(template.disk.rootDirectory, appServices.disk.rootDirectory, { recursive: true });
   let idCount = 0;
   appServices.cryptography.createId = () => `id-${(idCount += 1)}`;
   appServices.printer.printToFile = async () => {

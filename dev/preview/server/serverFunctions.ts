@@ -1,3 +1,5 @@
+import { sep } from 'node:path';
+
 import { CompiledQuery, Kysely } from 'kysely';
 
 import type { SavedFile } from '../../../src/services/sharing';
@@ -31,7 +33,7 @@ export function createServerFunctions({ services, isClockFixed }: Device, fileUr
       appVersion: services.system.appVersion,
       locale: services.system.getLocale(),
       fixedNow: isClockFixed ? services.clock.getNow().toISOString() : null,
-      systemPathPrefix: services.disk.getSystemPath('cache/').replace(/cache$/, ''),
+      systemPathPrefix: services.disk.rootDirectory + sep,
       fileUrlPrefix,
     }),
     async callService(serviceName, methodName, parameters) {
