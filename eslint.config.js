@@ -30,10 +30,12 @@ const NETWORK_MESSAGE = 'The app makes no network request.';
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'navigator'];
 const NETWORK_METHODS = [
   'fetch',
+  'downloadAsync',
   'downloadFileAsync',
   'createDownloadTask',
   'createUploadTask',
   'upload',
+  'uploadAsync',
   'openURL',
   'getExpoPushTokenAsync',
   'getDevicePushTokenAsync',
@@ -56,7 +58,8 @@ const ITERATOR_HELPER_SELECTOR =
   '[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]';
 
 const SOURCE_IMPORT_PATTERNS = [
-  { group: ['expo/fetch'], message: NETWORK_MESSAGE },
+  { group: ['expo/fetch', 'expo-file-system/legacy'], message: NETWORK_MESSAGE },
+  { group: ['expo*'], importNames: NETWORK_METHODS, message: NETWORK_MESSAGE },
   { group: ['node:*'], message: HERMES_MESSAGE },
   {
     group: ['kysely/migration'],
