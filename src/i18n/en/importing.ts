@@ -29,6 +29,7 @@ export const importing = {
   sheet: {
     sheets: 'Sheet',
     sheetsFooter: 'You can import the other sheets afterwards.',
+    rowRange: 'Table in rows {{firstRowNumber}}–{{lastRowNumber}}',
     imported: 'Imported',
     direction: 'These documents are',
     directionFromColumn: 'The column “{{label}}” says which rows are incoming and which are outgoing.',

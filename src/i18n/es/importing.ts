@@ -31,6 +31,7 @@ export const importing: Catalog['importing'] = {
   sheet: {
     sheets: 'Hoja',
     sheetsFooter: 'Después puede importar las demás hojas.',
+    rowRange: 'Tabla de las filas {{firstRowNumber}}–{{lastRowNumber}}',
     imported: 'Importada',
     direction: 'Estos documentos son de',
     directionFromColumn: 'La columna «{{label}}» indica qué filas son de entrada y cuáles de salida.',

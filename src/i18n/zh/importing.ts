@@ -30,6 +30,7 @@ export const importing: CatalogWithoutSingular['importing'] = {
   sheet: {
     sheets: '工作表',
     sheetsFooter: '其他工作表可以稍后导入。',
+    rowRange: '第 {{firstRowNumber}}–{{lastRowNumber}} 行的表格',
     imported: '已导入',
     direction: '这些公文属于',
     directionFromColumn: '“{{label}}”列标明了各行是收文还是发文。',
