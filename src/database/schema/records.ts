@@ -70,7 +70,7 @@ export interface RecordLinkTable {
 
 export type SuggestionField = 'organization' | 'handler' | 'signer' | 'archiveLocation';
 
-/** Each distinct value that records hold in a field with suggestions. */
+/** Each distinct value of a field with suggestions. The lists of handlers and archive locations read it too. */
 export interface SuggestionTable {
   field: SuggestionField;
   value: string;
