@@ -1,10 +1,12 @@
-import { describeError } from '../domain/errors/domainError';
-import { useLocalization } from '../i18n/useLocalization';
-import { Notice } from '../ui/Notice';
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 
-/** Says why a form's write failed. Renders nothing while `error` is null. */
+import { FailureNotice } from './FailureNotice';
+
+/** Says why a form's write failed, and dismisses the keyboard, which could cover the notice. */
 export function SaveErrorNotice({ error }: { error: Error | null }) {
-  const { t } = useLocalization();
-  if (error === null) return null;
-  return <Notice tone="danger" message={describeError(t, error, 'common.errors.saveFailed')} />;
+  useEffect(() => {
+    if (error) Keyboard.dismiss();
+  }, [error]);
+  return <FailureNotice error={error} fallbackKey="common.errors.saveFailed" />;
 }

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
+import { FirstLineIcon } from './Icon';
 import { Text } from './Text';
 import { spacing } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
@@ -11,9 +11,7 @@ export function FieldError({ message }: { message: string | undefined }) {
   if (!message) return null;
   return (
     <View style={styles.error}>
-      <View style={styles.icon}>
-        <Icon glyph={CircleAlert} size={14} color="danger" />
-      </View>
+      <FirstLineIcon variant="caption" glyph={CircleAlert} size={14} color="danger" />
       <Text role="alert" variant="caption" color="danger" style={styles.message}>
         {message}
       </Text>
@@ -23,6 +21,5 @@ export function FieldError({ message }: { message: string | undefined }) {
 
 const styles = StyleSheet.create({
   error: { flexDirection: 'row', gap: 6, paddingTop: spacing.xs },
-  icon: { paddingTop: 2 },
   message: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TONES } from './colors';
-import { Icon, type IconGlyph } from './Icon';
+import { FirstLineIcon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { radius, spacing } from './tokens';
@@ -36,7 +36,7 @@ export function Notice({ message, title, tone = 'neutral', icon, children }: Not
   useAnnouncement(tone === 'danger' || tone === 'success' ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor }]}>
-      <Icon glyph={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+      <FirstLineIcon variant="detail" glyph={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
       <View style={styles.body}>
         {title !== undefined && (
           <Text variant="detailStrong" color={foreground}>

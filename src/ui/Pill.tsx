@@ -52,7 +52,7 @@ export function Pill({
   const color = isSelected || tone === 'danger' ? foreground : 'textSecondary';
   const isClearable = isSelected && onClear !== undefined;
   return (
-    <View style={[styles.pill, { maxWidth: isLargeText ? windowWidth - 4 * spacing.lg : MAX_WIDTH }]}>
+    <View style={[styles.pill, { maxWidth: isLargeText ? windowWidth - 2 * spacing.lg : MAX_WIDTH }]}>
       <View
         style={[
           styles.outline,
@@ -107,7 +107,7 @@ export function PillGroup({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  pill: { flexDirection: 'row' },
+  pill: { flexShrink: 1, flexDirection: 'row' },
   outline: {
     position: 'absolute',
     top: OUTLINE_INSET,

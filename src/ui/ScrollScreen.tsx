@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -13,6 +13,9 @@ import { screenContent, spacing } from './tokens';
 /** Leaves room under the focused field for its error or suggestions. */
 const FOCUSED_FIELD_MARGIN = 72;
 
+/** A higher footer stays behind the keyboard, because above it no room would be left for the field. */
+const MAX_STICKY_WINDOW_FRACTION = 0.2;
+
 interface ScrollScreenProps {
   children: ReactNode;
   /** Shown in a `BottomBar` that stays above the keyboard. */
@@ -24,12 +27,14 @@ interface ScrollScreenProps {
 export function ScrollScreen({ children, footer, scrollRef }: ScrollScreenProps) {
   const insets = useSafeAreaInsets();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
-  const footerHeight = footer ? measuredFooterHeight : 0;
+  const { height: windowHeight } = useWindowDimensions();
+  const footerHeight = footer ? measuredFooterHeight - insets.bottom : 0;
+  const isFooterSticky = footerHeight <= windowHeight * MAX_STICKY_WINDOW_FRACTION;
   return (
     <View style={styles.screen}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        bottomOffset={(isFooterSticky ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) }]}
       >
@@ -37,6 +42,7 @@ export function ScrollScreen({ children, footer, scrollRef }: ScrollScreenProps)
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView
+          enabled={isFooterSticky}
           offset={{ opened: insets.bottom }}
           onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
         >

@@ -44,7 +44,7 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.5,
   heading: 1.6,
   number: 1.6,
-  numberLarge: 1.5,
+  numberLarge: 1.3,
 };
 
 /** For text in a bar that never scrolls away, which would otherwise leave no room for the content. */

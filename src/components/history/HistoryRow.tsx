@@ -16,7 +16,7 @@ import { describeHistoryEntry } from '../../domain/history/describeHistoryEntry'
 import type { Direction } from '../../domain/records/record';
 import type { HistoryEntry } from '../../domain/records/recordHistory';
 import { useLocalization } from '../../i18n/useLocalization';
-import { Icon, type IconGlyph } from '../../ui/Icon';
+import { FirstLineIcon, type IconGlyph } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { rowStyles } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
@@ -66,9 +66,7 @@ export function HistoryRow({ entry, direction, maxLineCount }: HistoryRowProps) 
               {change.oldText}
             </Text>
             <View style={styles.newValue}>
-              <View style={styles.arrow}>
-                <Icon glyph={ArrowRight} size={14} color="textTertiary" />
-              </View>
+              <FirstLineIcon variant="detail" glyph={ArrowRight} size={14} color="textTertiary" />
               <Text {...valueProps}>{change.newText}</Text>
             </View>
           </View>
@@ -87,6 +85,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   change: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   newValue: { maxWidth: '100%', flexDirection: 'row', gap: 6 },
-  arrow: { paddingTop: 3 },
   value: { flexShrink: 1, maxWidth: '100%' },
 });

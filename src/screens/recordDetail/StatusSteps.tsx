@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   largeSteps: { flexWrap: 'wrap' },
-  largeStep: { minWidth: '45%' },
+  largeStep: { flexBasis: '45%' },
 });
