@@ -14,7 +14,7 @@ test('a clerk registers a document in Spanish', async () => {
 
   expect(await screen.findByText('De Ayuntamiento · General')).toBeOnTheScreen();
   expect(screen.getByLabelText('Recibido, 18 mar 2026')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Iniciar trámite' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Tramitar' })).toBeOnTheScreen();
 });
 
 test('a clerk registers a document in Chinese', async () => {

@@ -4,7 +4,7 @@ export const archive: Catalog['archive'] = {
   title: 'Ubicaciones',
   browse: 'Explorar por ubicación',
   emptyTitle: 'Aún no hay ubicaciones',
-  emptyDescription: 'Mantenga pulsado un asiento en el Libro, elija los demás de su caja y toque Ubicación.',
+  emptyDescription: 'Mantenga pulsado un asiento en el Libro, elija los demás de su caja y toque Ubicar.',
   boxList: {
     action: 'Crear inventario en PDF',
     title: 'Inventario, {{location}}',

@@ -21,7 +21,7 @@ export const backup: Catalog['backup'] = {
     changes_one: '{{count, number}} cambio',
     changes_other: '{{count, number}} cambios',
   },
-  reminder: { title: 'Haga una copia de su registro', dismiss: 'Cerrar el aviso de copia de seguridad' },
+  reminder: { title: 'Haga una copia', dismiss: 'Cerrar el aviso de copia de seguridad' },
   create: {
     section: 'Copia',
     description:

@@ -40,7 +40,7 @@ export const common: Catalog['common'] = {
   statuses: {
     pending: 'Pendiente',
     in_progress: 'En trámite',
-    completed: 'Tramitado',
+    completed: 'Finalizado',
     archived: 'Archivado',
   },
   overdue: 'Vencido',

@@ -17,7 +17,7 @@ export const detail: Catalog['detail'] = {
   printLabel: 'Imprimir etiqueta',
   printLabelDescription: 'Su número y un código QR que lo abre',
   status: {
-    next: { in_progress: 'Iniciar trámite', completed: 'Cerrar trámite', archived: 'Archivar' },
+    next: { in_progress: 'Tramitar', completed: 'Finalizar', archived: 'Archivar' },
     changed: 'Estado cambiado a {{status}}',
     oneStepBack: 'El estado retrocede de uno en uno',
     refusedTitle: 'Solo un paso atrás cada vez',

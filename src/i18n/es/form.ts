@@ -27,8 +27,8 @@ export const form: Catalog['form'] = {
     keepCurrent: 'Mantener el número',
   },
   deadlineShortcuts: {
-    oneWeek: '1 semana',
-    twoWeeks: '2 semanas',
+    oneWeek: '7 días',
+    twoWeeks: '14 días',
     thirtyDays: '30 días',
     spokenLabel: 'Plazo de {{period}}',
     none: 'Sin plazo',
@@ -43,7 +43,7 @@ export const form: Catalog['form'] = {
   reply: {
     recordTitle: 'Re: {{title}}',
     notice: 'Respuesta a {{registerNo}}',
-    completeTitle: '¿Dar {{registerNo}} por tramitado?',
+    completeTitle: '¿Finalizar {{registerNo}}?',
     completeMessage: 'Su respuesta se guardó como {{replyNo}} y está vinculada a «{{title}}».',
     keepOpen: 'Dejar abierto',
     completeFailedTitle: 'La respuesta está guardada, pero el asiento de entrada sigue abierto',

@@ -1,7 +1,7 @@
 import type { Catalog } from '../catalog';
 
 export const importing: Catalog['importing'] = {
-  title: 'Importar hoja de cálculo',
+  title: 'Importar asientos',
   steps: {
     position: 'Paso {{stepNumber}} de {{stepCount}}: {{name}}',
     sheet: 'Archivo',
@@ -9,7 +9,7 @@ export const importing: Catalog['importing'] = {
     preview: 'Vista previa',
   },
   start: {
-    title: 'Traiga su registro',
+    title: 'Importe su registro',
     description: 'Elija el archivo tal como está. No hace falta ordenarlo antes.',
     formatsTitle: 'XLSX, XLS, ODS o CSV',
     formats: 'Hasta {{workbookLimit, number}} filas en XLSX, XLS u ODS, o {{textLimit, number}} en CSV.',
@@ -56,7 +56,7 @@ export const importing: Catalog['importing'] = {
     title: 'Solo usted lo sabe',
     description: 'El archivo no lo aclara, y la app no lo adivina.',
     dateTitle: '¿Qué es lo correcto en la columna «{{label}}»?',
-    dateChoice: '{{text}} es el {{date}}',
+    dateChoice: '{{text}} es {{date}}',
     dateOrders: { dayFirst: 'Primero el día', monthFirst: 'Primero el mes', yearFirst: 'Primero el año' },
     statusTitle: '¿Qué significan estos estados?',
     choose: 'Elegir',
@@ -95,10 +95,10 @@ export const importing: Catalog['importing'] = {
     newCategories_other: 'Se crearán {{count, number}} categorías: {{codes}}',
   },
   reports: {
-    rejected: 'No se pueden importar',
+    rejected: 'No importables',
     adjusted: 'Con ajustes',
     present: 'Ya registrados',
-    skipped: 'Encabezados omitidos',
+    skipped: 'Filas omitidas',
     row: 'Fila {{rowNumber}}',
     saveRejected: 'Guardar filas por corregir',
     saved: 'Guardado. Corrija las filas e importe ese archivo.',

@@ -31,7 +31,7 @@ export const ledger: Catalog['ledger'] = {
     emptyDescription: 'Los asientos aparecen en esta lista en cuanto cumplen sus condiciones.',
   },
   due: {
-    title: 'Vencen hoy o vencidos',
+    title: 'Para hoy o vencidos',
     emptyTitle: 'No vence nada',
     emptyDescription: 'Ningún asiento abierto vence hoy ni está vencido.',
   },
@@ -42,8 +42,8 @@ export const ledger: Catalog['ledger'] = {
     selectAll: 'Elegir todos',
     selectMonth: 'Elegir mes',
     selectNamedMonth: 'Elegir {{month}}',
-    setStatus: 'Estado',
-    setLocation: 'Ubicación',
+    setStatus: 'Fijar estado',
+    setLocation: 'Ubicar',
     printLabels: 'Etiquetas',
     tooMany:
       'Puede elegir hasta {{limit, number}} asientos a la vez. Elija un mes o acote la lista con un filtro.',

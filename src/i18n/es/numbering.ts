@@ -2,7 +2,7 @@ import type { Catalog } from '../catalog';
 
 export const numbering: Catalog['numbering'] = {
   format: {
-    title: 'Formato de número',
+    title: 'Numeración',
     presets: 'Modelos',
     pattern: 'Patrón',
     patternHint:
@@ -66,7 +66,7 @@ export const numbering: Catalog['numbering'] = {
     allSequences: 'Todas las series',
     continuousSequence: '{{categoryLabel}} (continúa entre años)',
     unformatted: 'Fuera de formato',
-    exportPdf: 'Exportar',
+    exportPdf: 'PDF',
     empty: {
       in: 'Aún no hay números de entrada',
       out: 'Aún no hay números de salida',
@@ -130,7 +130,7 @@ export const numbering: Catalog['numbering'] = {
     serialRepeated: 'Use {{token}} una sola vez.',
     unknownToken: '{{token}} no es un elemento válido. Quítelo y toque uno de los de abajo.',
     taken: {
-      assigned: 'Número ya usado por {{title}}',
+      assigned: 'Número ya usado por «{{title}}»',
       deleted: '{{registerNo}} era de un asiento eliminado. Un número nunca se usa dos veces: elija otro.',
       renumbered:
         '{{registerNo}} era de un asiento renumerado como {{replacementNo}}. Un número nunca se usa dos veces: elija otro.',

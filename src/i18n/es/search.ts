@@ -5,7 +5,7 @@ export const search: Catalog['search'] = {
   placeholder: 'Asunto, número o nombre',
   clear: 'Borrar la búsqueda',
   scope: 'Buscar en',
-  includeExtended: 'Incluir observaciones y ubicación',
+  includeExtended: 'Observaciones y ubicación',
   recent: 'Asientos recientes',
   matches: 'Resultados',
   matchCount_one: '{{count, number}} resultado',
@@ -17,7 +17,7 @@ export const search: Catalog['search'] = {
     title: 'Sin resultados',
     description: 'Revise la ortografía o pruebe con menos palabras.',
     searchAll: 'Buscar en todo el registro',
-    searchExtended: 'Buscar en observaciones y ubicación',
+    searchExtended: 'Ampliar la búsqueda',
   },
   noRecords: {
     title: 'Aún no hay nada que buscar',

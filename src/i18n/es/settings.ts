@@ -5,7 +5,7 @@ export const settings: Catalog['settings'] = {
   on: 'Sí',
   off: 'No',
   defaultHandler: {
-    title: 'Responsable habitual',
+    title: 'Responsable',
     label: 'Responsable',
     description: 'Los nuevos asientos de entrada llevan este responsable. Puede cambiarlo en cada uno.',
   },
