@@ -1,5 +1,6 @@
-import type { Localization, MessageKey } from '../../i18n/localization';
+import type { Localization, Translate } from '../../i18n/localization';
 import type { AttachmentKind } from '../attachments/attachment';
+import { getFieldLabel } from '../records/fieldLabels';
 import type { Direction, RecordInput, RecordStatus } from '../records/record';
 import type { HistoryEntry } from '../records/recordHistory';
 
@@ -15,20 +16,9 @@ export interface HistoryDescription {
   sentence: string;
 }
 
-function getFieldLabelKey(field: HistoryField, direction: Direction): MessageKey {
-  switch (field) {
-    case 'registerNo':
-    case 'organization':
-    case 'documentDate':
-      return `common.fields.${field}.${direction}`;
-    case 'categoryId':
-      return 'common.fields.category';
-    case 'photoKind':
-    case 'photoCaption':
-      return `history.fields.${field}`;
-    default:
-      return `common.fields.${field}`;
-  }
+function getHistoryFieldLabel(t: Translate, field: HistoryField, direction: Direction): string {
+  if (field === 'photoKind' || field === 'photoCaption') return t(`history.fields.${field}`);
+  return getFieldLabel(t, field === 'categoryId' ? 'category' : field, direction);
 }
 
 function formatFieldValue(
@@ -59,7 +49,7 @@ export function describeHistoryEntry(
   const { t } = localization;
   if (entry.kind === 'field_changed') {
     const field = entry.field as HistoryField;
-    const label = t(getFieldLabelKey(field, direction));
+    const label = getHistoryFieldLabel(t, field, direction);
     const change = {
       oldText: formatFieldValue(localization, field, entry.oldValue),
       newText: formatFieldValue(localization, field, entry.newValue),

@@ -1,4 +1,5 @@
 import type { Translate } from '../../i18n/localization';
+import { getFieldLabel } from '../records/fieldLabels';
 import type { Direction } from '../records/record';
 
 const SHARED_FIELDS = [
@@ -30,10 +31,6 @@ export type ColumnTargets = Record<number, ColumnTarget>;
 
 export function getTargetLabel(t: Translate, target: ColumnTarget, direction: Direction): string {
   switch (target) {
-    case 'registerNo':
-    case 'documentDate':
-    case 'organization':
-      return t(`common.fields.${target}.${direction}`);
     case 'categoryName':
       return t('spreadsheets.columns.categoryName');
     case 'voided':
@@ -42,7 +39,7 @@ export function getTargetLabel(t: Translate, target: ColumnTarget, direction: Di
     case 'ignore':
       return t(`importing.columns.${target}`);
     default:
-      return t(`common.fields.${target}`);
+      return getFieldLabel(t, target, direction);
   }
 }
 

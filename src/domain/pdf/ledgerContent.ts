@@ -1,16 +1,11 @@
 import type { Localization } from '../../i18n/localization';
 import type { Category } from '../categories/categories';
 import { describeStatuses, formatDateRange } from '../exports/exportTitle';
+import { getFieldLabel } from '../records/fieldLabels';
 import { DIRECTIONS, type RegisterRecord } from '../records/record';
 import type { RecordFilter } from '../records/recordFilter';
 import { isVoided } from '../records/statusRules';
-import {
-  createFieldFormatter,
-  getFieldLabel,
-  getVoidRemark,
-  listFieldNames,
-  type FieldName,
-} from './recordFields';
+import { createFieldFormatter, getVoidRemark, listFieldNames, type FieldName } from './recordFields';
 import type { Fact } from './report';
 import type { TableRow, TableSection } from './table';
 

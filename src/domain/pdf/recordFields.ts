@@ -37,13 +37,6 @@ export function listFieldNames(direction: Direction): readonly FieldName[] {
   return FIELD_NAMES[direction];
 }
 
-export function getFieldLabel(t: Translate, name: FieldName, direction: Direction): string {
-  if (name === 'registerNo' || name === 'documentDate' || name === 'organization') {
-    return t(`common.fields.${name}.${direction}`);
-  }
-  return t(`common.fields.${name}`);
-}
-
 export function createFieldFormatter({ t, formatDate }: Localization, categories: Category[]) {
   const categoryNames = new Map(categories.map((category) => [category.id, category.name]));
   // Translated once, because a lookup for each of 2,000 rows is slow without a JIT compiler.

@@ -1,5 +1,6 @@
 import type { MessageKey, Translate } from '../../i18n/localization';
 import type { Category } from '../categories/categories';
+import { getFieldLabel } from '../records/fieldLabels';
 import type { Direction, RegisterRecord } from '../records/record';
 import type { OutputColumn } from './writeSpreadsheet';
 
@@ -45,7 +46,7 @@ export function listExportColumns(
   function describeField(
     field: 'registerNo' | 'documentDate' | 'organization',
   ): Pick<ExportColumn, 'header' | 'getValue'> {
-    const header = direction ? t(`common.fields.${field}.${direction}`) : t(`spreadsheets.columns.${field}`);
+    const header = direction ? getFieldLabel(t, field, direction) : t(`spreadsheets.columns.${field}`);
     return { header, getValue: (record) => record[field] };
   }
 
