@@ -89,6 +89,28 @@ describe('text files', () => {
     ]);
   });
 
+  test.each([
+    ['commas', 'Board, "One, two", Urgent'],
+    ['semicolons', ' "Board" ;  "One, two" ; "Urgent" '],
+    ['tabs', 'Board\t "One, two"\t Urgent'],
+  ])('reads quoted cells with spaces around the %s', async (_, line) => {
+    const header = ['From', 'Subject', 'Notes'].join(line.match(/[;\t]/)?.[0] ?? ', ');
+
+    expect(await readCells(buildTextFile([header, line]))).toEqual([['Board', 'One, two', 'Urgent']]);
+  });
+
+  test('keeps the space between a comma and a quote inside a quoted cell', async () => {
+    const file = buildTextFile(['From, Subject', 'Board, "Re, ""One"",\n ""Two"" here"']);
+
+    expect(await readCells(file)).toEqual([['Board', 'Re, "One",\n "Two" here']]);
+  });
+
+  test('refuses an unclosed quote after a space', async () => {
+    const file = buildTextFile(['From, Subject', 'A, "One, two', 'B, Three']);
+
+    await expect(readCells(file)).rejects.toThrow('spreadsheets.errors.unbalancedQuote {"rowNumber":2}');
+  });
+
   test('unwraps a number that is written as a text formula', async () => {
     expect(await readCells(buildTextFile(['No,Subject', '="00417",One']))).toEqual([['00417', 'One']]);
   });

@@ -20,8 +20,19 @@ export function detectSeparator(text: string): SeparatorName {
   return SEPARATOR_NAMES.find((name) => SEPARATORS[name] === meta.delimiter) ?? 'comma';
 }
 
+/**
+ * The parser recognizes a quote only directly after a separator, and would split `a, "b, c"` into three.
+ * The pattern consumes each quoted cell whole, so the text inside one is never changed.
+ */
+function trimQuotedCells(text: string, separator: string): string {
+  const padding = `[^\\S\\n${separator}]*`;
+  const quotedCell = new RegExp(`(^|[\\n${separator}])${padding}("[^"]*(?:""[^"]*)*"?)${padding}`, 'g');
+  return text.replace(quotedCell, '$1$2');
+}
+
 /** Yields to the UI after each chunk, and stops at the chunk that passes the row limit. */
 export function parseDelimitedText(text: string, separatorName: SeparatorName): Promise<SheetRow[]> {
+  const separator = SEPARATORS[separatorName];
   const rows: SheetRow[] = [];
   let parsedRowCount = 0;
 
@@ -43,8 +54,8 @@ export function parseDelimitedText(text: string, separatorName: SeparatorName): 
 
   return new Promise((resolve, reject) => {
     // The parser takes one line ending for the whole text, and files that were joined have several.
-    Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
-      delimiter: SEPARATORS[separatorName],
+    Papa.parse<string[]>(trimQuotedCells(text.replace(/\r\n?/g, '\n'), separator), {
+      delimiter: separator,
       newline: '\n',
       chunkSize: CHUNK_CHARACTER_COUNT,
       chunk: (result: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
