@@ -81,7 +81,9 @@ export async function changeTextFormat(
   control: JobControl,
 ): Promise<ImportSession> {
   const source = await readImportSource(services, { file: session.source.file, chosenFormat });
-  const table = source.suggestedTable;
+  const firstRowNumber = session.table.rows[0]?.rowNumber;
+  const table =
+    source.tables.find(({ rows }) => rows[0]?.rowNumber === firstRowNumber) ?? source.suggestedTable;
   if (getHeaderKey(table) !== getHeaderKey(session.table)) return selectTable({ ...session, source }, table);
   const nextSession = { ...session, source, table };
   return session.step.name === 'preview' ? reviewSession(services, nextSession, control) : nextSession;

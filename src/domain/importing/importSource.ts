@@ -4,15 +4,15 @@ import type { AppServices } from '../register/registerServices';
 import { checkRowCount } from '../spreadsheets/readingLimits';
 import { readSpreadsheet } from '../spreadsheets/readSpreadsheet';
 import type { TextFormat } from '../spreadsheets/textFormat';
-import { createImportTable, type ImportTable } from './importTable';
+import { listImportTables, type ImportTable } from './importTable';
 
 export interface ImportSource {
   file: PickedFile;
   /** Null for a workbook. */
   textFormat: TextFormat | null;
-  /** The sheets that have rows below a header, in the file's order. */
+  /** The tables that have rows below a header, in the file's order. */
   tables: ImportTable[];
-  /** The first of the sheets that look most like a register. */
+  /** The first of the tables that look most like a register. */
   suggestedTable: ImportTable;
 }
 
@@ -21,13 +21,13 @@ function rateTable({ columns }: ImportTable): number {
   return Math.min(columns.filter(({ headerMatch }) => headerMatch?.isExact).length, 3);
 }
 
-/** Reads a picked file and finds the table in each sheet. It leaves the file for the caller to delete. */
+/** Reads a picked file and finds the tables in each sheet. It leaves the file for the caller to delete. */
 export async function readImportSource(
   { files, localization: { t } }: AppServices,
   { file, chosenFormat = {} }: { file: PickedFile; chosenFormat?: Partial<TextFormat> },
 ): Promise<ImportSource> {
   const { sheets, textFormat } = await readSpreadsheet(files, file, chosenFormat);
-  const tables = sheets.map((sheet) => createImportTable(t, sheet)).filter(({ rows }) => rows.length > 0);
+  const tables = sheets.flatMap((sheet) => listImportTables(t, sheet));
   const rowCount = tables.reduce((total, { rows }) => total + rows.length, 0);
   checkRowCount(textFormat ? 'text' : 'workbook', rowCount);
 

@@ -3,8 +3,10 @@ import { utils } from '@e965/xlsx';
 import type { Translate } from '../../i18n/localization';
 import { hasValue, type Sheet, type SheetRow } from '../spreadsheets/sheet';
 import { matchHeader, type HeaderMatch } from './headerMeanings';
-import { locateHeader } from './locateHeader';
+import { joinDateParts } from './joinDateParts';
+import { countValues, locateHeader } from './locateHeader';
 import { parseDateText } from './parseDateText';
+import { splitSheet } from './splitSheet';
 import { isBlankValue, matchDirection } from './valueWordings';
 
 export interface TableColumn {
@@ -17,10 +19,12 @@ export interface TableColumn {
   sampleValues: string[];
 }
 
-/** A sheet, divided at its header. */
+/** A sheet, or one of its tables, divided at its header. */
 export interface ImportTable extends Sheet {
+  /** True when the sheet holds other tables too. */
+  sharesSheet: boolean;
   titleRows: SheetRow[];
-  /** Set when the sheet's name and its title rows state exactly one year. */
+  /** Set when the sheet's name, its title rows and its year headings state exactly one year. */
   titleYear: string | undefined;
   headerRows: SheetRow[];
   /** The rows below the header. */
@@ -76,6 +80,12 @@ function isDirectionColumn({ headerMatch, sampleValues }: TableColumn): boolean 
   return headerMatch?.meaning === 'direction' && matchesMostValues(sampleValues, matchDirection);
 }
 
+/** True for a heading between records, such as "2026" or "2026年1月". */
+function isYearHeading(sheet: Sheet, row: SheetRow): boolean {
+  const text = row.cells.find(hasValue) ?? '';
+  return /^(19|20)\d\d\b/.test(text) && countValues(row) === 1 && !parseDateText(text, sheet);
+}
+
 /** "2024/25" states two years. */
 function findTitleYear(sheetName: string, titleRows: SheetRow[]): string | undefined {
   const title = [sheetName, ...titleRows.flatMap(({ cells }) => cells)].join(' ');
@@ -84,18 +94,37 @@ function findTitleYear(sheetName: string, titleRows: SheetRow[]): string | undef
   return years.size === 1 && year?.length === 4 ? year : undefined;
 }
 
-export function createImportTable(t: Translate, sheet: Sheet): ImportTable {
+function createImportTable(t: Translate, sheet: Sheet): Omit<ImportTable, 'sharesSheet'> {
   const { rowIndex, rowCount, headers } = locateHeader(sheet);
   const titleRows = sheet.rows.slice(0, rowIndex);
   const rows = sheet.rows.slice(rowIndex + rowCount);
   const columns = listColumns(t, headers, rows);
+  const yearHeadings = rows.filter((row) => isYearHeading(sheet, row));
   return {
     ...sheet,
     titleRows,
-    titleYear: findTitleYear(sheet.name, titleRows),
+    titleYear: findTitleYear(sheet.name, [...titleRows, ...yearHeadings]),
     headerRows: sheet.rows.slice(rowIndex, rowIndex + rowCount),
     rows,
     columns,
     directionColumn: columns.find(isDirectionColumn),
   };
+}
+
+/** The tables of `sheet` that have rows below their header, from top to bottom. */
+export function listImportTables(t: Translate, sheet: Sheet): ImportTable[] {
+  const sections = splitSheet(sheet);
+  return sections
+    .map((section) => ({ ...createImportTable(t, joinDateParts(section)), sharesSheet: sections.length > 1 }))
+    .filter(({ rows }) => rows.length > 0);
+}
+
+/** The sheet's name, with the table's row numbers where the sheet has several. Empty for a plain text file. */
+export function getTableLabel(t: Translate, { name, rows, headerRows, sharesSheet }: ImportTable): string {
+  if (!sharesSheet) return name;
+  const rowRange = t('importing.sheet.rowRange', {
+    firstRowNumber: (headerRows[0] ?? rows[0])?.rowNumber ?? 0,
+    lastRowNumber: rows.at(-1)?.rowNumber ?? 0,
+  });
+  return [name, rowRange].filter(Boolean).join(' · ');
 }

@@ -10,19 +10,19 @@ export interface HeaderLocation {
   headers: string[];
 }
 
-const SEARCHED_ROW_COUNT = 40;
+export const SEARCHED_ROW_COUNT = 40;
 const MINIMUM_MEANING_COUNT = 2;
 
-function countValues({ cells }: SheetRow): number {
+export function countValues({ cells }: SheetRow): number {
   return cells.filter(hasValue).length;
 }
 
-function countMeanings(headers: string[]): number {
+export function countMeanings(headers: string[]): number {
   const matches = headers.map(matchHeader);
   return new Set(matches.flatMap((match) => (match?.isExact ? match.meaning : []))).size;
 }
 
-function containsDate(sheet: Sheet, { cells }: SheetRow): boolean {
+export function containsDate(sheet: Sheet, { cells }: SheetRow): boolean {
   return cells.some((cell) => parseDateText(cell, sheet) !== null);
 }
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DirectionSwitch } from '../../components/DirectionSwitch';
 import { selectTable } from '../../domain/importing/importSession';
-import type { ImportTable } from '../../domain/importing/importTable';
+import { getTableLabel, type ImportTable } from '../../domain/importing/importTable';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
@@ -44,8 +44,8 @@ function SheetChoice({ flow, session }: StepProps) {
       <Card>
         {session.source.tables.map((table) => (
           <OptionRow
-            key={table.name}
-            title={table.name}
+            key={getTableLabel(t, table)}
+            title={getTableLabel(t, table)}
             value={
               session.importedTables.includes(table)
                 ? t('importing.sheet.imported')
@@ -70,7 +70,7 @@ export function SheetStep({ flow, session }: StepProps) {
       <StepHeading
         stepName="sheet"
         title={source.file.name}
-        description={[table.name, rowCount].filter(Boolean).join(' · ')}
+        description={[getTableLabel(t, table), rowCount].filter(Boolean).join(' · ')}
       />
       {source.tables.length > 1 && <SheetChoice flow={flow} session={session} />}
       {table.directionColumn ? (
