@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
-  regular: { minHeight: 50 },
+  regular: { minHeight: 50, minWidth: 88 },
   small: { minHeight: MIN_TOUCH_SIZE },
   label: { flexShrink: 1 },
 });
