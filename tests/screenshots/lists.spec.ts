@@ -80,6 +80,9 @@ test('ledger and filters', async ({ page, services, launchApp, capture, t }) => 
   await seedSampleData(services);
   await launchApp();
   await capture('ledger');
+  await getControl(page, 'radio', t('common.directions.out')).click();
+  await capture('ledger-outgoing');
+  await getControl(page, 'radio', t('common.directions.in')).click();
   await pressButton(page, t('common.fields.category'));
   await capture('filter-category');
   await getControl(page, 'radio', 'Administration').click();
@@ -120,6 +123,7 @@ test('selection', async ({ page, services, launchApp, capture, t }) => {
   await pressButton(page, t('ledger.selection.setStatus'));
   await capture('selection-status');
   await getControl(page, 'radio', t('common.statuses.in_progress')).click();
+  await page.getByText(t('ledger.selection.skippedTitle', { count: 1 })).waitFor();
   await capture('selection-skipped');
 });
 

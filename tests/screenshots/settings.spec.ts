@@ -1,6 +1,6 @@
 import { saveFeedback } from '../../src/domain/feedback/feedback';
 import { updateSettings } from '../../src/domain/settings/settings';
-import { fillField, openTab, pressButton } from '../support/browser/pageActions';
+import { fillField, getControl, openTab, pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
 
 test('settings', async ({ page, services, launchApp, capture, t }) => {
@@ -11,6 +11,8 @@ test('settings', async ({ page, services, launchApp, capture, t }) => {
   await launchApp();
   await openTab(page, t('common.tabs.settings'));
   await capture('settings');
+  await getControl(page, 'button', t('settings.about.title')).scrollIntoViewIfNeeded();
+  await capture('settings-end');
   await pressButton(page, t('settings.about.title'));
   await capture('about');
 });
@@ -31,6 +33,8 @@ test('feedback', async ({ page, services, launchApp, capture, t }) => {
   await openTab(page, t('common.tabs.settings'));
   await pressButton(page, t('settings.feedback.title'));
   await capture('feedback');
+  await pressButton(page, t('settings.feedback.send'));
+  await capture('feedback-without-text');
   services.disk.isFull = true;
   await fillField(page, t('settings.feedback.textLabel'), 'Please add a column for the courier.');
   await pressButton(page, t('settings.feedback.send'));

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { pressButton, rejectCall } from '../support/browser/pageActions';
+import { openTab, pressButton, rejectCall } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
 
 test('register cannot be opened', async ({ page, services, launchApp, capture, t }) => {
@@ -15,4 +15,19 @@ test('register is newer than the app', async ({ services, launchApp, capture }) 
   await sql`pragma user_version = 99`.execute(services.database);
   await launchApp();
   await capture('newer-database');
+});
+
+test('a screen throws while rendering', async ({ page, launchApp, capture, t }) => {
+  await launchApp();
+  // Settings formats the category count.
+  await page.evaluate(() => {
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+      get() {
+        throw new Error('Injected failure');
+      },
+    });
+  });
+  await openTab(page, t('common.tabs.settings'));
+  await page.getByText(t('startup.crash.title')).waitFor();
+  await capture('crash');
 });

@@ -8,14 +8,28 @@ import { scaleText, TEXT_SCALE } from './textScale';
 
 const VIEWPORT_HEIGHTS: Record<string, number> = { 320: 568, 390: 844, 820: 1180 };
 
-/** Longer than the app's longest transition. */
-const SETTLE_DURATION_MS = 400;
+/** A page that has not changed for this long has finished its reads and transitions. */
+const QUIET_DURATION_MS = 400;
 
 const widths = process.env.SCREENSHOT_WIDTHS?.split(',') ?? Object.keys(VIEWPORT_HEIGHTS);
 const themes = (process.env.SCREENSHOT_THEMES?.split(',') ?? ['light', 'dark']) as ('light' | 'dark')[];
 
+function waitUntilUnchanged(page: Page) {
+  return page.evaluate(
+    (durationMs) =>
+      new Promise<void>((resolve) => {
+        let timer = setTimeout(resolve, durationMs);
+        new MutationObserver(() => {
+          clearTimeout(timer);
+          timer = setTimeout(resolve, durationMs);
+        }).observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
+      }),
+    QUIET_DURATION_MS,
+  );
+}
+
 async function waitUntilSettled(page: Page) {
-  await page.waitForTimeout(SETTLE_DURATION_MS);
+  await waitUntilUnchanged(page);
   await page.evaluate(() => document.fonts.ready);
   await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
 }

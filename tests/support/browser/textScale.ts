@@ -22,7 +22,7 @@ export function scaleText(page: Page) {
 
     // React Navigation's header titles have aria-level 1. A native header does not follow the text size.
     const elements = document.querySelectorAll<HTMLElement>(
-      ':is([dir="auto"], input, textarea):not([data-scaled], [aria-level="1"])',
+      ':is([dir="auto"], [dir="auto"] span, input, textarea):not([data-scaled], [aria-level="1"])',
     );
     const sizes = Array.from(elements, (element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
