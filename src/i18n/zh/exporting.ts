@@ -52,7 +52,7 @@ export const exporting: CatalogWithoutSingular['exporting'] = {
     runningTitle: '正在生成文件',
     runningMessage: '请保持应用开启。大文件可能需要一分钟。',
     failedTitle: '文件未生成',
-    failed: '出现问题，未保存任何文件。您的记录没有改动，请重试。',
+    failed: '出现问题，未保存文件。记录没有改动，请重试。',
     finishedTitle: '文件已生成',
     finishedMessage: '文件会保留在“导出”页的导出历史中。',
   },

@@ -5,7 +5,7 @@ export const ledger: CatalogWithoutSingular['ledger'] = {
   empty: {
     title: { in: '还没有收文', out: '还没有发文' },
     description: {
-      in: '登记一份来文，即可自动编号。所有数据仅保存在本机。',
+      in: '登记来文即自动编号，数据仅保存在本机。',
       out: '发出前先登记，即可获得下一个发文字号。',
     },
   },
