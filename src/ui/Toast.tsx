@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,20 +10,36 @@ const DISPLAY_DURATION_MS = 4000;
 /** Above a tab bar or a bottom bar. */
 const BOTTOM_OFFSET = 88;
 
-const ShowToastContext = createContext<((message: string) => void) | null>(null);
+interface ToastControls {
+  showToast: (message: string) => void;
+  hideToast: () => void;
+}
+
+const ToastContext = createContext<ToastControls | null>(null);
+
+function useToastControls(): ToastControls {
+  const controls = use(ToastContext);
+  if (!controls) throw new Error('A toast hook was called outside ToastProvider');
+  return controls;
+}
 
 /** Returns the function that briefly shows and announces a result. Never use it for an error. */
-export function useToast(): (message: string) => void {
-  const showToast = use(ShowToastContext);
-  if (!showToast) throw new Error('useToast was called outside ToastProvider');
-  return showToast;
+export function useToast(): ToastControls['showToast'] {
+  return useToastControls().showToast;
+}
+
+export function useHideToast(): ToastControls['hideToast'] {
+  return useToastControls().hideToast;
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<{ message: string } | null>(null);
-  const showToast = useCallback((message: string) => setToast({ message }), []);
+  const controls = useMemo<ToastControls>(
+    () => ({ showToast: (message) => setToast({ message }), hideToast: () => setToast(null) }),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return;
@@ -33,7 +49,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   }, [toast]);
 
   return (
-    <ShowToastContext value={showToast}>
+    <ToastContext value={controls}>
       {children}
       {toast && (
         <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
@@ -44,7 +60,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
           </View>
         </View>
       )}
-    </ShowToastContext>
+    </ToastContext>
   );
 }
 
