@@ -58,8 +58,8 @@ const ITERATOR_HELPER_SELECTOR =
   '[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]';
 
 const SOURCE_IMPORT_PATTERNS = [
-  { group: ['expo/fetch', 'expo-file-system/legacy'], message: NETWORK_MESSAGE },
-  { group: ['expo*'], importNames: NETWORK_METHODS, message: NETWORK_MESSAGE },
+  { group: ['expo/fetch'], message: NETWORK_MESSAGE },
+  { group: ['expo*', 'expo*/**'], importNames: NETWORK_METHODS, message: NETWORK_MESSAGE },
   { group: ['node:*'], message: HERMES_MESSAGE },
   {
     group: ['kysely/migration'],
