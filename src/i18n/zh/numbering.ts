@@ -5,7 +5,7 @@ export const numbering: CatalogWithoutSingular['numbering'] = {
     title: '编号格式',
     presets: '常用格式',
     pattern: '编号规则',
-    patternHint: '可输入任意文字，轻点下方的组成部分即可插入。已有编号不会改变。',
+    patternHint: '可输入任意文字，轻点组成部分即可插入。已有编号不会改变。',
     insertToken: '插入{{name}}',
     tokens: {
       SERIAL: '流水号',
