@@ -162,7 +162,7 @@ describe('the record count', () => {
       choice: 'a category',
       choose: async () => {
         await pressButton('Category, All');
-        await pressControl('radio', 'Finance');
+        await pressControl('radio', 'FIN · Finance');
       },
       recordCount: 1,
     },

@@ -122,7 +122,7 @@ test('one tap clears a category filter', async () => {
   await createIncomingRecord(services, { title: 'Notice' });
   await renderApp(services);
   await pressButton('Category');
-  await pressControl('radio', 'Finance');
+  await pressControl('radio', 'FIN · Finance');
   await waitFor(() => expect(listRowTitles()).toEqual(['Invoice']));
 
   await pressButton('Clear Finance');

@@ -85,7 +85,7 @@ test('ledger and filters', async ({ page, services, launchApp, capture, t }) => 
   await getControl(page, 'radio', t('common.directions.in')).click();
   await pressButton(page, t('common.fields.category'));
   await capture('filter-category');
-  await getControl(page, 'radio', 'Administration').click();
+  await getControl(page, 'radio', 'ADM · Administration').click();
   await pressButton(page, t('common.fields.handler'));
   await capture('filter-handler');
   await getControl(page, 'radio', t('ledger.filters.allHandlers')).click();

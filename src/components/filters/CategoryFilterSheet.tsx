@@ -16,7 +16,7 @@ export function CategoryFilterSheet({ controller, categoryId, onChange }: Catego
   const { data: categories = [] } = useCategories();
   const options = [
     { value: undefined, label: t('categories.all') },
-    ...categories.map(({ id, name, code }) => ({ value: id, label: name, detail: code })),
+    ...categories.map(({ id, name, code }) => ({ value: id, label: t('categories.label', { code, name }) })),
   ];
   return (
     <OptionSheet
