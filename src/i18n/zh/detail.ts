@@ -9,7 +9,7 @@ export const detail: CatalogWithoutSingular['detail'] = {
     today: '{{date}} · 今天到期',
     upcoming_other: '{{date}} · 还剩 {{count, number}} 天',
   },
-  reply: '复文',
+  reply: '回复',
   exportPdf: '导出 PDF',
   exportPdfDescription: '此记录及其照片和变更历史',
   printLabel: '打印标签',
