@@ -46,6 +46,9 @@ function createPlatformProject(displayName, { watchPlugins, ...preset }) {
 
 module.exports = {
   testTimeout: 300_000,
+  maxWorkers: '100%',
+  // A worker's heap grows with each React Native suite, so Jest replaces the worker past this size.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedOptions,
