@@ -32,7 +32,7 @@ test('a preset gives 001/ADM/III/2026', async () => {
   const categoryId = await createAdmCategory(services);
   await openSettingsScreen('Numbering format', services);
 
-  await pressButton('001/ADM/III/2026');
+  await pressButton('001/GEN/III/2026');
   await saveFormat();
 
   expect((await createIncomingRecord(services, { categoryId })).registerNo).toBe('001/ADM/III/2026');
