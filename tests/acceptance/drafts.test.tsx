@@ -12,6 +12,7 @@ import {
   saveRecordForm,
 } from '../support/recordFormActions';
 import { renderApp, restartApp } from '../support/renderApp';
+import { holdUntilCleanup } from '../support/testCleanup';
 import { createTestPhoto } from '../support/testPhotos';
 import { type TestServices } from '../support/testServices';
 import { answerDialog, fillField, findDialog, pressButton } from '../support/userActions';
@@ -52,7 +53,7 @@ describe('after the process is killed', () => {
 
   test('a form that waited for the camera comes back with its text and the photo', async () => {
     const services = await renderApp();
-    const takePhoto = jest.spyOn(services.photoPicker, 'takePhoto').mockReturnValue(new Promise(() => {}));
+    const takePhoto = jest.spyOn(services.photoPicker, 'takePhoto').mockImplementation(holdUntilCleanup);
     await openNewRecordForm('in');
     await fillField('Title', 'Meter replacement');
     await pressButton('Add photo');

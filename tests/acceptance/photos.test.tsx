@@ -10,7 +10,7 @@ import { voidRecord } from '../../src/domain/records/voidRecord';
 import { launchOnRecordDetail } from '../support/detailActions';
 import { addTestPhoto, addTestPhotos, listPhotoFileNames, readImageMetadata } from '../support/photoFixtures';
 import { createIncomingRecord } from '../support/recordBuilders';
-import { registerCleanup } from '../support/testCleanup';
+import { holdUntilCleanup } from '../support/testCleanup';
 import { createTestPhoto } from '../support/testPhotos';
 import {
   createTestAppServices,
@@ -98,9 +98,7 @@ describe('adding', () => {
   });
 
   test('progress shows while photos are saved', async () => {
-    jest
-      .spyOn(services.imageConverter, 'convertToJpeg')
-      .mockImplementation(() => new Promise((_resolve, reject) => registerCleanup(reject)));
+    jest.spyOn(services.imageConverter, 'convertToJpeg').mockImplementation(holdUntilCleanup);
     await launchOnRecordDetail(services, record.id);
 
     await addFromSource('Photo library', [await createTestPhoto(), await createTestPhoto()]);

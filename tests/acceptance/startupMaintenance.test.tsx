@@ -5,6 +5,7 @@ import { listTemporaryFileNames } from '../support/photoFixtures';
 import { createIncomingRecord } from '../support/recordBuilders';
 import { openRecordDetail } from '../support/recordFormActions';
 import { renderApp, restartApp } from '../support/renderApp';
+import { holdUntilCleanup } from '../support/testCleanup';
 import { createTestPhoto, writeTestPhoto } from '../support/testPhotos';
 import { createTestServices, type TestServices } from '../support/testServices';
 import { findDialog, pressButton } from '../support/userActions';
@@ -17,9 +18,7 @@ function advanceClockPastEveryFile(services: TestServices) {
 test('a photo taken while Android ended the app reaches its record, which opens', async () => {
   const services = await createTestServices();
   const record = await createIncomingRecord(services);
-  const takePhoto = jest
-    .spyOn(services.photoPicker, 'takePhoto')
-    .mockReturnValue(new Promise(() => undefined));
+  const takePhoto = jest.spyOn(services.photoPicker, 'takePhoto').mockImplementation(holdUntilCleanup);
   await renderApp(services);
   await openRecordDetail(record);
   await pressButton('Add photo');

@@ -17,3 +17,8 @@ export async function runCleanups() {
     await runCleanups();
   }
 }
+
+/** Stays pending until the test ends. A mutation that never settles would keep its timer, and Jest, running. */
+export function holdUntilCleanup(): Promise<never> {
+  return new Promise((_resolve, reject) => registerCleanup(() => reject(new Error('The test has ended'))));
+}
