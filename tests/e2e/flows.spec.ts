@@ -86,5 +86,6 @@ test('a reload in the middle of a save rolls it back and keeps the form', async 
   await pressButton(page, 'Save');
 
   await expect(getControl(page, 'button', 'Edit')).toBeVisible();
-  await expect(page.getByText('IN-2026-GEN-0001').filter({ visible: true })).toBeVisible();
+  const storedRecords = await services.database.selectFrom('records').select('registerNo').execute();
+  expect(storedRecords).toEqual([{ registerNo: 'IN-2026-GEN-0001' }]);
 });
