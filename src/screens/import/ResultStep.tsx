@@ -44,7 +44,6 @@ export function ResultStep({ flow, session, plan, result, onOpenLedger }: Result
 
   const footer = (
     <>
-      {' '}
       <FailureNotice error={flow.error} fallbackKey="common.errors.unexpected" />
       <ButtonRow>
         {nextSession && (

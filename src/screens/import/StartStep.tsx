@@ -20,7 +20,6 @@ export function StartStep({ flow }: { flow: ImportFlow }) {
   const limits = { workbookLimit: SPREADSHEET_ROW_LIMITS.xlsx, textLimit: SPREADSHEET_ROW_LIMITS.csv };
   const footer = (
     <>
-      {' '}
       <FailureNotice
         error={flow.error}
         title={t('importing.start.failedTitle')}
