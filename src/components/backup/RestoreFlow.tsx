@@ -24,7 +24,6 @@ export function RestoreFlow() {
 
   const footer = (
     <>
-      {' '}
       <RestoreFailureNotice error={error} />
       <Button
         label={t(error ? 'backup.restore.chooseAnotherFile' : 'backup.restore.chooseFile')}

@@ -45,7 +45,6 @@ function RestoreConfirmation({ restore, source, preview }: RestoreProps & { prev
   useAnnouncement(title);
   const footer = (
     <>
-      {' '}
       <RestoreFailureNotice error={restore.commit.error} />
       <ButtonRow>
         <Button label={t('common.cancel')} variant="secondary" onPress={restore.cancelRestore} />

@@ -78,7 +78,6 @@ export function SaveBackupStep({ backupFile, onSaved }: { backupFile: BackupFile
   }
   const footer = (
     <>
-      {' '}
       <FailureNotice
         error={saving.error ?? sharing.error}
         title={t('backup.save.failedTitle')}

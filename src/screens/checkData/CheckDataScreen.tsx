@@ -72,7 +72,6 @@ export function CheckDataScreen() {
     <ScrollScreen
       footer={
         <>
-          {' '}
           <FailureNotice error={error} fallbackKey="integrity.failed" />
           <Button label={t('integrity.start')} onPress={mutate} />
         </>

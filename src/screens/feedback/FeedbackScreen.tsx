@@ -58,7 +58,6 @@ export function FeedbackScreen() {
     <ScrollScreen
       footer={
         <>
-          {' '}
           <SaveErrorNotice error={saveFeedback.error} />
           <Button
             label={t('settings.feedback.send')}
