@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { sql } from 'kysely';
 
-import { writeTestPhoto } from '../../tests/support/testPhotos';
+import { writeTestPhoto } from '../../tests/support/register/photoFixtures';
 import {
   createTestAppServices,
   createTestServices,

@@ -4,10 +4,16 @@ import type { RegisterRecord } from '../../src/domain/records/record';
 import { linkRecords, listLinkedRecords } from '../../src/domain/records/recordLinks';
 import { updateRecord } from '../../src/domain/records/updateRecord';
 import { voidRecord } from '../../src/domain/records/voidRecord';
-import { chooseMenuAction, launchOnRecordDetail } from '../support/detailActions';
+import { chooseMenuAction, launchOnRecordDetail } from '../support/app/detailActions';
+import {
+  answerDialog,
+  fillField,
+  findDialog,
+  pressButton,
+  pressButtonTwice,
+} from '../support/app/userActions';
 import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
 import { createTestServices, type TestServices } from '../support/testServices';
-import { answerDialog, fillField, findDialog, pressButton, pressButtonTwice } from '../support/userActions';
 
 let services: TestServices;
 let record: RegisterRecord;

@@ -2,11 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import type { NewRecord } from '../../src/domain/records/insertRecords';
-import { findRow, listRowTitles, longPressRow, toggleRow } from '../support/listActions';
-import { insertLetters, listTitles } from '../support/listFixtures';
-import { stubPrinter } from '../support/pdfFixtures';
-import { renderApp } from '../support/renderApp';
-import { createTestServices } from '../support/testServices';
+import { findRow, listRowTitles, longPressRow, toggleRow } from '../support/app/listActions';
+import { renderApp } from '../support/app/renderApp';
 import {
   answerDialog,
   fillField,
@@ -14,7 +11,11 @@ import {
   openTab,
   pressButton,
   pressControl,
-} from '../support/userActions';
+} from '../support/app/userActions';
+import { stubPrinter } from '../support/exports/exportFixtures';
+import { insertLetters } from '../support/register/bulkInserts';
+import { listTitles } from '../support/register/registerReads';
+import { createTestServices } from '../support/testServices';
 
 async function renderLetters(records: Partial<NewRecord>[]) {
   const services = await createTestServices();

@@ -2,12 +2,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getBackupStatus } from '../../src/domain/backup/backupStatus';
 import { joinPath } from '../../src/services/files';
-import { seedSmallRegister, setBackupState } from '../support/backupFixtures';
-import { createSeededServices } from '../support/backupScenarios';
-import { renderApp, restartApp } from '../support/renderApp';
-import { goBackThroughSystem } from '../support/systemBack';
+import { renderApp, restartApp } from '../support/app/renderApp';
+import {
+  answerDialog,
+  findDialog,
+  goBackThroughSystem,
+  openTab,
+  pressButton,
+} from '../support/app/userActions';
+import { createSeededServices, seedSmallRegister, setBackupState } from '../support/register/backupFixtures';
 import { createTestServices, type TestServices } from '../support/testServices';
-import { answerDialog, findDialog, openTab, pressButton } from '../support/userActions';
 
 async function startBackup(services: TestServices) {
   await renderApp(services);

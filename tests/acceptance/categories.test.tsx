@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { updateCategory } from '../../src/domain/categories/categories';
-import { createAdmCategory } from '../support/numberingSetup';
-import { openSettingsScreen, toggleSwitch } from '../support/settingsActions';
+import { openSettingsScreen, toggleSwitch } from '../support/app/settingsActions';
+import { fillField, findDialog, pressButton, pressButtonTwice } from '../support/app/userActions';
+import { createAdmCategory } from '../support/register/numberingSetup';
 import { createTestServices } from '../support/testServices';
-import { fillField, findDialog, pressButton, pressButtonTwice } from '../support/userActions';
 
 async function submitNewCategory(code: string, name: string) {
   await pressButton('Add category');

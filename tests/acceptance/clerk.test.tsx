@@ -5,19 +5,16 @@ import { createCategory } from '../../src/domain/categories/categories';
 import { getRecord } from '../../src/domain/records/getRecord';
 import type { RecordInput } from '../../src/domain/records/record';
 import { listLinkedRecords } from '../../src/domain/records/recordLinks';
-import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
 import {
   addCameraPhoto,
   fillRequiredFields,
-  listStoredRecords,
   openNewRecordForm,
   openRecordDetail,
   renderFilledForm,
   saveRecordForm,
   waitForRecordDetail,
-} from '../support/recordFormActions';
-import { renderApp } from '../support/renderApp';
-import { createTestServices } from '../support/testServices';
+} from '../support/app/recordFormActions';
+import { renderApp } from '../support/app/renderApp';
 import {
   answerDialog,
   fillField,
@@ -25,7 +22,10 @@ import {
   pressButton,
   pressControl,
   queryDialog,
-} from '../support/userActions';
+} from '../support/app/userActions';
+import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
+import { listStoredRecords } from '../support/register/registerReads';
+import { createTestServices } from '../support/testServices';
 
 async function openFormAfterLetter(letter: Partial<RecordInput>) {
   const services = await createTestServices();

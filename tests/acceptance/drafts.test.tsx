@@ -2,20 +2,19 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { listAttachments } from '../../src/domain/attachments/attachmentReads';
 import { findDraft } from '../../src/domain/drafts/drafts';
-import { listPhotoFileNames } from '../support/photoFixtures';
 import {
   addCameraPhoto,
-  listStoredRecords,
   openNewRecordForm,
   renderEditForm,
   renderFilledForm,
   saveRecordForm,
-} from '../support/recordFormActions';
-import { renderApp, restartApp } from '../support/renderApp';
+} from '../support/app/recordFormActions';
+import { renderApp, restartApp } from '../support/app/renderApp';
+import { answerDialog, fillField, findDialog, pressButton } from '../support/app/userActions';
+import { createTestPhoto, listPhotoFileNames } from '../support/register/photoFixtures';
+import { listStoredRecords } from '../support/register/registerReads';
 import { holdUntilCleanup } from '../support/testCleanup';
-import { createTestPhoto } from '../support/testPhotos';
-import { type TestServices } from '../support/testServices';
-import { answerDialog, fillField, findDialog, pressButton } from '../support/userActions';
+import type { TestServices } from '../support/testServices';
 
 function waitForDraft({ database }: TestServices, values: object) {
   return waitFor(async () => expect(await findDraft(database)).toMatchObject({ values }));

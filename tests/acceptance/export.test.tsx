@@ -5,17 +5,7 @@ import { addDays } from '../../src/domain/dates/calendarDates';
 import { listExportFiles } from '../../src/domain/exports/exportHistory';
 import { saveExportFile } from '../../src/domain/exports/saveExportFile';
 import { exportLedgerPdf } from '../../src/domain/pdf/exportLedgerPdf';
-import {
-  insertPhotoRows,
-  insertTestRecords,
-  listExportRemains,
-  stubPrinter,
-  writeTemporaryFile,
-} from '../support/pdfFixtures';
-import { readPdfText } from '../support/pdfInspection';
-import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
-import { renderApp } from '../support/renderApp';
-import { createTestServices, type TestServices } from '../support/testServices';
+import { renderApp } from '../support/app/renderApp';
 import {
   answerDialog,
   findDialog,
@@ -23,7 +13,12 @@ import {
   pickDate,
   pressButton,
   pressControl,
-} from '../support/userActions';
+} from '../support/app/userActions';
+import { listExportRemains, stubPrinter, writeTemporaryFile } from '../support/exports/exportFixtures';
+import { readPdfText } from '../support/exports/pdfInspection';
+import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
+import { insertPhotoRows, insertTestRecords } from '../support/register/bulkInserts';
+import { createTestServices, type TestServices } from '../support/testServices';
 
 const PRINT_WAIT = { timeout: 60_000 };
 

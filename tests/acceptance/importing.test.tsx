@@ -2,10 +2,17 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { countRecords } from '../../src/domain/lists/selectRecords';
 import { TEMPORARY_DIRECTORY } from '../../src/services/files';
+import { renderApp } from '../support/app/renderApp';
+import { toggleSwitch } from '../support/app/settingsActions';
+import {
+  answerDialog,
+  goBackThroughSystem,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../support/app/userActions';
 import { interceptSql } from '../support/browser/sqlFaults';
 import { importFile, listRecordFields } from '../support/importRuns';
-import { renderApp } from '../support/renderApp';
-import { toggleSwitch } from '../support/settingsActions';
 import {
   buildTextFile,
   buildWorkbookFile,
@@ -13,9 +20,7 @@ import {
   readSampleFile,
   type TestFile,
 } from '../support/spreadsheetFiles';
-import { goBackThroughSystem } from '../support/systemBack';
 import { createTestServices, type TestServices } from '../support/testServices';
-import { answerDialog, openTab, pressButton, pressControl } from '../support/userActions';
 
 // The library trusts the global TextDecoder when it finds Node's Buffer. This preset has Expo's
 // UTF-8-only decoder, as a phone does, so the library loads without Buffer, as it does on a phone.

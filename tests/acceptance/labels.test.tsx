@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { decodeFirstLabel } from '../support/pdfInspection';
+import { renderApp, restartApp } from '../support/app/renderApp';
+import { pressButton } from '../support/app/userActions';
+import { decodeFirstLabel } from '../support/exports/pdfInspection';
 import { createIncomingRecord } from '../support/recordBuilders';
-import { renderApp, restartApp } from '../support/renderApp';
 import { createTestServices } from '../support/testServices';
-import { pressButton } from '../support/userActions';
 
 test('the QR code on a printed label opens its record', async () => {
   const services = await createTestServices();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../support/renderApp';
+import { renderApp } from '../support/app/renderApp';
+import { fillField, pressButton } from '../support/app/userActions';
 import { createTestServices } from '../support/testServices';
-import { fillField, pressButton } from '../support/userActions';
 
 test('a clerk registers a document in Spanish', async () => {
   await renderApp(await createTestServices({ languageTag: 'es-ES' }));

@@ -1,14 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createCategory } from '../../src/domain/categories/categories';
+import { findRow, getList, listRowTitles, openRow, queryRow } from '../support/app/listActions';
+import { renderApp } from '../support/app/renderApp';
+import { changeAppState, openTab, pressButton, pressControl } from '../support/app/userActions';
 import { rejectCall } from '../support/browser/pageActions';
 import { interceptSql } from '../support/browser/sqlFaults';
-import { findRow, getList, listRowTitles, openRow, queryRow } from '../support/listActions';
-import { insertLetters } from '../support/listFixtures';
 import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
-import { renderApp } from '../support/renderApp';
+import { insertLetters } from '../support/register/bulkInserts';
 import { createTestServices } from '../support/testServices';
-import { changeAppState, openTab, pressButton, pressControl } from '../support/userActions';
 
 test('check 1: a first launch shows an empty Incoming list with an Add button, and the GEN category exists', async () => {
   await renderApp();

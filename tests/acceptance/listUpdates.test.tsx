@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { findRow, getList, longPressRow, openRow, searchFor, toggleRow } from '../support/app/listActions';
+import { renderApp } from '../support/app/renderApp';
+import { fillField, pressControl } from '../support/app/userActions';
 import { holdForever } from '../support/browser/pageActions';
 import { interceptSql } from '../support/browser/sqlFaults';
-import { findRow, getList, longPressRow, openRow, searchFor, toggleRow } from '../support/listActions';
-import { insertLetters } from '../support/listFixtures';
-import { renderApp } from '../support/renderApp';
+import { insertLetters } from '../support/register/bulkInserts';
 import { createTestServices, type TestServices } from '../support/testServices';
-import { fillField, pressControl } from '../support/userActions';
 
 let services: TestServices;
 

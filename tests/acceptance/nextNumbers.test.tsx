@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { openSettingsScreen } from '../support/settingsActions';
+import { openSettingsScreen } from '../support/app/settingsActions';
+import { answerDialog, fillField, pressButton } from '../support/app/userActions';
 import { createIncomingRecord } from '../support/recordBuilders';
 import { createTestServices } from '../support/testServices';
-import { answerDialog, fillField, pressButton } from '../support/userActions';
 
 async function submitNextSerial(currentNo: string, nextSerial: string) {
   await pressButton(new RegExp(`^${currentNo}, next number`));

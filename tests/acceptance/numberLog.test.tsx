@@ -2,14 +2,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { deleteRecord } from '../../src/domain/records/deleteRecord';
-import { createAdmCategory, renumberRecord } from '../support/numberingSetup';
-import { openSettingsScreen } from '../support/settingsActions';
-import { insertTestRecords } from '../support/pdfFixtures';
-import { readPdfText } from '../support/pdfInspection';
+import { waitForRecordDetail } from '../support/app/recordFormActions';
+import { openSettingsScreen } from '../support/app/settingsActions';
+import { pressButton, pressControl } from '../support/app/userActions';
+import { readPdfText } from '../support/exports/pdfInspection';
 import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
-import { waitForRecordDetail } from '../support/recordFormActions';
+import { insertTestRecords } from '../support/register/bulkInserts';
+import { createAdmCategory, renumberRecord } from '../support/register/numberingSetup';
 import { createTestServices } from '../support/testServices';
-import { pressButton, pressControl } from '../support/userActions';
 
 async function listLineLabels() {
   const lines = await screen.findAllByLabelText(/, (In use|Deleted|Renumbered|Skipped), /);

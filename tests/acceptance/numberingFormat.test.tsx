@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createAdmCategory } from '../support/numberingSetup';
-import { openSettingsScreen, toggleSwitch } from '../support/settingsActions';
+import { openSettingsScreen, toggleSwitch } from '../support/app/settingsActions';
+import { fillField, findDialog, pressButton, pressControl } from '../support/app/userActions';
 import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
+import { createAdmCategory } from '../support/register/numberingSetup';
 import { createTestServices } from '../support/testServices';
-import { fillField, findDialog, pressButton, pressControl } from '../support/userActions';
 
 function findPreview(registerNo: string) {
   return screen.findByLabelText(`Preview, ${registerNo}`);

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildAppLink } from '../../src/domain/links/appLinks';
-import { listRowTitles } from '../support/listActions';
+import { listRowTitles } from '../support/app/listActions';
+import { renderApp } from '../support/app/renderApp';
+import { pressButton, pressControl } from '../support/app/userActions';
 import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
-import { renderApp } from '../support/renderApp';
 import { createTestServices, type TestServices } from '../support/testServices';
-import { pressButton, pressControl } from '../support/userActions';
 
 let services: TestServices;
 

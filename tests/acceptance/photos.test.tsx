@@ -7,18 +7,23 @@ import { loadSharp } from '../../dev/standIns/loadSharp';
 import { listAttachments } from '../../src/domain/attachments/attachmentReads';
 import type { RegisterRecord } from '../../src/domain/records/record';
 import { voidRecord } from '../../src/domain/records/voidRecord';
-import { launchOnRecordDetail } from '../support/detailActions';
-import { addTestPhoto, addTestPhotos, listPhotoFileNames, readImageMetadata } from '../support/photoFixtures';
+import { launchOnRecordDetail } from '../support/app/detailActions';
+import { answerDialog, fillField, findDialog, pressButton } from '../support/app/userActions';
 import { createIncomingRecord } from '../support/recordBuilders';
+import {
+  addTestPhoto,
+  addTestPhotos,
+  createTestPhoto,
+  listPhotoFileNames,
+  readImageMetadata,
+} from '../support/register/photoFixtures';
 import { holdUntilCleanup } from '../support/testCleanup';
-import { createTestPhoto } from '../support/testPhotos';
 import {
   createTestAppServices,
   createTestServices,
   restartTestServices,
   type TestServices,
 } from '../support/testServices';
-import { answerDialog, fillField, findDialog, pressButton } from '../support/userActions';
 
 let services: TestServices;
 let record: RegisterRecord;

@@ -8,18 +8,18 @@ import {
   findCurrentStatus,
   launchOnRecordDetail,
   launchWithRecordLink,
-} from '../support/detailActions';
-import { addTestPhotos, listPhotoFileNames } from '../support/photoFixtures';
-import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
+} from '../support/app/detailActions';
 import {
   fillRequiredFields,
   openNewRecordForm,
   openRecordDetail,
   saveRecordForm,
-} from '../support/recordFormActions';
-import { renderApp } from '../support/renderApp';
+} from '../support/app/recordFormActions';
+import { renderApp } from '../support/app/renderApp';
+import { answerDialog, fillField, findDialog, pressButton, pressControl } from '../support/app/userActions';
+import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
+import { addTestPhotos, listPhotoFileNames } from '../support/register/photoFixtures';
 import { createTestServices, type TestServices } from '../support/testServices';
-import { answerDialog, fillField, findDialog, pressButton, pressControl } from '../support/userActions';
 
 let services: TestServices;
 

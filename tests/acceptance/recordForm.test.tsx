@@ -2,16 +2,16 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import {
-  listStoredRecords,
   openNewRecordForm,
   renderEditForm,
   renderFilledForm,
   saveRecordForm,
-} from '../support/recordFormActions';
-import { renderApp } from '../support/renderApp';
+} from '../support/app/recordFormActions';
+import { renderApp } from '../support/app/renderApp';
+import { fillField, pickDate, pressButton, pressButtonTwice } from '../support/app/userActions';
+import { listStoredRecords } from '../support/register/registerReads';
 import { registerCleanup } from '../support/testCleanup';
 import { createTestServices } from '../support/testServices';
-import { fillField, pickDate, pressButton, pressButtonTwice } from '../support/userActions';
 
 /** The label of the input that the app last focused. React Native's mock records the calls. */
 function getFocusedLabel(): string | undefined {

@@ -2,20 +2,26 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createCategory, updateCategory } from '../../src/domain/categories/categories';
 import { updateSettings } from '../../src/domain/settings/settings';
-import { createIncomingRecord } from '../support/recordBuilders';
 import {
-  listStoredRecords,
   openEditForm,
   openNewRecordForm,
   renderEditForm,
   renderFilledForm,
   saveRecordForm,
   waitForRecordDetail,
-} from '../support/recordFormActions';
-import { renderApp } from '../support/renderApp';
-import { goBackThroughSystem } from '../support/systemBack';
+} from '../support/app/recordFormActions';
+import { renderApp } from '../support/app/renderApp';
+import {
+  answerDialog,
+  fillField,
+  findDialog,
+  goBackThroughSystem,
+  pressButton,
+  pressControl,
+} from '../support/app/userActions';
+import { createIncomingRecord } from '../support/recordBuilders';
+import { listStoredRecords } from '../support/register/registerReads';
 import { createTestServices } from '../support/testServices';
-import { answerDialog, fillField, findDialog, pressButton, pressControl } from '../support/userActions';
 
 describe('defaults', () => {
   test('a new incoming record has the default handler', async () => {

@@ -2,16 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { createCategory } from '../../src/domain/categories/categories';
 import { deleteRecord } from '../../src/domain/records/deleteRecord';
-import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
 import {
-  listStoredRecords,
   openEditForm,
   renderFilledForm,
   saveRecordForm,
   waitForRecordDetail,
-} from '../support/recordFormActions';
-import { renderApp } from '../support/renderApp';
-import { createTestServices, type TestServices } from '../support/testServices';
+} from '../support/app/recordFormActions';
+import { renderApp } from '../support/app/renderApp';
 import {
   answerDialog,
   fillField,
@@ -19,7 +16,10 @@ import {
   pickDate,
   pressButton,
   pressControl,
-} from '../support/userActions';
+} from '../support/app/userActions';
+import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
+import { listStoredRecords } from '../support/register/registerReads';
+import { createTestServices, type TestServices } from '../support/testServices';
 
 async function overrideNumber(registerNo: string) {
   await pressButton('Change number');

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setRemindersEnabled } from '../../src/domain/reminders/reminderPlan';
+import { renderApp } from '../support/app/renderApp';
+import { changeAppState, findDialog, openTab, pressButton } from '../support/app/userActions';
 import { createIncomingRecord } from '../support/recordBuilders';
-import { renderApp } from '../support/renderApp';
 import { createTestServices, type TestServices } from '../support/testServices';
-import { changeAppState, findDialog, openTab, pressButton } from '../support/userActions';
 
 async function createServicesWithDeadline() {
   const services = await createTestServices();

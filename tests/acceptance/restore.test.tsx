@@ -5,10 +5,10 @@ import {
   getRegisterDirectory,
   REGISTERS_DIRECTORY,
 } from '../../src/domain/register/registerDirectories';
-import { createOutdatedBackup } from '../support/backupScenarios';
-import { launchApp, renderApp, restartApp } from '../support/renderApp';
+import { launchApp, renderApp, restartApp } from '../support/app/renderApp';
+import { answerDialog, fillField, openTab, pressButton } from '../support/app/userActions';
+import { createOutdatedBackup } from '../support/register/backupFixtures';
 import { createTestAppServices, type TestAppServices } from '../support/testServices';
-import { answerDialog, fillField, openTab, pressButton } from '../support/userActions';
 
 async function chooseBackup(services: TestAppServices, bytes: Uint8Array) {
   services.documentPicker.queuedFiles.push({ name: 'backup.sqlar', bytes });

@@ -3,12 +3,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAppLink } from '../../src/domain/links/appLinks';
 import { deleteRecord } from '../../src/domain/records/deleteRecord';
 import { updateRecord } from '../../src/domain/records/updateRecord';
+import { findRow, listRowTitles, searchFor } from '../support/app/listActions';
+import { renderApp } from '../support/app/renderApp';
+import { fillField, pressButton, pressControl } from '../support/app/userActions';
 import { interceptSql } from '../support/browser/sqlFaults';
-import { findRow, listRowTitles, searchFor } from '../support/listActions';
 import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
-import { renderApp } from '../support/renderApp';
 import { createTestServices, type TestServices } from '../support/testServices';
-import { fillField, pressButton, pressControl } from '../support/userActions';
 
 const SEARCH_SQL = /searchText glob/;
 

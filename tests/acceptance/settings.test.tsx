@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { listFeedback } from '../../src/domain/feedback/feedback';
 import { getSettings } from '../../src/domain/settings/settings';
-import { renderApp } from '../support/renderApp';
-import { openSettingsScreen } from '../support/settingsActions';
-import { fillField, openTab, pressButton, pressButtonTwice, pressControl } from '../support/userActions';
+import { renderApp } from '../support/app/renderApp';
+import { openSettingsScreen } from '../support/app/settingsActions';
+import { fillField, openTab, pressButton, pressButtonTwice, pressControl } from '../support/app/userActions';
 
 describe('feedback', () => {
   // Any use of a network API fails the test: see setUpEveryTest.ts.

@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 
 import { getSchemaVersion } from '../../src/database/migrateDatabase';
 import { getDatabasePath, getRegisterDirectory } from '../../src/domain/register/registerDirectories';
-import { launchApp, renderApp } from '../support/renderApp';
+import { launchApp, renderApp } from '../support/app/renderApp';
+import { openTab, pressButton } from '../support/app/userActions';
 import { createTestAppServices, createTestServices } from '../support/testServices';
-import { openTab, pressButton } from '../support/userActions';
 
 const DATABASE_PATH = getDatabasePath(getRegisterDirectory(1));
 const DAMAGED_BYTES = new TextEncoder().encode('Not a database. '.repeat(100));

@@ -1,14 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pickPhotos } from '../../src/domain/attachments/pendingPhotos';
-import { listTemporaryFileNames } from '../support/photoFixtures';
+import { openRecordDetail } from '../support/app/recordFormActions';
+import { renderApp, restartApp } from '../support/app/renderApp';
+import { findDialog, pressButton } from '../support/app/userActions';
 import { createIncomingRecord } from '../support/recordBuilders';
-import { openRecordDetail } from '../support/recordFormActions';
-import { renderApp, restartApp } from '../support/renderApp';
+import { createTestPhoto, listTemporaryFileNames, writeTestPhoto } from '../support/register/photoFixtures';
 import { holdUntilCleanup } from '../support/testCleanup';
-import { createTestPhoto, writeTestPhoto } from '../support/testPhotos';
 import { createTestServices, type TestServices } from '../support/testServices';
-import { findDialog, pressButton } from '../support/userActions';
 
 /** Files carry the host's time, and the cleanup deletes only those from before the launch. */
 function advanceClockPastEveryFile(services: TestServices) {

@@ -14,7 +14,7 @@ import { closeDatabase } from '../../src/database/openDatabase';
 import { cleanUpFiles } from '../../src/domain/cleanup/cleanUpFiles';
 import { checkData } from '../../src/domain/integrity/checkData';
 import { openRegister } from '../../src/domain/register/openRegister';
-import { ANY_AGE } from '../support/backupFixtures';
+import { ANY_AGE } from '../support/register/backupFixtures';
 import { ExpectedState, type StoredState } from './expectedState';
 import { OPERATION_NAMES, type OperationName, type WriterEvent } from './writerEvents';
 

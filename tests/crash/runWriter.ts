@@ -9,8 +9,8 @@ import type { RegisterServices } from '../../src/domain/register/registerService
 import { commitRestore } from '../../src/domain/restore/commitRestore';
 import { discardReplacedData, listReplacedData } from '../../src/domain/restore/replacedData';
 import { stageBackup } from '../../src/domain/restore/stageBackup';
-import { addTestPhoto } from '../support/photoFixtures';
 import { createIncomingRecord } from '../support/recordBuilders';
+import { addTestPhoto } from '../support/register/photoFixtures';
 import type { OperationEffect, OperationName, WriterEvent } from './writerEvents';
 
 /** Synchronous, so that the line is in the pipe before the next operation starts. */

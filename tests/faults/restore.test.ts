@@ -1,9 +1,9 @@
 import { commitRestore } from '../../src/domain/restore/commitRestore';
 import { listReplacedData, stageReplacedData } from '../../src/domain/restore/replacedData';
-import { createBackupBytes, restoreBackupBytes, seedSmallRegister } from '../support/backupFixtures';
-import { expectAtomicUnderFaults, FAULT_MODES, type FaultScenario } from '../support/faultScenario';
 import { createIncomingRecord } from '../support/recordBuilders';
+import { createBackupBytes, restoreBackupBytes, seedSmallRegister } from '../support/register/backupFixtures';
 import { restartTestServices } from '../support/testServices';
+import { expectAtomicUnderFaults, FAULT_MODES, type FaultScenario } from './faultScenario';
 
 /** A restore has several hundred operations, and each one costs a restore and a restart. */
 const TIMEOUT_MS = 600_000;

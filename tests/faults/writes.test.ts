@@ -1,16 +1,16 @@
-import { deletePhoto } from '../../src/domain/attachments/deletePhoto';
 import { addPhotos } from '../../src/domain/attachments/addPhotos';
+import { deletePhoto } from '../../src/domain/attachments/deletePhoto';
 import { createBackup } from '../../src/domain/backup/createBackup';
 import { saveBackup } from '../../src/domain/backup/saveBackup';
 import { exportLedgerPdf } from '../../src/domain/pdf/exportLedgerPdf';
 import { deleteRecord } from '../../src/domain/records/deleteRecord';
 import { updateRecord } from '../../src/domain/records/updateRecord';
 import { exportSpreadsheet } from '../../src/domain/spreadsheets/exportSpreadsheet';
-import { seedSmallRegister } from '../support/backupFixtures';
-import { expectAtomicUnderFaults, FAULT_MODES } from '../support/faultScenario';
 import { createIncomingRecord } from '../support/recordBuilders';
-import { writeTestPhoto } from '../support/testPhotos';
+import { seedSmallRegister } from '../support/register/backupFixtures';
+import { writeTestPhoto } from '../support/register/photoFixtures';
 import type { TestServices } from '../support/testServices';
+import { expectAtomicUnderFaults, FAULT_MODES } from './faultScenario';
 
 // A backup has over a hundred operations, and each one costs a backup and a restart.
 jest.setTimeout(600_000);

@@ -2,8 +2,8 @@ import { exportLedgerPdf } from '../../src/domain/pdf/exportLedgerPdf';
 import { voidRecord } from '../../src/domain/records/voidRecord';
 import { scheduleReminders } from '../../src/domain/reminders/scheduleReminders';
 import { exportSpreadsheet } from '../../src/domain/spreadsheets/exportSpreadsheet';
+import { readExportFile, readPdfText } from '../support/exports/pdfInspection';
 import { importFile, listRecordFields } from '../support/importRuns';
-import { readExportFile, readPdfText } from '../support/pdfInspection';
 import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
 import { createTestServices, type TestServices } from '../support/testServices';
 

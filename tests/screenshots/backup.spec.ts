@@ -4,15 +4,11 @@ import { seedSampleData } from '../../dev/sampleData/seedSampleData';
 import { getDatabasePath } from '../../src/domain/register/registerDirectories';
 import type { MessageKey, Translate } from '../../src/i18n/localization';
 import { joinPath } from '../../src/services/files';
-import {
-  createBackupBytes,
-  damageRootPage,
-  seedSmallRegister,
-  setBackupState,
-} from '../support/backupFixtures';
 import { answerDialog, holdForever, openTab, pressButton, rejectCall } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
 import { createIncomingRecord } from '../support/recordBuilders';
+import { createBackupBytes, seedSmallRegister, setBackupState } from '../support/register/backupFixtures';
+import { damageRootPage } from '../support/register/databaseDamage';
 
 const LAST_BACKUP_AT = '2026-02-12T09:00:00.000Z';
 

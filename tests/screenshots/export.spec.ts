@@ -7,7 +7,8 @@ import type { RegisterServices } from '../../src/domain/register/registerService
 import { getControl, holdForever, openTab, pressButton, rejectCall } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
 import { interceptSql } from '../support/browser/sqlFaults';
-import { insertPhotoRows, insertTestRecords, writeTemporaryFile } from '../support/pdfFixtures';
+import { writeTemporaryFile } from '../support/exports/exportFixtures';
+import { insertPhotoRows, insertTestRecords } from '../support/register/bulkInserts';
 
 const HISTORY = [
   {

@@ -16,8 +16,8 @@ import {
 } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
 import { interceptSql } from '../support/browser/sqlFaults';
-import { insertLetters } from '../support/listFixtures';
 import { createIncomingRecord } from '../support/recordBuilders';
+import { insertLetters } from '../support/register/bulkInserts';
 
 const LIST_PAGE_SQL = /"photoCount"/;
 

@@ -8,8 +8,8 @@ import type { MessageKey, Translate } from '../../src/i18n/localization';
 import { fillField, getControl, openTab, pressButton, rejectCall } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
 import { interceptSql } from '../support/browser/sqlFaults';
-import { createAdmCategory, renumberRecord } from '../support/numberingSetup';
 import { createIncomingRecord } from '../support/recordBuilders';
+import { createAdmCategory, renumberRecord } from '../support/register/numberingSetup';
 
 const LONGEST_NAME = 'Intergovernmental procurement 政府采购 والمشتريات الحكومية 2026';
 

@@ -10,8 +10,7 @@ import { scrollToText, seedLetterPhoto, seedOpenedRecord } from '../support/brow
 import { answerDialog, fillField, getControl, pressButton, rejectCall } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
 import { interceptSql } from '../support/browser/sqlFaults';
-import { createOutgoingRecord } from '../support/recordBuilders';
-import { repeatToLength } from '../support/repeatToLength';
+import { createOutgoingRecord, repeatToLength } from '../support/recordBuilders';
 
 test('incoming record', async ({ page, services, t, launchApp, capture }) => {
   const record = await seedOpenedRecord(services);

@@ -16,8 +16,7 @@ import {
 } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
 import { interceptSql } from '../support/browser/sqlFaults';
-import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
-import { repeatToLength } from '../support/repeatToLength';
+import { createIncomingRecord, createOutgoingRecord, repeatToLength } from '../support/recordBuilders';
 
 async function seedLetters(services: RegisterServices) {
   await createCategory(services, { code: 'ADM', name: 'Administration' });

@@ -43,3 +43,8 @@ export async function createOutgoingRecord(services: RegisterServices, overrides
   const categoryId = overrides.categoryId ?? (await getDefaultCategoryId(services));
   return createRecord(services, buildOutgoingRecordInput({ ...overrides, categoryId }));
 }
+
+/** Fills a field to its limit. */
+export function repeatToLength(text: string, length: number): string {
+  return text.repeat(length).slice(0, length);
+}

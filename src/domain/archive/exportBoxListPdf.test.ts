@@ -1,5 +1,5 @@
-import { insertLetters } from '../../../tests/support/listFixtures';
-import { readExportFile, readPdfText } from '../../../tests/support/pdfInspection';
+import { readExportFile, readPdfText } from '../../../tests/support/exports/pdfInspection';
+import { insertLetters } from '../../../tests/support/register/bulkInserts';
 import { createTestServices } from '../../../tests/support/testServices';
 import { PDF_RECORD_LIMIT } from '../pdf/pdfLimits';
 import { exportBoxListPdf } from './exportBoxListPdf';

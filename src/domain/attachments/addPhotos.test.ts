@@ -1,14 +1,15 @@
 import { loadSharp } from '../../../dev/standIns/loadSharp';
+import { createIncomingRecord } from '../../../tests/support/recordBuilders';
 import {
   addTestPhoto,
   addTestPhotos,
+  createTestPhoto,
   listPhotoFileNames,
   listTemporaryFileNames,
   readImageMetadata,
+  writeTestPhoto,
   writeTestPhotos,
-} from '../../../tests/support/photoFixtures';
-import { createIncomingRecord } from '../../../tests/support/recordBuilders';
-import { createTestPhoto, writeTestPhoto } from '../../../tests/support/testPhotos';
+} from '../../../tests/support/register/photoFixtures';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
 import { joinPath, TEMPORARY_DIRECTORY } from '../../services/files';
 import { JobCancelledError } from '../jobs/jobControl';

@@ -1,5 +1,5 @@
-import { addTestPhoto, listPhotoFileNames } from '../../../tests/support/photoFixtures';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
+import { addTestPhoto, listPhotoFileNames } from '../../../tests/support/register/photoFixtures';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
 import { listRecordHistory } from '../records/recordHistory';
 import { voidRecord } from '../records/voidRecord';

@@ -1,5 +1,9 @@
-import { addTestPhoto, addTestPhotos, listPhotoFileNames } from '../../../tests/support/photoFixtures';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
+import {
+  addTestPhoto,
+  addTestPhotos,
+  listPhotoFileNames,
+} from '../../../tests/support/register/photoFixtures';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
 import { discardDraft } from '../drafts/drafts';
 import { listRecordHistory } from '../records/recordHistory';

@@ -1,6 +1,9 @@
-import { addTestPhotos, listTemporaryFileNames } from '../../../tests/support/photoFixtures';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
-import { createTestPhoto } from '../../../tests/support/testPhotos';
+import {
+  addTestPhotos,
+  createTestPhoto,
+  listTemporaryFileNames,
+} from '../../../tests/support/register/photoFixtures';
 import {
   createTestServices,
   restartTestServices,

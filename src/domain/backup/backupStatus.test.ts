@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
-import { addTestExport } from '../../../tests/support/backupExports';
-import { addTestPhoto } from '../../../tests/support/photoFixtures';
+import { addTestExport } from '../../../tests/support/exports/exportFixtures';
 import { createIncomingRecord, createOutgoingRecord } from '../../../tests/support/recordBuilders';
+import { addTestPhoto } from '../../../tests/support/register/photoFixtures';
 import { createTestServices } from '../../../tests/support/testServices';
 import { deletePhoto } from '../attachments/deletePhoto';
 import { updatePhoto } from '../attachments/updatePhoto';

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { executeScript } from '../../../tests/support/backupFixtures';
+import { executeScript } from '../../../tests/support/register/databaseDamage';
 import { createTestAppServices } from '../../../tests/support/testServices';
 import { runWithDatabase } from '../../database/runWithDatabase';
 import type { BackupDatabase } from './backupFormat';

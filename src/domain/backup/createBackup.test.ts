@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
 
-import { addTestExport } from '../../../tests/support/backupExports';
-import { damageRootPage, hashFiles, seedSmallRegister } from '../../../tests/support/backupFixtures';
+import { addTestExport } from '../../../tests/support/exports/exportFixtures';
+import { seedSmallRegister } from '../../../tests/support/register/backupFixtures';
+import { damageRootPage } from '../../../tests/support/register/databaseDamage';
+import { hashFiles } from '../../../tests/support/register/registerReads';
 import {
   createTestServices,
   restartTestServices,

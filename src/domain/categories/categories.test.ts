@@ -1,5 +1,5 @@
-import { createAdmCategory } from '../../../tests/support/numberingSetup';
 import { getDefaultCategoryId } from '../../../tests/support/recordBuilders';
+import { createAdmCategory } from '../../../tests/support/register/numberingSetup';
 import { createTestServices } from '../../../tests/support/testServices';
 import { createCategory, listCategories, updateCategory } from './categories';
 

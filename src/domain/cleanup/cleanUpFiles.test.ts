@@ -1,11 +1,11 @@
-import { emptyRootPage } from '../../../tests/support/backupFixtures';
+import { createIncomingRecord } from '../../../tests/support/recordBuilders';
+import { emptyRootPage } from '../../../tests/support/register/databaseDamage';
 import {
   addTestPhoto,
   listPhotoFileNames,
   listTemporaryFileNames,
-} from '../../../tests/support/photoFixtures';
-import { createIncomingRecord } from '../../../tests/support/recordBuilders';
-import { writeTestPhoto } from '../../../tests/support/testPhotos';
+  writeTestPhoto,
+} from '../../../tests/support/register/photoFixtures';
 import {
   createTestServices,
   restartTestServices,

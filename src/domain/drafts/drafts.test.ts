@@ -1,7 +1,7 @@
 import { Settings } from 'luxon';
 
-import { addTestPhoto } from '../../../tests/support/photoFixtures';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
+import { addTestPhoto } from '../../../tests/support/register/photoFixtures';
 import { registerCleanup } from '../../../tests/support/testCleanup';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
 import { listAttachments } from '../attachments/attachmentReads';

@@ -1,6 +1,6 @@
 import { cpSync } from 'node:fs';
 
-import { listExportRemains, writeTemporaryFile } from '../../../tests/support/pdfFixtures';
+import { listExportRemains, writeTemporaryFile } from '../../../tests/support/exports/exportFixtures';
 import {
   createTestAppServices,
   createTestServices,

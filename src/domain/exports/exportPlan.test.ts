@@ -1,4 +1,4 @@
-import { insertPhotoRows, insertTestRecords } from '../../../tests/support/pdfFixtures';
+import { insertPhotoRows, insertTestRecords } from '../../../tests/support/register/bulkInserts';
 import { createTestServices } from '../../../tests/support/testServices';
 import { addDays } from '../dates/calendarDates';
 import { findRegisterDateRange, planExport, type ExportRequest } from './exportPlan';

@@ -1,4 +1,4 @@
-import { listExportRemains, writeTemporaryFile } from '../../../tests/support/pdfFixtures';
+import { listExportRemains, writeTemporaryFile } from '../../../tests/support/exports/exportFixtures';
 import { createTestServices } from '../../../tests/support/testServices';
 import { joinPath } from '../../services/files';
 import { saveExportFile } from './saveExportFile';

@@ -1,5 +1,5 @@
-import { renumberRecord } from '../../../tests/support/numberingSetup';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
+import { renumberRecord } from '../../../tests/support/register/numberingSetup';
 import { createTestServices } from '../../../tests/support/testServices';
 import { deleteRecord } from '../records/deleteRecord';
 import { findRemovedNumber } from './findRemovedNumber';

@@ -1,6 +1,6 @@
 import { importFile, listRecordFields, planFile } from '../../../tests/support/importRuns';
-import { setDefaultNextSerial } from '../../../tests/support/numberingSetup';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
+import { setDefaultNextSerial } from '../../../tests/support/register/numberingSetup';
 import { buildLetterFile, readSampleFile } from '../../../tests/support/spreadsheetFiles';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
 import { JobCancelledError, type JobProgress } from '../jobs/jobControl';

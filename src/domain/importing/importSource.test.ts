@@ -2,6 +2,7 @@ import { CFB } from '@e965/xlsx';
 import { strToU8, zipSync } from 'fflate';
 
 import { openFile } from '../../../tests/support/importRuns';
+import { createTestPhoto } from '../../../tests/support/register/photoFixtures';
 import {
   buildLetterFile,
   buildLetterRows,
@@ -11,7 +12,6 @@ import {
   readSampleFile,
   type TestFile,
 } from '../../../tests/support/spreadsheetFiles';
-import { createTestPhoto } from '../../../tests/support/testPhotos';
 import { createTestServices } from '../../../tests/support/testServices';
 import { readImportSource } from './importSource';
 

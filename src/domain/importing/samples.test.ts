@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
+import { printLedger } from '../../../tests/support/exports/exportFixtures';
+import { readPdfText } from '../../../tests/support/exports/pdfInspection';
 import {
   describeReports,
   importFile,
@@ -7,8 +9,6 @@ import {
   openFile,
   planFile,
 } from '../../../tests/support/importRuns';
-import { printLedger } from '../../../tests/support/pdfFixtures';
-import { readPdfText } from '../../../tests/support/pdfInspection';
 import { readSampleFile } from '../../../tests/support/spreadsheetFiles';
 import { createTestServices } from '../../../tests/support/testServices';
 import { listCategories } from '../categories/categories';

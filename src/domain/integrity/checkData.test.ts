@@ -1,12 +1,7 @@
-import { addTestExport } from '../../../tests/support/backupExports';
-import {
-  ANY_AGE,
-  damageRootPage,
-  emptyRootPage,
-  executeScript,
-  seedSmallRegister,
-} from '../../../tests/support/backupFixtures';
+import { addTestExport } from '../../../tests/support/exports/exportFixtures';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
+import { ANY_AGE, seedSmallRegister } from '../../../tests/support/register/backupFixtures';
+import { damageRootPage, emptyRootPage, executeScript } from '../../../tests/support/register/databaseDamage';
 import { createTestServices, restartTestServices } from '../../../tests/support/testServices';
 import { joinPath } from '../../services/files';
 import { JobCancelledError } from '../jobs/jobControl';

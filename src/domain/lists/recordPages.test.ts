@@ -1,6 +1,6 @@
-import { insertLetters, listAllPages, listTitles } from '../../../tests/support/listFixtures';
-import { insertPhotoRows } from '../../../tests/support/pdfFixtures';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
+import { insertLetters, insertPhotoRows } from '../../../tests/support/register/bulkInserts';
+import { listAllPages, listTitles } from '../../../tests/support/register/registerReads';
 import { createTestServices } from '../../../tests/support/testServices';
 import { listRecordPage, listRecordsOldestFirst } from './recordPages';
 

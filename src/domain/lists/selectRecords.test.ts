@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
 
-import { insertLetters, listAllPages } from '../../../tests/support/listFixtures';
 import { getDefaultCategoryId } from '../../../tests/support/recordBuilders';
+import { insertLetters } from '../../../tests/support/register/bulkInserts';
+import { listAllPages } from '../../../tests/support/register/registerReads';
 import { createTestServices } from '../../../tests/support/testServices';
 import { createCategory } from '../categories/categories';
 import { RECORD_STATUSES, type RegisterRecord } from '../records/record';

@@ -1,14 +1,14 @@
 import {
-  createAdmCategory,
-  renumberRecord,
-  saveFormat,
-  setDefaultNextSerial,
-} from '../../../tests/support/numberingSetup';
-import {
   createIncomingRecord,
   createOutgoingRecord,
   getDefaultCategoryId,
 } from '../../../tests/support/recordBuilders';
+import {
+  createAdmCategory,
+  renumberRecord,
+  saveFormat,
+  setDefaultNextSerial,
+} from '../../../tests/support/register/numberingSetup';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
 import { describeError } from '../errors/domainError';
 import { deleteRecord } from '../records/deleteRecord';

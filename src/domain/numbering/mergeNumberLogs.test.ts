@@ -1,10 +1,10 @@
+import { createIncomingRecord } from '../../../tests/support/recordBuilders';
 import {
   createAdmCategory,
   saveFormat,
   setDefaultNextSerial,
   summarizeLog,
-} from '../../../tests/support/numberingSetup';
-import { createIncomingRecord } from '../../../tests/support/recordBuilders';
+} from '../../../tests/support/register/numberingSetup';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
 import { mergeNumberLogs } from './mergeNumberLogs';
 

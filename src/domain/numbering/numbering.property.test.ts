@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { readLogGroups } from '../../../tests/support/numberingSetup';
 import {
   numberingOperations,
   runNumberingOperations,
   type AssignedNumber,
-} from '../../../tests/support/numberingOperations';
+} from '../../../tests/support/register/numberingOperations';
+import { readLogGroups } from '../../../tests/support/register/numberingSetup';
 import type { TestServices } from '../../../tests/support/testServices';
 import { DIRECTIONS } from '../records/record';
 import { isGapLine, type LogLine } from './log/logLines';

@@ -1,5 +1,5 @@
-import { saveFormat, setDefaultNextSerial } from '../../../tests/support/numberingSetup';
 import { createIncomingRecord, getDefaultCategoryId } from '../../../tests/support/recordBuilders';
+import { saveFormat, setDefaultNextSerial } from '../../../tests/support/register/numberingSetup';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
 import { listNumberingWarnings } from './numberingWarnings';
 

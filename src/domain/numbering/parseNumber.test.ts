@@ -1,4 +1,4 @@
-import { buildFormat } from '../../../tests/support/numberingSetup';
+import { buildFormat } from '../../../tests/support/register/numberingSetup';
 import { createNumberParser } from './parseNumber';
 
 function createParser(pattern: string) {

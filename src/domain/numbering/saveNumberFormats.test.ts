@@ -1,5 +1,9 @@
-import { createAdmCategory, saveFormat, setDefaultNextSerial } from '../../../tests/support/numberingSetup';
 import { createIncomingRecord, createOutgoingRecord } from '../../../tests/support/recordBuilders';
+import {
+  createAdmCategory,
+  saveFormat,
+  setDefaultNextSerial,
+} from '../../../tests/support/register/numberingSetup';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
 import { describeError } from '../errors/domainError';
 import { getRecord } from '../records/getRecord';

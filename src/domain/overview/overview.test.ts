@@ -1,4 +1,4 @@
-import { insertLetters } from '../../../tests/support/listFixtures';
+import { insertLetters } from '../../../tests/support/register/bulkInserts';
 import { createTestServices } from '../../../tests/support/testServices';
 import type { NewRecord } from '../records/insertRecords';
 import { getOverview } from './overview';

@@ -1,10 +1,11 @@
-import { insertTestRecords, widenPrinterFonts } from '../../../tests/support/pdfFixtures';
+import { widenPrinterFonts } from '../../../tests/support/exports/exportFixtures';
 import {
   decodeFirstLabel,
   readExportFile,
   readPageTexts,
   readPdfText,
-} from '../../../tests/support/pdfInspection';
+} from '../../../tests/support/exports/pdfInspection';
+import { insertTestRecords } from '../../../tests/support/register/bulkInserts';
 import { createTestServices } from '../../../tests/support/testServices';
 import type { RegisterServices } from '../register/registerServices';
 import { exportLabelsPdf } from './exportLabelsPdf';

@@ -1,6 +1,7 @@
-import { insertTestRecords, printLedger, stubPrinter } from '../../../tests/support/pdfFixtures';
-import { readPageSize, readPageTexts, readPdfText } from '../../../tests/support/pdfInspection';
+import { printLedger, stubPrinter } from '../../../tests/support/exports/exportFixtures';
+import { readPageSize, readPageTexts, readPdfText } from '../../../tests/support/exports/pdfInspection';
 import { createIncomingRecord, createOutgoingRecord } from '../../../tests/support/recordBuilders';
+import { insertTestRecords } from '../../../tests/support/register/bulkInserts';
 import { createTestServices } from '../../../tests/support/testServices';
 import { createCategory } from '../categories/categories';
 import { getNumberFormats } from '../numbering/numberFormats';

@@ -1,7 +1,8 @@
-import { insertTestRecords, widenPrinterFonts } from '../../../tests/support/pdfFixtures';
-import { readExportFile, readPageTexts, readPdfText } from '../../../tests/support/pdfInspection';
-import { addTestPhotos } from '../../../tests/support/photoFixtures';
+import { widenPrinterFonts } from '../../../tests/support/exports/exportFixtures';
+import { readExportFile, readPageTexts, readPdfText } from '../../../tests/support/exports/pdfInspection';
 import { createIncomingRecord, createOutgoingRecord } from '../../../tests/support/recordBuilders';
+import { insertTestRecords } from '../../../tests/support/register/bulkInserts';
+import { addTestPhotos } from '../../../tests/support/register/photoFixtures';
 import { createTestServices } from '../../../tests/support/testServices';
 import { updateRecord } from '../records/updateRecord';
 import { voidRecord } from '../records/voidRecord';

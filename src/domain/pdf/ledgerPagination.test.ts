@@ -1,5 +1,6 @@
-import { insertTestRecords, printLedger, widenPrinterFonts } from '../../../tests/support/pdfFixtures';
-import { readPageTexts, readPdfText } from '../../../tests/support/pdfInspection';
+import { printLedger, widenPrinterFonts } from '../../../tests/support/exports/exportFixtures';
+import { readPageTexts, readPdfText } from '../../../tests/support/exports/pdfInspection';
+import { insertTestRecords } from '../../../tests/support/register/bulkInserts';
 import { createTestServices } from '../../../tests/support/testServices';
 import { createCategory } from '../categories/categories';
 import { RECORD_LIMITS } from '../records/record';

@@ -1,20 +1,21 @@
 import { createTemporaryPath } from '../../../dev/standIns/disk';
 import { loadSharp } from '../../../dev/standIns/loadSharp';
-import {
-  insertPhotoRows,
-  insertTestRecords,
-  printLedger,
-  stubPrinter,
-} from '../../../tests/support/pdfFixtures';
+import { printLedger, stubPrinter } from '../../../tests/support/exports/exportFixtures';
 import {
   listPdfImages,
   readExportFile,
   readPageTexts,
   readPdfText,
-} from '../../../tests/support/pdfInspection';
-import { addTestPhoto, addTestPhotos, listTemporaryFileNames } from '../../../tests/support/photoFixtures';
+} from '../../../tests/support/exports/pdfInspection';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
-import { createTestPhoto, writeTestPhoto } from '../../../tests/support/testPhotos';
+import { insertPhotoRows, insertTestRecords } from '../../../tests/support/register/bulkInserts';
+import {
+  addTestPhoto,
+  addTestPhotos,
+  createTestPhoto,
+  listTemporaryFileNames,
+  writeTestPhoto,
+} from '../../../tests/support/register/photoFixtures';
 import { createTestServices } from '../../../tests/support/testServices';
 import { addPhotos } from '../attachments/addPhotos';
 import { updatePhoto } from '../attachments/updatePhoto';

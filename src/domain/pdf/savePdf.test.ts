@@ -1,4 +1,8 @@
-import { listExportRemains, stubPrinter, writeTemporaryFile } from '../../../tests/support/pdfFixtures';
+import {
+  listExportRemains,
+  stubPrinter,
+  writeTemporaryFile,
+} from '../../../tests/support/exports/exportFixtures';
 import { createTestServices } from '../../../tests/support/testServices';
 import type { StoragePath } from '../../services/files';
 import { JobCancelledError, yieldToEventLoop } from '../jobs/jobControl';

@@ -1,5 +1,5 @@
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
-import { listChangesSinceCreation } from '../../../tests/support/recordHistoryReads';
+import { listChangesSinceCreation } from '../../../tests/support/register/registerReads';
 import { createTestServices } from '../../../tests/support/testServices';
 import { changeRecordsInBulk, countBackwardChanges } from './bulkChanges';
 import { getRecord } from './getRecord';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
-import { writeTestPhoto } from '../../../tests/support/testPhotos';
+import { writeTestPhoto } from '../../../tests/support/register/photoFixtures';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
 import { joinPath } from '../../services/files';
 import { addPhotos } from '../attachments/addPhotos';

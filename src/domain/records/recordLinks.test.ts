@@ -1,5 +1,5 @@
 import { createIncomingRecord, createOutgoingRecord } from '../../../tests/support/recordBuilders';
-import { listChangesSinceCreation } from '../../../tests/support/recordHistoryReads';
+import { listChangesSinceCreation } from '../../../tests/support/register/registerReads';
 import { createTestServices } from '../../../tests/support/testServices';
 import { deleteRecord } from './deleteRecord';
 import { linkRecords, listLinkedRecords, unlinkRecords } from './recordLinks';

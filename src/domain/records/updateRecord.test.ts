@@ -1,5 +1,5 @@
 import { createIncomingRecord, createOutgoingRecord } from '../../../tests/support/recordBuilders';
-import { listChangesSinceCreation } from '../../../tests/support/recordHistoryReads';
+import { listChangesSinceCreation } from '../../../tests/support/register/registerReads';
 import { createTestServices } from '../../../tests/support/testServices';
 import { createCategory } from '../categories/categories';
 import { selectRecords } from '../lists/selectRecords';

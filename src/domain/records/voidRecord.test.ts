@@ -1,6 +1,6 @@
-import { insertLetters } from '../../../tests/support/listFixtures';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
-import { listChangesSinceCreation } from '../../../tests/support/recordHistoryReads';
+import { insertLetters } from '../../../tests/support/register/bulkInserts';
+import { listChangesSinceCreation } from '../../../tests/support/register/registerReads';
 import { createTestServices } from '../../../tests/support/testServices';
 import { changeRecordStatus } from './changeRecordStatus';
 import { getRecord } from './getRecord';

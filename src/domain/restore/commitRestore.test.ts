@@ -1,13 +1,12 @@
+import { createIncomingRecord } from '../../../tests/support/recordBuilders';
 import {
-  damageRootPage,
-  hashFiles,
-  listRecordTitles,
+  createOutdatedBackup,
   restoreBackupBytes,
   SMALL_REGISTER_TITLES,
   stageBackupBytes,
-} from '../../../tests/support/backupFixtures';
-import { createOutdatedBackup } from '../../../tests/support/backupScenarios';
-import { createIncomingRecord } from '../../../tests/support/recordBuilders';
+} from '../../../tests/support/register/backupFixtures';
+import { damageRootPage } from '../../../tests/support/register/databaseDamage';
+import { hashFiles, listRecordTitles } from '../../../tests/support/register/registerReads';
 import {
   createTestAppServices,
   createTestServices,

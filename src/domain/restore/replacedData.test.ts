@@ -1,14 +1,13 @@
-import { addTestExport } from '../../../tests/support/backupExports';
+import { addTestExport } from '../../../tests/support/exports/exportFixtures';
+import { createIncomingRecord } from '../../../tests/support/recordBuilders';
 import {
   createBackupBytes,
-  damageRootPage,
-  hashFiles,
-  listRecordTitles,
   restoreBackupBytes,
   seedSmallRegister,
   SMALL_REGISTER_TITLES,
-} from '../../../tests/support/backupFixtures';
-import { createIncomingRecord } from '../../../tests/support/recordBuilders';
+} from '../../../tests/support/register/backupFixtures';
+import { damageRootPage } from '../../../tests/support/register/databaseDamage';
+import { hashFiles, listRecordTitles } from '../../../tests/support/register/registerReads';
 import {
   createTestServices,
   restartTestServices,

@@ -1,15 +1,10 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
 
-import {
-  createBackupBytes,
-  hashFiles,
-  readAllTables,
-  restoreBackupBytes,
-} from '../../../tests/support/backupFixtures';
-import { addTestPhoto } from '../../../tests/support/photoFixtures';
 import { createIncomingRecord, createOutgoingRecord } from '../../../tests/support/recordBuilders';
-import { writeTestPhoto } from '../../../tests/support/testPhotos';
+import { createBackupBytes, restoreBackupBytes } from '../../../tests/support/register/backupFixtures';
+import { addTestPhoto, writeTestPhoto } from '../../../tests/support/register/photoFixtures';
+import { hashFiles, readAllTables } from '../../../tests/support/register/registerReads';
 import {
   createTestServices,
   restartTestServices,

@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import {
   createBackupBytes,
   createEditedBackup,
-  damageRootPage,
+  createSeededServices,
   restoreBackupBytes,
   stageBackupBytes,
-} from '../../../tests/support/backupFixtures';
-import { createSeededServices } from '../../../tests/support/backupScenarios';
-import { listTemporaryFileNames } from '../../../tests/support/photoFixtures';
+} from '../../../tests/support/register/backupFixtures';
+import { damageRootPage } from '../../../tests/support/register/databaseDamage';
+import { listTemporaryFileNames } from '../../../tests/support/register/photoFixtures';
 import { createTestServices, restartTestServices } from '../../../tests/support/testServices';
 import { createBackup } from '../backup/createBackup';
 import { getDatabasePath, REGISTERS_DIRECTORY } from '../register/registerDirectories';

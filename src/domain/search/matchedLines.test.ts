@@ -1,5 +1,5 @@
-import { listAllPages } from '../../../tests/support/listFixtures';
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
+import { listAllPages } from '../../../tests/support/register/registerReads';
 import { createTestServices } from '../../../tests/support/testServices';
 import type { RecordInput } from '../records/record';
 import { listMatchedLines } from './matchedLines';

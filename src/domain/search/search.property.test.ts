@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { createBackupBytes, restoreBackupBytes } from '../../../tests/support/backupFixtures';
 import { importFile } from '../../../tests/support/importRuns';
-import { listAllPages } from '../../../tests/support/listFixtures';
 import { createIncomingRecord, createOutgoingRecord } from '../../../tests/support/recordBuilders';
+import { createBackupBytes, restoreBackupBytes } from '../../../tests/support/register/backupFixtures';
+import { listAllPages } from '../../../tests/support/register/registerReads';
 import { buildTextFile } from '../../../tests/support/spreadsheetFiles';
 import {
   createTestServices,

@@ -1,5 +1,5 @@
-import { listTitles } from '../../../tests/support/listFixtures';
 import { createIncomingRecord, createOutgoingRecord } from '../../../tests/support/recordBuilders';
+import { listTitles } from '../../../tests/support/register/registerReads';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
 import { updateRecord } from '../records/updateRecord';
 import { MAX_QUERY_LENGTH, parseSearchWords } from './searchQuery';

@@ -1,10 +1,11 @@
 import { read } from '@e965/xlsx';
 import { strFromU8 } from 'fflate';
 
+import { listExportRemains } from '../../../tests/support/exports/exportFixtures';
+import { readExportFile } from '../../../tests/support/exports/pdfInspection';
 import { importFile, listRecordFields } from '../../../tests/support/importRuns';
-import { insertTestRecords, listExportRemains } from '../../../tests/support/pdfFixtures';
-import { readExportFile } from '../../../tests/support/pdfInspection';
 import { createIncomingRecord, createOutgoingRecord } from '../../../tests/support/recordBuilders';
+import { insertTestRecords } from '../../../tests/support/register/bulkInserts';
 import { createTestServices, type TestServices } from '../../../tests/support/testServices';
 import { listExportFiles } from '../exports/exportHistory';
 import { JobCancelledError } from '../jobs/jobControl';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { readExportFile } from '../../../tests/support/exports/pdfInspection';
 import { importFile, listRecordFields } from '../../../tests/support/importRuns';
-import { readExportFile } from '../../../tests/support/pdfInspection';
 import { getDefaultCategoryId } from '../../../tests/support/recordBuilders';
 import { createTestServices } from '../../../tests/support/testServices';
 import { CATALOGS } from '../../i18n/localization';

@@ -1,5 +1,5 @@
-import { insertTestRecords } from '../../../../tests/support/pdfFixtures';
-import { readExportFile, readPdfText } from '../../../../tests/support/pdfInspection';
+import { readExportFile, readPdfText } from '../../../../tests/support/exports/pdfInspection';
+import { insertTestRecords } from '../../../../tests/support/register/bulkInserts';
 import { createTestServices, type TestServices } from '../../../../tests/support/testServices';
 import { exportNumberLogPdf } from './exportNumberLogPdf';
 import { getLogOutline } from './logSections';

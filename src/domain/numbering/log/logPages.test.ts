@@ -1,11 +1,11 @@
+import { createIncomingRecord } from '../../../../tests/support/recordBuilders';
 import {
   createAdmCategory,
   renumberRecord,
   saveFormat,
   setDefaultNextSerial,
   summarizeLog,
-} from '../../../../tests/support/numberingSetup';
-import { createIncomingRecord } from '../../../../tests/support/recordBuilders';
+} from '../../../../tests/support/register/numberingSetup';
 import { createTestServices, type TestServices } from '../../../../tests/support/testServices';
 import { deleteRecord } from '../../records/deleteRecord';
 import { voidRecord } from '../../records/voidRecord';

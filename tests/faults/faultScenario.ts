@@ -4,15 +4,16 @@ import { createTemporaryPath } from '../../dev/standIns/disk';
 import { cleanUpFiles } from '../../src/domain/cleanup/cleanUpFiles';
 import { checkData } from '../../src/domain/integrity/checkData';
 import { REGISTERS_DIRECTORY } from '../../src/domain/register/registerDirectories';
-import { ANY_AGE, hashFiles, readAllTables } from './backupFixtures';
-import { installFaultInjector, type FaultPlan } from './faultInjection';
-import { listTemporaryFileNames } from './photoFixtures';
+import { ANY_AGE } from '../support/register/backupFixtures';
+import { listTemporaryFileNames } from '../support/register/photoFixtures';
+import { hashFiles, readAllTables } from '../support/register/registerReads';
 import {
   createTestAppServices,
   createTestServices,
   restartTestServices,
   type TestServices,
-} from './testServices';
+} from '../support/testServices';
+import { installFaultInjector, type FaultPlan } from './faultInjection';
 
 type Action = (services: TestServices) => Promise<unknown>;
 

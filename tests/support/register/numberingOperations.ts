@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
 
-import { createCategory, listCategories } from '../../src/domain/categories/categories';
-import { createNumberFormatter } from '../../src/domain/numbering/formatNumber';
-import type { EntryLine } from '../../src/domain/numbering/log/logLines';
-import { listNextNumbers, setNextSerial } from '../../src/domain/numbering/nextNumbers';
-import { isTakenNumberError } from '../../src/domain/numbering/takenNumbers';
-import { deleteRecord } from '../../src/domain/records/deleteRecord';
-import type { Direction, RegisterRecord } from '../../src/domain/records/record';
-import { updateRecord, type NumberChange } from '../../src/domain/records/updateRecord';
-import { voidRecord } from '../../src/domain/records/voidRecord';
+import { createCategory, listCategories } from '../../../src/domain/categories/categories';
+import { createNumberFormatter } from '../../../src/domain/numbering/formatNumber';
+import type { EntryLine } from '../../../src/domain/numbering/log/logLines';
+import { listNextNumbers, setNextSerial } from '../../../src/domain/numbering/nextNumbers';
+import { isTakenNumberError } from '../../../src/domain/numbering/takenNumbers';
+import { deleteRecord } from '../../../src/domain/records/deleteRecord';
+import type { Direction, RegisterRecord } from '../../../src/domain/records/record';
+import { updateRecord, type NumberChange } from '../../../src/domain/records/updateRecord';
+import { voidRecord } from '../../../src/domain/records/voidRecord';
+import { createIncomingRecord } from '../recordBuilders';
+import { createTestServices, type TestServices } from '../testServices';
 import { buildFormat, saveFormat } from './numberingSetup';
-import { createIncomingRecord } from './recordBuilders';
-import { createTestServices, type TestServices } from './testServices';
 
 /** The last three collide across sequences: `A` + `11` equals `A1` + `1`, and `26` + `1` equals `261`. */
 const FORMATS = [

@@ -1,15 +1,15 @@
 import { renderAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { createOnScreenDialogs } from '../../dev/standIns/onScreenDialogs';
-import { App } from '../../src/App';
-import { expectLabelledControls } from './accessibilityAudit';
-import { registerCleanup } from './testCleanup';
+import { createOnScreenDialogs } from '../../../dev/standIns/onScreenDialogs';
+import { App } from '../../../src/App';
+import { registerCleanup } from '../testCleanup';
 import {
   createTestServices,
   restartTestServices,
   type TestAppServices,
   type TestServices,
-} from './testServices';
+} from '../testServices';
+import { expectLabelledControls } from './accessibilityAudit';
 
 /** With a cold Jest cache, the first launch transforms React Native and most of the app. */
 const LAUNCH_TIMEOUT_MS = 240_000;

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Direction, RecordInput, RegisterRecord } from '../../src/domain/records/record';
-import type { RegisterServices } from '../../src/domain/register/registerServices';
-import { createIncomingRecord } from './recordBuilders';
+import type { Direction, RecordInput, RegisterRecord } from '../../../src/domain/records/record';
+import { createIncomingRecord } from '../recordBuilders';
+import { createTestPhoto } from '../register/photoFixtures';
+import { createTestServices, type TestServices } from '../testServices';
 import { renderApp } from './renderApp';
-import { createTestPhoto } from './testPhotos';
-import { createTestServices, type TestServices } from './testServices';
 import { fillField, pressButton, pressControl } from './userActions';
 
 /** From the Ledger. */
@@ -41,11 +40,6 @@ export function waitForRecordDetail() {
 export async function saveRecordForm() {
   await pressButton('Save');
   await waitForRecordDetail();
-}
-
-/** In registration order. */
-export function listStoredRecords({ database }: RegisterServices) {
-  return database.selectFrom('records').selectAll().orderBy('registrationOrder').execute();
 }
 
 /** Takes the open form's first photo and waits until it is in the strip. */

@@ -1,18 +1,18 @@
-import { createCategory } from '../../src/domain/categories/categories';
-import type { LogLine } from '../../src/domain/numbering/log/logLines';
+import { createCategory } from '../../../src/domain/categories/categories';
+import type { LogLine } from '../../../src/domain/numbering/log/logLines';
 import {
   joinLogPages,
   listLogPage,
   type LogCursor,
   type LogPage,
-} from '../../src/domain/numbering/log/logPages';
-import { getLogOutline } from '../../src/domain/numbering/log/logSections';
-import { setNextSerial } from '../../src/domain/numbering/nextNumbers';
-import type { NumberFormat } from '../../src/domain/numbering/numberFormats';
-import { saveNumberFormats } from '../../src/domain/numbering/saveNumberFormats';
-import type { Direction } from '../../src/domain/records/record';
-import { updateRecord } from '../../src/domain/records/updateRecord';
-import type { RegisterServices } from '../../src/domain/register/registerServices';
+} from '../../../src/domain/numbering/log/logPages';
+import { getLogOutline } from '../../../src/domain/numbering/log/logSections';
+import { setNextSerial } from '../../../src/domain/numbering/nextNumbers';
+import type { NumberFormat } from '../../../src/domain/numbering/numberFormats';
+import { saveNumberFormats } from '../../../src/domain/numbering/saveNumberFormats';
+import type { Direction } from '../../../src/domain/records/record';
+import { updateRecord } from '../../../src/domain/records/updateRecord';
+import type { RegisterServices } from '../../../src/domain/register/registerServices';
 
 /** The default incoming format, unless overridden. */
 export function buildFormat(overrides: Partial<NumberFormat> = {}): NumberFormat {

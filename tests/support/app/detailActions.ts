@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAppLink } from '../../src/domain/links/appLinks';
+import { buildAppLink } from '../../../src/domain/links/appLinks';
+import type { TestServices } from '../testServices';
 import { waitForRecordDetail } from './recordFormActions';
 import { renderApp } from './renderApp';
-import type { TestServices } from './testServices';
 import { pressButton } from './userActions';
 
 /** Launches the app as a scanned label does. */

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { AppState, Platform, type AppStateStatus } from 'react-native';
+import { AppState, DeviceEventEmitter, Platform, type AppStateStatus } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { expectLabelledControls } from './accessibilityAudit';
@@ -84,4 +84,10 @@ export function changeAppState(status: AppStateStatus) {
   });
   AppState.currentState = status;
   act(() => activeCalls.forEach(([, listener]) => listener(status)));
+}
+
+/** Android's back button, or the event with which iOS reports a back swipe that it held back. */
+export function goBackThroughSystem(elementOnScreen: Parameters<typeof fireEvent>[0]) {
+  if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  else fireEvent(elementOnScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
 }

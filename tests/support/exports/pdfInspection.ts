@@ -2,10 +2,10 @@ import { execFileSync } from 'node:child_process';
 
 import jsQR from 'jsqr';
 
-import { loadSharp } from '../../dev/standIns/loadSharp';
-import type { ExportFile } from '../../src/domain/exports/exportFile';
-import type { RegisterServices } from '../../src/domain/register/registerServices';
-import { joinPath } from '../../src/services/files';
+import { loadSharp } from '../../../dev/standIns/loadSharp';
+import type { ExportFile } from '../../../src/domain/exports/exportFile';
+import type { RegisterServices } from '../../../src/domain/register/registerServices';
+import { joinPath } from '../../../src/services/files';
 
 function runPoppler(command: string, parameters: string[], pdf: Uint8Array): Buffer {
   return execFileSync(command, parameters, { input: pdf, maxBuffer: 100_000_000, stdio: 'pipe' });

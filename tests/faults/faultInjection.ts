@@ -1,6 +1,6 @@
 import type { DatabaseConnection, Driver } from 'kysely';
 
-import type { TestAppServices } from './testServices';
+import type { TestAppServices } from '../support/testServices';
 
 const INJECTED_FAILURE_MESSAGE = 'Injected failure';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { TestServices } from '../testServices';
 import { renderApp } from './renderApp';
-import type { TestServices } from './testServices';
 import { openTab, pressButton } from './userActions';
 
 /** Launches the app and opens the screen whose row in Settings starts with `title`. */
