@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TONES, type Tone } from './colors';
-import { Icon, type IconGlyph } from './Icon';
+import { InlineIcon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { radius, spacing } from './tokens';
@@ -17,7 +17,7 @@ export function Badge({ label, tone, icon }: BadgeProps) {
   const backgroundColor = useColors()[background];
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      {icon && <Icon glyph={icon} size={13} color={foreground} />}
+      {icon && <InlineIcon glyph={icon} size={13} color={foreground} />}
       <Text variant="chip" color={foreground} style={styles.label}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TONES, type ColorName } from './colors';
-import { Icon, type IconGlyph } from './Icon';
+import { InlineIcon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from './tokens';
@@ -62,7 +62,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={colors[foreground]} />
       ) : (
-        icon && <Icon glyph={icon} size={18} color={foreground} />
+        icon && <InlineIcon glyph={icon} size={18} color={foreground} />
       )}
       <Text
         variant={size === 'small' ? 'detailStrong' : 'bodyStrong'}

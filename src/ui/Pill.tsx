@@ -5,7 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useLocalization } from '../i18n/useLocalization';
 import { TONES } from './colors';
-import { Icon, type IconGlyph } from './Icon';
+import { InlineIcon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, useColors, useIsLargeText } from './theme';
 import { MIN_TOUCH_SIZE, radius, spacing, type TextVariant } from './tokens';
@@ -65,11 +65,11 @@ export function Pill({
         onPress={() => onPress()}
         style={[styles.body, isClearable && styles.clearableBody]}
       >
-        {icon && <Icon glyph={icon} size={16} color={color} />}
+        {icon && <InlineIcon glyph={icon} size={16} color={color} />}
         <Text variant={variant} color={color} numberOfLines={isLargeText ? 2 : 1} style={styles.label}>
           {label}
         </Text>
-        {opensSheet && !isClearable && <Icon glyph={ChevronDown} size={16} color={color} />}
+        {opensSheet && !isClearable && <InlineIcon glyph={ChevronDown} size={16} color={color} />}
       </Touchable>
       {isClearable && (
         <Touchable
@@ -78,7 +78,7 @@ export function Pill({
           hitSlop={{ left: MIN_TOUCH_SIZE - CLEAR_BUTTON_WIDTH }}
           style={styles.clearButton}
         >
-          <Icon glyph={X} size={16} color={color} />
+          <InlineIcon glyph={X} size={16} color={color} />
         </Touchable>
       )}
     </View>

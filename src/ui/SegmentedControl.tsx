@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Icon, type IconGlyph } from './Icon';
+import { InlineIcon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, useIsLargeText } from './theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from './tokens';
@@ -37,7 +37,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
               isSelected && styles.selectedSegment,
             ]}
           >
-            {option.icon && <Icon glyph={option.icon} size={16} color={color} />}
+            {option.icon && <InlineIcon glyph={option.icon} size={16} color={color} />}
             <Text variant="detailStrong" color={color} align="center" style={styles.label}>
               {option.label}
             </Text>

@@ -6,7 +6,7 @@ import type { RecordListItem } from '../../domain/lists/recordPages';
 import { isOverdue, isVoided } from '../../domain/records/statusRules';
 import type { MatchedLine } from '../../domain/search/matchedLines';
 import { useLocalization } from '../../i18n/useLocalization';
-import { Icon } from '../../ui/Icon';
+import { InlineIcon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
@@ -44,7 +44,7 @@ export function RecordSummary({ record, today, dateText, words, matchedLines }: 
           style={styles.fill}
         />
         <View style={styles.date}>
-          {hasPhotos && <Icon glyph={Paperclip} size={13} color="textTertiary" />}
+          {hasPhotos && <InlineIcon glyph={Paperclip} size={13} color="textTertiary" />}
           <Text variant="caption" color="textTertiary">
             {hasPhotos ? `${formatNumber(record.photoCount)} · ${dateText}` : dateText}
           </Text>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { NumberStamp } from '../../components/NumberStamp';
 import type { RegisterRecord } from '../../domain/records/record';
 import { useLocalization } from '../../i18n/useLocalization';
-import { Icon } from '../../ui/Icon';
+import { InlineIcon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
@@ -18,7 +18,7 @@ export function SavedRecordBanner({ record }: { record: RegisterRecord }) {
   return (
     <View style={styles.banner}>
       <View style={styles.heading}>
-        <Icon glyph={CircleCheck} size={18} color="success" />
+        <InlineIcon glyph={CircleCheck} size={18} color="success" />
         <Text variant="detailStrong" numberOfLines={1} style={styles.headingText}>
           {t('form.saved.heading', { title: record.title })}
         </Text>
