@@ -1,6 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 
+import { useErrorDialog } from '../../components/useDialogs';
 import { REMINDER_MORNING_COUNT, type ReminderPlan } from '../../domain/reminders/reminderPlan';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useHasSchedulingFailed } from '../../queries/reminders';
@@ -16,6 +17,7 @@ const EXAMPLE_COUNTS = { dueCount: 2, overdueCount: 1 };
 export function ReminderStatus({ plan, onRetry }: { plan: ReminderPlan; onRetry: () => void }) {
   const { t, formatDayAndMonth } = useLocalization();
   const { system } = useAppServices();
+  const showError = useErrorDialog();
   const hasSchedulingFailed = useHasSchedulingFailed();
   const [nextReminder] = plan.reminders;
 
@@ -35,7 +37,7 @@ export function ReminderStatus({ plan, onRetry }: { plan: ReminderPlan; onRetry:
           title={t('reminders.blocked.title')}
           message={t('reminders.blocked.message')}
         />
-        <Button label={t('common.openSettings')} onPress={() => void system.openAppSettings()} />
+        <Button label={t('common.openSettings')} onPress={() => system.openAppSettings().catch(showError)} />
       </>
     );
   }
