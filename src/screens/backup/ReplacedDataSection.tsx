@@ -54,6 +54,13 @@ function ReplacedDataCard({ replacedData, onUndo }: UndoProps & { replacedData: 
         />
       </View>
       <ButtonRow>
+        <Button
+          label={t('common.delete')}
+          variant="danger"
+          size="small"
+          isBusy={discarding.isPending}
+          onPress={confirmDiscard}
+        />
         {summary && (
           <Button
             label={t('backup.replaced.undo')}
@@ -63,13 +70,6 @@ function ReplacedDataCard({ replacedData, onUndo }: UndoProps & { replacedData: 
             onPress={() => onUndo(replacedData)}
           />
         )}
-        <Button
-          label={t('common.delete')}
-          variant="danger"
-          size="small"
-          isBusy={discarding.isPending}
-          onPress={confirmDiscard}
-        />
       </ButtonRow>
     </Card>
   );
