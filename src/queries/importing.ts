@@ -49,7 +49,7 @@ export function useImportFlow() {
     if (pickedFile) return () => void discardFiles(services.files, [pickedFile.path]);
   }, [pickedFile, services.files]);
 
-  const picking = useMutation({
+  const pickMutation = useMutation({
     mutationFn: () => services.documentPicker.pickFile(),
     onMutate: () => transition.reset(),
     onSuccess: (file) => {
@@ -110,9 +110,9 @@ export function useImportFlow() {
     activity: transition.isPending ? transition.variables.activity : null,
     reviewedSession: transition.isPending ? transition.variables.reviewedSession : undefined,
     progress,
-    error: transition.error ?? picking.error,
-    isPicking: picking.isPending,
-    pickFile: () => picking.mutate(),
+    error: transition.error ?? pickMutation.error,
+    isPicking: pickMutation.isPending,
+    pickFile: () => pickMutation.mutate(),
     cancelActivity: cancelJob,
     updateSession,
     startReview,

@@ -113,10 +113,17 @@ test('the columns cannot be confirmed without a date', async () => {
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
+test('an unanswered question disables Continue', async () => {
+  await openColumns(readSampleFile('incoming-ambiguous-dates.csv'));
+
+  await continueTo('Only you can tell');
+
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
 test('the user decides the order of ambiguous dates', async () => {
   const services = await openColumns(readSampleFile('incoming-ambiguous-dates.csv'));
   await continueTo('Only you can tell');
-  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 
   await pressControl('radio', '03/04/2026 is 3 Apr 2026');
   await continueTo('2 records are ready');

@@ -1,20 +1,27 @@
 import { listCategories } from '../../src/domain/categories/categories';
+import { analyzeValues } from '../../src/domain/importing/analyzeValues';
 import { importRecords } from '../../src/domain/importing/importRecords';
 import { openSession } from '../../src/domain/importing/importSession';
 import type { ImportSettings } from '../../src/domain/importing/importSettings';
 import { planImport, type ImportPlan } from '../../src/domain/importing/planImport';
 import { describeReport, type ReportKind } from '../../src/domain/importing/rowReports';
-import { surveyValues } from '../../src/domain/importing/surveyValues';
 import { listRecordsOldestFirst } from '../../src/domain/lists/recordPages';
 import type { RegisterServices } from '../../src/domain/register/registerServices';
 import { joinPath, TEMPORARY_DIRECTORY } from '../../src/services/files';
 import type { TestFile } from './spreadsheetFiles';
+import { createTestServices } from './testServices';
 
 /** Reads the file as if the user had picked it, and accepts the suggested sheet, direction and columns. */
 export async function openFile(services: RegisterServices, { name, bytes }: TestFile) {
   const path = joinPath(TEMPORARY_DIRECTORY, services.cryptography.createId());
   await services.files.writeBytes(path, bytes);
   return openSession(services, { path, name, byteCount: bytes.length });
+}
+
+/** The cells below the header of the suggested table. */
+export async function readCells(file: TestFile) {
+  const { table } = await openFile(await createTestServices(), file);
+  return table.rows.map(({ cells }) => cells);
 }
 
 export async function planFile(
@@ -24,7 +31,7 @@ export async function planFile(
 ) {
   const session = await openFile(services, file);
   const request = { ...session, settings: { ...session.settings, ...changes } };
-  return planImport(services, { ...request, survey: await surveyValues(request) });
+  return planImport(services, { ...request, analysis: await analyzeValues(request) });
 }
 
 export async function importFile(

@@ -1,7 +1,7 @@
 import { isCategoryCode, type CategoryInput } from '../categories/categorySchema';
 import { normalizeSearchText } from '../search/normalizeSearchText';
+import { isBlankValue } from './cellMarkers';
 import type { DraftValues } from './recordDraft';
-import { isBlankValue } from './valueWordings';
 
 const DERIVED_CODE_LENGTH = 3;
 

@@ -30,9 +30,9 @@ export function listPossibleOrders(column: ColumnReadings): DateOrder[] {
 export function findDecidedOrder(column: ColumnReadings, orders: DateOrder[]): DateOrder | null {
   const [firstOrder] = orders;
   if (!firstOrder) return null;
-  const readsAlike = (reading: DateReadings) =>
+  const isEqualInAllOrders = (reading: DateReadings) =>
     orders.every((order) => reading[order] === reading[firstOrder]);
-  return [...column.values()].every(readsAlike) ? firstOrder : null;
+  return [...column.values()].every(isEqualInAllOrders) ? firstOrder : null;
 }
 
 /** A column that mixes orders has no possible order, so it offers each that reads some of its dates. */

@@ -1,8 +1,8 @@
 import { describeReports, openFile, planFile } from '../../../tests/support/importRuns';
 import { buildTextFile, buildWorkbookFile, buildWorksheet } from '../../../tests/support/spreadsheetFiles';
 import { createTestServices } from '../../../tests/support/testServices';
+import { analyzeValues } from './analyzeValues';
 import { parseDateText } from './parseDateText';
-import { surveyValues } from './surveyValues';
 
 function buildDateFile(rows: string[]) {
   return buildTextFile([
@@ -17,7 +17,7 @@ async function planDates(rows: string[]) {
 }
 
 async function listOfferedOrders(rows: string[]) {
-  const { dateQuestions } = await surveyValues(
+  const { dateQuestions } = await analyzeValues(
     await openFile(await createTestServices(), buildDateFile(rows)),
   );
   return dateQuestions.map(({ choices }) => choices.map(({ order }) => order));

@@ -66,7 +66,7 @@ export function createDraftValidator(t: Translate, settings: ImportSettings) {
     }
   }
 
-  function checkUncutText({ values: draftValues, problems }: RecordDraft) {
+  function checkTextLimits({ values: draftValues, problems }: RecordDraft) {
     const { notes, registerNo } = draftValues;
     if (exceedsLimit(notes, RECORD_LIMITS.notes)) {
       const values = { limit: RECORD_LIMITS.notes, length: countCodePoints(notes) };
@@ -83,7 +83,7 @@ export function createDraftValidator(t: Translate, settings: ImportSettings) {
   return (draft: RecordDraft) => {
     fillRequiredText(draft);
     moveLongTextToNotes(draft);
-    checkUncutText(draft);
+    checkTextLimits(draft);
     if (draft.problems.length > 0) return;
     // The category gets its id only when the import runs, which replaces this one.
     const { data, error } = recordSchema.safeParse({ ...draft.values, categoryId: 'unassigned' });

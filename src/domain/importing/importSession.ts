@@ -2,18 +2,18 @@ import type { PickedFile } from '../../services/sharing';
 import type { JobControl } from '../jobs/jobControl';
 import type { RegisterServices } from '../register/registerServices';
 import type { TextFormat } from '../spreadsheets/textFormat';
+import { countOpenQuestions, analyzeValues, type ValueAnalysis } from './analyzeValues';
 import type { ImportResult } from './importRecords';
 import { suggestImportSettings, type ImportRequest } from './importSettings';
 import { readImportSource, type ImportSource } from './importSource';
 import type { ImportTable } from './importTable';
 import { planImport, type ImportPlan } from './planImport';
-import { countOpenQuestions, surveyValues, type ValueSurvey } from './surveyValues';
 
 export type ImportStep =
   | { name: 'sheet' }
   | { name: 'columns' }
-  | { name: 'questions'; survey: ValueSurvey }
-  | { name: 'preview'; survey: ValueSurvey; plan: ImportPlan }
+  | { name: 'questions'; analysis: ValueAnalysis }
+  | { name: 'preview'; analysis: ValueAnalysis; plan: ImportPlan }
   | { name: 'result'; plan: ImportPlan; result: ImportResult };
 
 /** The state of the Import screen once a file is read. Each function here returns the next state. */
@@ -52,7 +52,7 @@ export function selectNextTable({
   );
 }
 
-function hasQuestions({ dateQuestions, statusQuestions }: ValueSurvey): boolean {
+function hasQuestions({ dateQuestions, statusQuestions }: ValueAnalysis): boolean {
   return dateQuestions.length + statusQuestions.length > 0;
 }
 
@@ -62,12 +62,14 @@ export async function reviewSession(
   session: ImportSession,
   control: JobControl,
 ): Promise<ImportSession> {
-  const survey = await surveyValues(session, { signal: control.signal });
-  const showsQuestions =
-    session.step.name === 'columns' ? hasQuestions(survey) : countOpenQuestions(survey, session.settings) > 0;
-  if (showsQuestions) return { ...session, step: { name: 'questions', survey } };
-  const plan = await planImport(services, { ...session, survey }, control);
-  return { ...session, step: { name: 'preview', survey, plan } };
+  const analysis = await analyzeValues(session, { signal: control.signal });
+  const requiresQuestions =
+    session.step.name === 'columns'
+      ? hasQuestions(analysis)
+      : countOpenQuestions(analysis, session.settings) > 0;
+  if (requiresQuestions) return { ...session, step: { name: 'questions', analysis } };
+  const plan = await planImport(services, { ...session, analysis }, control);
+  return { ...session, step: { name: 'preview', analysis, plan } };
 }
 
 function getHeaderKey({ columns }: ImportTable): string {
@@ -94,8 +96,8 @@ export function goToPreviousStep(session: ImportSession): ImportSession | null {
   const { step } = session;
   if (step.name === 'sheet') return null;
   if (step.name === 'columns') return { ...session, step: { name: 'sheet' } };
-  if (step.name === 'preview' && hasQuestions(step.survey)) {
-    return { ...session, step: { name: 'questions', survey: step.survey } };
+  if (step.name === 'preview' && hasQuestions(step.analysis)) {
+    return { ...session, step: { name: 'questions', analysis: step.analysis } };
   }
   return { ...session, step: { name: 'columns' } };
 }

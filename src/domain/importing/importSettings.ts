@@ -1,9 +1,10 @@
 import { DIRECTIONS, type Direction, type RecordStatus } from '../records/record';
 import type { ColumnTargets, ImportField } from './importFields';
-import type { ImportTable, TableColumn } from './importTable';
+import type { ImportTable } from './importTable';
 import { matchColumns } from './matchColumns';
 import type { DateOrder } from './parseDateText';
 import { suggestDirection } from './suggestDirection';
+import type { TableColumn } from './tableColumns';
 import type { ImportedStatus } from './valueWordings';
 
 /** Everything that the user decides about one table. */

@@ -17,7 +17,7 @@ export interface ImportSource {
 }
 
 /** A sheet with three known headers is a register; one with fewer may be a cover page or a legend. */
-function rateTable({ columns }: ImportTable): number {
+function scoreTable({ columns }: ImportTable): number {
   return Math.min(columns.filter(({ headerMatch }) => headerMatch?.isExact).length, 3);
 }
 
@@ -31,8 +31,8 @@ export async function readImportSource(
   const rowCount = tables.reduce((total, { rows }) => total + rows.length, 0);
   checkRowCount(textFormat ? 'text' : 'workbook', rowCount);
 
-  const bestRating = Math.max(...tables.map(rateTable));
-  const suggestedTable = tables.find((table) => rateTable(table) === bestRating);
+  const bestScore = Math.max(...tables.map(scoreTable));
+  const suggestedTable = tables.find((table) => scoreTable(table) === bestScore);
   if (!suggestedTable) throw new DomainError('spreadsheets.errors.empty');
   return { file, textFormat, tables, suggestedTable };
 }

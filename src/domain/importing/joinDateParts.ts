@@ -1,6 +1,6 @@
-import { hasValue, type Sheet, type SheetRow } from '../spreadsheets/sheet';
+import { countValues, hasValue, type Sheet, type SheetRow } from '../spreadsheets/sheet';
 import { findDateParts, type DateParts } from './datePartHeaders';
-import { countValues, SEARCHED_ROW_COUNT } from './locateHeader';
+import { SEARCHED_ROW_COUNT } from './locateHeader';
 
 function listColumnIndexes({ yearIndex, monthIndex, dayIndex }: DateParts): number[] {
   return [yearIndex ?? [], monthIndex, dayIndex].flat().sort((left, right) => left - right);
@@ -12,7 +12,7 @@ function getPartValue({ cells }: SheetRow, columnIndex: number | undefined): str
 }
 
 /** False for a "Day" column that holds weekdays or whole dates. */
-function holdsDayNumbers(rows: SheetRow[], { dayIndex }: DateParts): boolean {
+function containsDayNumbers(rows: SheetRow[], { dayIndex }: DateParts): boolean {
   return rows.slice(0, SEARCHED_ROW_COUNT).some((row) => /^\d\d?$/.test(getPartValue(row, dayIndex)));
 }
 
@@ -65,7 +65,7 @@ export function joinDateParts(sheet: Sheet): Sheet {
 
   let { rows } = sheet;
   for (const parts of findDateParts(partsRow.cells)) {
-    if (holdsDayNumbers(rows.slice(partsRowIndex + 1), parts)) rows = joinColumns(rows, partsRow, parts);
+    if (containsDayNumbers(rows.slice(partsRowIndex + 1), parts)) rows = joinColumns(rows, partsRow, parts);
   }
   const dropsPartsRow = isRedundant(rows[partsRowIndex], rows[partsRowIndex - 1]);
   return { ...sheet, rows: dropsPartsRow ? rows.filter((_, index) => index !== partsRowIndex) : rows };

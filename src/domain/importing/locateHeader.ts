@@ -1,4 +1,4 @@
-import { hasValue, type Sheet, type SheetRow } from '../spreadsheets/sheet';
+import { countValues, type Sheet, type SheetRow } from '../spreadsheets/sheet';
 import { matchHeader } from './headerMeanings';
 import { parseDateText } from './parseDateText';
 
@@ -12,10 +12,6 @@ export interface HeaderLocation {
 
 export const SEARCHED_ROW_COUNT = 40;
 const MINIMUM_MEANING_COUNT = 2;
-
-export function countValues({ cells }: SheetRow): number {
-  return cells.filter(hasValue).length;
-}
 
 export function countMeanings(headers: string[]): number {
   const matches = headers.map(matchHeader);

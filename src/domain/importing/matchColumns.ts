@@ -1,7 +1,8 @@
 import type { Direction } from '../records/record';
 import type { HeaderMeaning } from './headerWordings';
 import { DATE_FIELDS, type ColumnTarget, type ColumnTargets, type ImportField } from './importFields';
-import { holdsWrittenDates, matchesMostValues, type ImportTable, type TableColumn } from './importTable';
+import type { ImportTable } from './importTable';
+import { containsWrittenDates, matchesMostValues, type TableColumn } from './tableColumns';
 import { listWords } from './wordings';
 
 type FieldMeanings = [ImportField, HeaderMeaning[]][];
@@ -40,15 +41,15 @@ const FIELD_MEANINGS: Record<Direction, FieldMeanings> = {
 
 function findColumn(
   table: ImportTable,
-  freeColumns: TableColumn[],
+  unassignedColumns: TableColumn[],
   [field, meanings]: FieldMeanings[number],
 ) {
   const candidates = meanings.flatMap((meaning) =>
-    freeColumns.filter(({ headerMatch }) => headerMatch?.meaning === meaning),
+    unassignedColumns.filter(({ headerMatch }) => headerMatch?.meaning === meaning),
   );
-  const hasFittingValues = (column: TableColumn) =>
-    holdsWrittenDates(table, column) === DATE_FIELDS.includes(field);
-  return candidates.find(({ headerMatch }) => headerMatch?.isExact) ?? candidates.find(hasFittingValues);
+  const hasExpectedValueType = (column: TableColumn) =>
+    containsWrittenDates(table, column) === DATE_FIELDS.includes(field);
+  return candidates.find(({ headerMatch }) => headerMatch?.isExact) ?? candidates.find(hasExpectedValueType);
 }
 
 /** True for a column that counts the rows, beside another that holds the register number. */
@@ -68,34 +69,35 @@ function isLeadingNumberColumn(table: ImportTable, column: TableColumn): boolean
   return namesNumber && isLeading && !column.headerMatch?.isExact;
 }
 
-function chooseTargetOfFreeColumn(table: ImportTable, column: TableColumn): ColumnTarget {
-  const holdsNoContent =
+function chooseTargetOfUnassignedColumn(table: ImportTable, column: TableColumn): ColumnTarget {
+  const isWithoutContent =
     column.sampleValues.length === 0 ||
     column === table.directionColumn ||
     column.headerMatch?.meaning === 'importProblem' ||
     isRowIndex(column);
-  return holdsNoContent ? 'ignore' : 'appendToNotes';
+  return isWithoutContent ? 'ignore' : 'appendToNotes';
 }
 
 export function matchColumns(table: ImportTable, direction: Direction): ColumnTargets {
   const targets: ColumnTargets = {};
-  const listFreeColumns = () => table.columns.filter(({ index }) => !targets[index]);
+  const listUnassignedColumns = () => table.columns.filter(({ index }) => !targets[index]);
 
   function assignUnlessMatched(
     field: ImportField,
     fits: (table: ImportTable, column: TableColumn) => boolean,
   ) {
     if (Object.values(targets).includes(field)) return;
-    const column = listFreeColumns().find((candidate) => fits(table, candidate));
+    const column = listUnassignedColumns().find((candidate) => fits(table, candidate));
     if (column) targets[column.index] = field;
   }
 
   for (const fieldMeanings of FIELD_MEANINGS[direction]) {
-    const column = findColumn(table, listFreeColumns(), fieldMeanings);
+    const column = findColumn(table, listUnassignedColumns(), fieldMeanings);
     if (column) targets[column.index] = fieldMeanings[0];
   }
-  assignUnlessMatched('documentDate', holdsWrittenDates);
+  assignUnlessMatched('documentDate', containsWrittenDates);
   assignUnlessMatched('registerNo', isLeadingNumberColumn);
-  for (const column of listFreeColumns()) targets[column.index] = chooseTargetOfFreeColumn(table, column);
+  for (const column of listUnassignedColumns())
+    targets[column.index] = chooseTargetOfUnassignedColumn(table, column);
   return targets;
 }

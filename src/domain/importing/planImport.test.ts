@@ -9,7 +9,7 @@ import { createIncomingRecord } from '../../../tests/support/recordBuilders';
 import { buildTextFile } from '../../../tests/support/spreadsheetFiles';
 import { createTestServices } from '../../../tests/support/testServices';
 import { deleteRecord } from '../records/deleteRecord';
-import { surveyValues } from './surveyValues';
+import { analyzeValues } from './analyzeValues';
 
 function buildIncomingFile(rows: string[], lastHeader = 'Notes') {
   return buildTextFile([`No,Received,From,Subject,${lastHeader}`, ...rows]);
@@ -208,7 +208,7 @@ describe('statuses', () => {
   test('asks once about each unknown word, the commonest first', async () => {
     const session = await openFile(await createTestServices(), buildStatusFile(['✓', 'On hold', 'ON HOLD']));
 
-    expect((await surveyValues(session)).statusQuestions).toMatchObject([
+    expect((await analyzeValues(session)).statusQuestions).toMatchObject([
       { word: 'On hold', rowCount: 2 },
       { word: '✓', rowCount: 1 },
     ]);

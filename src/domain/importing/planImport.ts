@@ -1,7 +1,9 @@
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
-import { limitProgress } from '../jobs/limitProgress';
 import type { JobControl } from '../jobs/jobControl';
+import { limitProgress } from '../jobs/limitProgress';
 import type { RegisterServices } from '../register/registerServices';
+import { countOpenQuestions, type ValueAnalysis } from './analyzeValues';
+import { isBlankValue } from './cellMarkers';
 import { createDraftValidator } from './draftValidator';
 import { listColumnsOfFields, listImportedDirections, type ImportRequest } from './importSettings';
 import { planRecords, type RecordPlan } from './planRecords';
@@ -11,8 +13,6 @@ import { reportDraftRows, type RecordDraft } from './recordDraft';
 import { createRegisterComparison } from './registerComparison';
 import { getRegisterRevision } from './registerRevision';
 import type { RowReport, RowReports } from './rowReports';
-import { countOpenQuestions, type ValueSurvey } from './surveyValues';
-import { isBlankValue } from './valueWordings';
 
 /** What an import would do. Planning writes nothing. */
 export interface ImportPlan extends RecordPlan {
@@ -81,15 +81,15 @@ function hasRowWithoutStatus(request: ImportRequest, drafts: RecordDraft[]): boo
   return drafts.some(({ row }) => statusColumns.every(({ index }) => isBlankValue(row.cells[index] ?? '')));
 }
 
-/** `request.settings` must answer every question of `request.survey`. */
+/** `request.settings` must answer every question of `request.analysis`. */
 export async function planImport(
   { database, localization: { t } }: RegisterServices,
-  request: ImportRequest & { survey: ValueSurvey },
+  request: ImportRequest & { analysis: ValueAnalysis },
   control: JobControl = {},
 ): Promise<ImportPlan> {
-  const { settings, survey } = request;
-  if (countOpenQuestions(survey, settings) > 0) {
-    throw new Error('settings lacks an answer to a question of survey');
+  const { settings, analysis } = request;
+  if (countOpenQuestions(analysis, settings) > 0) {
+    throw new Error('request.settings lacks an answer to a question in request.analysis');
   }
   const registerRevision = await getRegisterRevision(database);
 

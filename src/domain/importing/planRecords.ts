@@ -23,7 +23,7 @@ export interface RecordPlan {
   usedDefaultCategoryCode: string | null;
   automaticNumberCount: number;
   /** Kept numbers that do not fit the numbering format, and so move no counter. */
-  unfittingNumberCount: number;
+  nonconformingNumberCount: number;
 }
 
 /** Automatic numbers are assigned in this order, after the kept numbers have moved the counters. */
@@ -54,7 +54,7 @@ export async function planRecords(
     newCategories,
     usedDefaultCategoryCode: null,
     automaticNumberCount: 0,
-    unfittingNumberCount: 0,
+    nonconformingNumberCount: 0,
   };
 
   function addRecord({ row, values }: RecordDraft) {
@@ -62,7 +62,7 @@ export async function planRecords(
     const parsedNumber = numberParsers[direction](registerNo, { year: getYear(documentDate) });
     const categoryCode = resolveCode(values, parsedNumber?.categoryCode ?? null);
     if (registerNo === '') plan.automaticNumberCount += 1;
-    else if (!parsedNumber) plan.unfittingNumberCount += 1;
+    else if (!parsedNumber) plan.nonconformingNumberCount += 1;
     if (categoryCode === null) plan.usedDefaultCategoryCode = defaultCode;
     plan.records.push({ rowNumber: row.rowNumber, values, categoryCode: categoryCode ?? defaultCode });
   }

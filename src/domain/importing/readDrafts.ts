@@ -2,14 +2,15 @@ import type { Translate } from '../../i18n/localization';
 import type { JobControl } from '../jobs/jobControl';
 import { getNumberKey } from '../numbering/numberKey';
 import type { SheetRow } from '../spreadsheets/sheet';
+import type { ValueAnalysis } from './analyzeValues';
+import { isDittoMark } from './cellMarkers';
 import type { ImportRequest } from './importSettings';
 import { processInBatches } from './processInBatches';
 import type { DraftValues, RecordDraft } from './recordDraft';
 import { createRowReader } from './rowReader';
 import type { RowReport } from './rowReports';
 import { createSkipCauseFinder, type SkipCause } from './skippedRows';
-import type { ValueSurvey } from './surveyValues';
-import { isDittoMark, matchDirection } from './valueWordings';
+import { matchDirection } from './valueWordings';
 
 const RECIPIENT_SEPARATOR = '; ';
 
@@ -27,13 +28,13 @@ function addRecipient(letter: RecordDraft, { row, values: { organization } }: Re
 /** Divides the rows into drafts of records, which may have problems, and rows that are not records. */
 export async function readDrafts(
   t: Translate,
-  request: ImportRequest & { survey: ValueSurvey },
+  request: ImportRequest & { analysis: ValueAnalysis },
   control: JobControl,
 ): Promise<{ drafts: RecordDraft[]; skippedRows: RowReport[]; missingDateCount: number }> {
   const { table, settings } = request;
   const context = { ...request, defaultVoidReason: t('importing.placeholders.voidReason') };
   const rowReaders = { in: createRowReader(context, 'in'), out: createRowReader(context, 'out') };
-  const findSkipCause = createSkipCauseFinder(request, request.survey.dateColumns);
+  const findSkipCause = createSkipCauseFinder(request, request.analysis.dateColumns);
   const drafts: RecordDraft[] = [];
   const skippedRows: RowReport[] = [];
   const letterByKey = new Map<string, RecordDraft>();

@@ -1,17 +1,18 @@
 import type { CalendarDate } from '../dates/calendarDates';
 import type { Direction } from '../records/record';
 import type { SheetRow } from '../spreadsheets/sheet';
+import type { ValueAnalysis } from './analyzeValues';
+import { isBlankValue, isDittoMark } from './cellMarkers';
 import { isField, type ImportField } from './importFields';
 import type { ImportRequest } from './importSettings';
-import type { TableColumn } from './importTable';
 import { parseDateText, parseDateWithoutYear } from './parseDateText';
 import { appendNote, type DraftValues, type RecordDraft } from './recordDraft';
-import type { ValueSurvey } from './surveyValues';
-import { isBlankValue, isDittoMark, matchAnswer, matchStatus } from './valueWordings';
+import type { TableColumn } from './tableColumns';
+import { matchAnswer, matchStatus } from './valueWordings';
 import { getWordingKey } from './wordings';
 
 interface ReadingContext extends ImportRequest {
-  survey: ValueSurvey;
+  analysis: ValueAnalysis;
   /** For a row that is marked as void and gives no reason. */
   defaultVoidReason: string;
 }
@@ -20,7 +21,7 @@ type DateField = 'documentDate' | 'letterDate' | 'deadline';
 
 /** Returns the function that turns a row into a draft of a record in `direction`. */
 export function createRowReader(context: ReadingContext, direction: Direction) {
-  const { table, settings, survey, defaultVoidReason } = context;
+  const { table, settings, analysis, defaultVoidReason } = context;
   const targets = settings.columnTargets[direction];
   const notesColumns = table.columns.filter(({ index }) => targets[index] === 'appendToNotes');
   const columnByField: Partial<Record<ImportField, TableColumn>> = {};
@@ -54,7 +55,7 @@ export function createRowReader(context: ReadingContext, direction: Direction) {
     const column = columnByField[field];
     const text = getTextUnlessBlank(draft.row, field);
     if (!column || text === '') return null;
-    const { readings, order } = survey.dateColumns.get(column.index) ?? {};
+    const { readings, order } = analysis.dateColumns.get(column.index) ?? {};
     const reading = readings?.get(text) ?? parseDateText(text, table);
     const chosenOrder = order ?? settings.dateOrders[column.index];
     const date = reading && chosenOrder ? reading[chosenOrder] : null;

@@ -13,7 +13,7 @@ import { readSampleFile } from '../../../tests/support/spreadsheetFiles';
 import { createTestServices } from '../../../tests/support/testServices';
 import { listCategories } from '../categories/categories';
 import { previewNumber } from '../numbering/previewNumber';
-import { surveyValues } from './surveyValues';
+import { analyzeValues } from './analyzeValues';
 
 const EMPTY_FIELDS = { direction: 'in', letterDate: null, signer: '', voidReason: null };
 
@@ -118,7 +118,7 @@ describe('incoming-ambiguous-dates.csv', () => {
   const file = readSampleFile('incoming-ambiguous-dates.csv');
 
   test('asks whether 03/04/2026 is 3 April or 4 March', async () => {
-    const { dateQuestions } = await surveyValues(await openFile(await createTestServices(), file));
+    const { dateQuestions } = await analyzeValues(await openFile(await createTestServices(), file));
 
     expect(dateQuestions.map(({ choices }) => choices)).toEqual([
       [

@@ -1,7 +1,7 @@
 import { describeReports, openFile, planFile } from '../../../tests/support/importRuns';
 import { buildTextFile } from '../../../tests/support/spreadsheetFiles';
 import { createTestServices } from '../../../tests/support/testServices';
-import { surveyValues } from './surveyValues';
+import { analyzeValues } from './analyzeValues';
 
 test('lists titles, headings, repeated headers and totals as rows that are not records', async () => {
   const services = await createTestServices();
@@ -53,6 +53,6 @@ describe.each([
   test('raises no question about its status cell', async () => {
     const session = await openFile(await createTestServices(), file);
 
-    expect((await surveyValues(session)).statusQuestions).toEqual([]);
+    expect((await analyzeValues(session)).statusQuestions).toEqual([]);
   });
 });

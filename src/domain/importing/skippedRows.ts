@@ -1,18 +1,18 @@
 import { hasValue, type SheetRow } from '../spreadsheets/sheet';
-import type { DateColumns } from './surveyDates';
+import type { DateColumns } from './analyzeDates';
+import { isFooterLabel } from './cellMarkers';
 import { listColumnsOfFields, type ImportRequest } from './importSettings';
 import type { ImportTable } from './importTable';
-import { isFooterLabel } from './valueWordings';
 
 export type SkipCause = 'aboveHeader' | 'repeatedHeader' | 'notRecord';
 
-function hasSameValues(row: SheetRow, modelRow: SheetRow): boolean {
-  return row.cells.every((cell, columnIndex) => cell === (modelRow.cells[columnIndex] ?? ''));
+function hasSameValues(row: SheetRow, referenceRow: SheetRow): boolean {
+  return row.cells.every((cell, columnIndex) => cell === (referenceRow.cells[columnIndex] ?? ''));
 }
 
 /** Registers that are laid out for printing repeat their title and header on each page. */
 function isRepeatedHeader({ headerRows, titleRows }: ImportTable, row: SheetRow): boolean {
-  return [...headerRows, ...titleRows].some((modelRow) => hasSameValues(row, modelRow));
+  return [...headerRows, ...titleRows].some((referenceRow) => hasSameValues(row, referenceRow));
 }
 
 /** Official forms number their columns under the header: 1, 2, 3 or (1), (2), (3). */

@@ -1,9 +1,9 @@
-import { hasValue, type Sheet, type SheetRow } from '../spreadsheets/sheet';
+import { countValues, hasValue, type Sheet, type SheetRow } from '../spreadsheets/sheet';
+import { isBlankValue, isDittoMark, isFooterLabel } from './cellMarkers';
 import { findDateParts } from './datePartHeaders';
-import { containsDate, countMeanings, countValues, locateHeader, type HeaderLocation } from './locateHeader';
+import { containsDate, countMeanings, locateHeader, type HeaderLocation } from './locateHeader';
 import { parseDateText } from './parseDateText';
-import { isBlankValue, isDittoMark, isFooterLabel } from './valueWordings';
-import { weighName } from './weighName';
+import { scoreDirectionWords } from './scoreDirectionWords';
 import { getWordingKey } from './wordings';
 
 /** Two cells of a record can equal known headers by chance, as "Department" and "Request" do. */
@@ -80,7 +80,7 @@ export function splitSheet(sheet: Sheet): Sheet[] {
     if (!header) continue;
     const startIndex = findTitleIndex(sheet, header.rowIndex);
     const titleCells = sheet.rows.slice(startIndex, header.rowIndex).flatMap(({ cells }) => cells);
-    const directionSign = Math.sign(weighName(titleCells.join(' ')));
+    const directionSign = Math.sign(scoreDirectionWords(titleCells.join(' ')));
     const headerKey = header.headers.map(getWordingKey).join('|').replace(/\|+$/, '');
     const startsTable = current
       ? headerKey !== current.headerKey || (directionSign !== 0 && directionSign !== current.directionSign)

@@ -1,7 +1,7 @@
 import type { Direction } from '../records/record';
 import type { HeaderMeaning } from './headerWordings';
 import type { ImportTable } from './importTable';
-import { weighName } from './weighName';
+import { scoreDirectionWords } from './scoreDirectionWords';
 
 /** Positive is evidence of an incoming register. Incoming ones often have the sender's issue date too. */
 const HEADER_WEIGHTS: Partial<Record<HeaderMeaning, number>> = {
@@ -25,7 +25,7 @@ export function suggestDirection(table: ImportTable, fileName: string): Directio
     ...table.columns.map(
       ({ headerMatch }) => (headerMatch?.isExact && HEADER_WEIGHTS[headerMatch.meaning]) || 0,
     ),
-    ...names.map(weighName),
+    ...names.map(scoreDirectionWords),
   ];
   return weights.reduce((total, weight) => total + weight) < 0 ? 'out' : 'in';
 }

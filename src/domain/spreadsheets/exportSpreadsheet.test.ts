@@ -101,14 +101,18 @@ test('XLSX has real dates', async () => {
   expect((await exportWorksheet(services)).B2).toMatchObject({ t: 'n', v: 46083, z: 'yyyy-mm-dd' });
 });
 
-test('XLSX has a filter row and column widths', async () => {
+test('XLSX has a filter row', async () => {
   const services = await createTestServices();
   await createIncomingRecord(services);
 
-  const worksheet = await exportWorksheet(services);
+  expect((await exportWorksheet(services))['!autofilter']).toEqual({ ref: 'A1:O2' });
+});
 
-  expect(worksheet['!autofilter']).toEqual({ ref: 'A1:O2' });
-  expect(worksheet['!cols']?.[3]?.wch).toBe(52);
+test('XLSX has column widths', async () => {
+  const services = await createTestServices();
+  await createIncomingRecord(services);
+
+  expect((await exportWorksheet(services))['!cols']?.[3]?.wch).toBe(52);
 });
 
 test('the file enters the export history', async () => {

@@ -18,3 +18,7 @@ export type DateSystem = Pick<Sheet, 'uses1904Dates'>;
 export function hasValue(cell: string): boolean {
   return cell !== '';
 }
+
+export function countValues({ cells }: SheetRow): number {
+  return cells.filter(hasValue).length;
+}

@@ -84,9 +84,9 @@ export const importing = {
     defaultHint: 'For rows without one',
     automaticNumbers_one: '{{count, number}} record has no number and gets the next one.',
     automaticNumbers_other: '{{count, number}} records have no number and get the next ones, in date order.',
-    unfittingNumbers_one:
+    nonconformingNumbers_one:
       '{{count, number}} number differs from your numbering format. It is kept, and new numbers do not continue after it.',
-    unfittingNumbers_other:
+    nonconformingNumbers_other:
       '{{count, number}} numbers differ from your numbering format. They are kept, and new numbers do not continue after them.',
     newCategories_one: '{{count, number}} category will be created: {{codes}}',
     newCategories_other: '{{count, number}} categories will be created: {{codes}}',

@@ -87,9 +87,9 @@ export const importing: Catalog['importing'] = {
     automaticNumbers_one: '{{count, number}} asiento no tiene número y recibe el siguiente.',
     automaticNumbers_other:
       '{{count, number}} asientos no tienen número y reciben los siguientes, por orden de fecha.',
-    unfittingNumbers_one:
+    nonconformingNumbers_one:
       '{{count, number}} número no sigue su formato. Se conserva, y los nuevos no continúan a partir de él.',
-    unfittingNumbers_other:
+    nonconformingNumbers_other:
       '{{count, number}} números no siguen su formato. Se conservan, y los nuevos no continúan a partir de ellos.',
     newCategories_one: 'Se creará {{count, number}} categoría: {{codes}}',
     newCategories_other: 'Se crearán {{count, number}} categorías: {{codes}}',

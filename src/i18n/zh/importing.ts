@@ -80,7 +80,7 @@ export const importing: CatalogWithoutSingular['importing'] = {
     appendYearHint: '您的编号每年重新开始。15 将变为 15/2026。',
     defaultHint: '用于未填写此项的行',
     automaticNumbers_other: '{{count, number}} 条记录没有编号，将按日期顺序自动编号。',
-    unfittingNumbers_other:
+    nonconformingNumbers_other:
       '{{count, number}} 个编号与您的编号格式不符。这些编号会保留，但新编号不会接在其后。',
     newCategories_other: '将新建 {{count, number}} 个类别：{{codes}}',
   },

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { getTargetLabel, isField, type ColumnTarget } from '../../domain/importing/importFields';
-import type { TableColumn } from '../../domain/importing/importTable';
+import type { TableColumn } from '../../domain/importing/tableColumns';
 import type { Direction } from '../../domain/records/record';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Badge } from '../../ui/Badge';

@@ -9,7 +9,7 @@ import {
   type ColumnTarget,
 } from '../../domain/importing/importFields';
 import { findDirectionWithoutDate } from '../../domain/importing/importSettings';
-import type { TableColumn } from '../../domain/importing/importTable';
+import type { TableColumn } from '../../domain/importing/tableColumns';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Card } from '../../ui/Card';
 import { OptionSheet, type SheetOption } from '../../ui/OptionSheet';
@@ -29,7 +29,7 @@ export function ColumnsStep({ flow, session }: StepProps) {
   const targets = settings.columnTargets[direction];
   const columns = table.columns.filter((column) => column !== table.directionColumn);
   const directionWithoutDate = findDirectionWithoutDate(session);
-  const obstacle =
+  const disabledReason =
     directionWithoutDate &&
     t('importing.columns.dateRequired', { field: getTargetLabel(t, 'documentDate', directionWithoutDate) });
 
@@ -57,7 +57,11 @@ export function ColumnsStep({ flow, session }: StepProps) {
   return (
     <ScrollScreen
       footer={
-        <ContinueFooter error={flow.error} obstacle={obstacle} onContinue={() => flow.startReview(session)} />
+        <ContinueFooter
+          error={flow.error}
+          disabledReason={disabledReason}
+          onContinue={() => flow.startReview(session)}
+        />
       }
     >
       <StepHeading

@@ -5,23 +5,23 @@ import { Text } from '../../ui/Text';
 
 interface ContinueFooterProps {
   /** Disables the button and says why. */
-  obstacle?: string;
+  disabledReason?: string;
   error: Error | null;
   onContinue: () => void;
 }
 
-export function ContinueFooter({ obstacle, error, onContinue }: ContinueFooterProps) {
+export function ContinueFooter({ disabledReason, error, onContinue }: ContinueFooterProps) {
   const { t } = useLocalization();
   return (
     <>
       <FailureNotice error={error} fallbackKey="common.errors.unexpected" />
 
-      {obstacle !== undefined && (
+      {disabledReason !== undefined && (
         <Text variant="caption" color="textSecondary" align="center">
-          {obstacle}
+          {disabledReason}
         </Text>
       )}
-      <Button label={t('common.continue')} isDisabled={obstacle !== undefined} onPress={onContinue} />
+      <Button label={t('common.continue')} isDisabled={disabledReason !== undefined} onPress={onContinue} />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 
+import type { DateQuestion } from '../../domain/importing/analyzeDates';
 import type { DateOrder } from '../../domain/importing/parseDateText';
-import type { DateQuestion } from '../../domain/importing/surveyValues';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';

@@ -26,7 +26,7 @@ function CurrentStep({ flow, onOpenLedger }: { flow: ImportFlow; onOpenLedger: (
     case 'columns':
       return <ColumnsStep {...props} />;
     case 'questions':
-      return <QuestionsStep {...props} survey={step.survey} />;
+      return <QuestionsStep {...props} analysis={step.analysis} />;
     case 'preview':
       return <PreviewStep {...props} plan={step.plan} />;
     case 'result':
@@ -60,8 +60,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   }
 
   // A change on the preview plans again behind it, which keeps the scroll position.
-  const coversStep = activity !== null && !(activity === 'checking' && session?.step.name === 'preview');
-  return coversStep ? (
+  const showsProgressScreen =
+    activity !== null && !(activity === 'checking' && session?.step.name === 'preview');
+  return showsProgressScreen ? (
     <ProgressScreen
       icon={FileSpreadsheet}
       title={t(`importing.activities.${activity}`)}

@@ -76,12 +76,12 @@ export function OutcomeCard({ session, plan }: { session: ImportSession; plan: I
   const { t } = useLocalization();
   const showToast = useToast();
   const showError = useErrorDialog();
-  const saving = useSaveRejectedRows();
+  const saveMutation = useSaveRejectedRows();
   const { records, reports } = plan;
   const isImported = session.step.name === 'result';
 
   function saveRejectedRows() {
-    saving.mutate(
+    saveMutation.mutate(
       { session, plan },
       {
         onSuccess: (isSaved) => isSaved && showToast(t('importing.reports.saved')),
@@ -117,7 +117,7 @@ export function OutcomeCard({ session, plan }: { session: ImportSession; plan: I
           variant="secondary"
           size="small"
           icon={Download}
-          isBusy={saving.isPending}
+          isBusy={saveMutation.isPending}
           onPress={saveRejectedRows}
         />
       )}

@@ -35,13 +35,13 @@ function describePlan(t: Translate, { records, reports }: ImportPlan) {
 
 function listEffects(
   t: Translate,
-  { automaticNumberCount, unfittingNumberCount, newCategories }: ImportPlan,
+  { automaticNumberCount, nonconformingNumberCount, newCategories }: ImportPlan,
 ) {
   const shownCodes = newCategories.slice(0, SHOWN_CATEGORY_COUNT).map(({ code }) => code);
   const codes = [...shownCodes, ...(newCategories.length > SHOWN_CATEGORY_COUNT ? ['…'] : [])].join(', ');
   const effects = [
     { key: 'automaticNumbers', count: automaticNumberCount },
-    { key: 'unfittingNumbers', count: unfittingNumberCount },
+    { key: 'nonconformingNumbers', count: nonconformingNumberCount },
     { key: 'newCategories', count: newCategories.length },
   ] as const;
   return effects

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import type { ImportSettings } from '../../domain/importing/importSettings';
 import {
   countOpenQuestions,
   type StatusQuestion,
-  type ValueSurvey,
-} from '../../domain/importing/surveyValues';
+  type ValueAnalysis,
+} from '../../domain/importing/analyzeValues';
+import type { ImportSettings } from '../../domain/importing/importSettings';
 import type { ImportedStatus } from '../../domain/importing/valueWordings';
 import { RECORD_STATUSES } from '../../domain/records/record';
 import { useLocalization } from '../../i18n/useLocalization';
@@ -30,13 +30,13 @@ interface StatusPrompt {
   answer?: ImportedStatus;
 }
 
-export function QuestionsStep({ flow, session, survey }: StepProps & { survey: ValueSurvey }) {
+export function QuestionsStep({ flow, session, analysis }: StepProps & { analysis: ValueAnalysis }) {
   const { t } = useLocalization();
   const { dateOrders, statusAnswers } = session.settings;
-  const { dateQuestions, statusQuestions } = survey;
+  const { dateQuestions, statusQuestions } = analysis;
   const [prompt, setPrompt] = useState<StatusPrompt>({ title: '', questions: [] });
   const statusSheet = useSheet();
-  const openCount = countOpenQuestions(survey, session.settings);
+  const openCount = countOpenQuestions(analysis, session.settings);
   const openStatusQuestions = statusQuestions.filter(({ wordingKey }) => !statusAnswers.has(wordingKey));
   const statusOptions = [
     ...RECORD_STATUSES.map((value) => ({ value, label: t(`common.statuses.${value}`) })),
@@ -116,7 +116,9 @@ export function QuestionsStep({ flow, session, survey }: StepProps & { survey: V
       <BottomBar>
         <ContinueFooter
           error={flow.error}
-          obstacle={openCount > 0 ? t('importing.questions.remaining', { count: openCount }) : undefined}
+          disabledReason={
+            openCount > 0 ? t('importing.questions.remaining', { count: openCount }) : undefined
+          }
           onContinue={() => flow.startReview(session)}
         />
       </BottomBar>

@@ -9,9 +9,10 @@ import {
 } from './dateOrders';
 import { DATE_FIELDS } from './importFields';
 import { listColumnsOfFields, type ImportRequest } from './importSettings';
-import { holdsWrittenDates, type ImportTable, type TableColumn } from './importTable';
+import type { ImportTable } from './importTable';
 import { DATE_ORDERS, parseDateText, type DateOrder } from './parseDateText';
 import { processInBatches } from './processInBatches';
+import { containsWrittenDates, type TableColumn } from './tableColumns';
 
 /** By column index. The order is null for a column that has a question. */
 export type DateColumns = Map<number, { readings: ColumnReadings; order: DateOrder | null }>;
@@ -21,14 +22,14 @@ export interface DateQuestion {
   choices: DateOrderChoice[];
 }
 
-export interface DateSurvey {
+export interface DateAnalysis {
   dateColumns: DateColumns;
   dateQuestions: DateQuestion[];
 }
 
 /** A column such as "Date closed" fills no date field, but shows how the office writes its dates. */
 function isLabelledDateColumn(table: ImportTable, column: TableColumn): boolean {
-  return /date|fecha|日期/i.test(column.label) && holdsWrittenDates(table, column);
+  return /date|fecha|日期/i.test(column.label) && containsWrittenDates(table, column);
 }
 
 async function readDateColumns(table: ImportTable, columns: TableColumn[], control: JobControl) {
@@ -48,7 +49,7 @@ async function readDateColumns(table: ImportTable, columns: TableColumn[], contr
 }
 
 /** A column that its own dates leave open follows the other date columns, if those agree. */
-export async function surveyDates(request: ImportRequest, control: JobControl): Promise<DateSurvey> {
+export async function analyzeDates(request: ImportRequest, control: JobControl): Promise<DateAnalysis> {
   const { table } = request;
   const fieldColumns = listColumnsOfFields(request, DATE_FIELDS);
   const columns = table.columns.filter(
@@ -57,12 +58,12 @@ export async function surveyDates(request: ImportRequest, control: JobControl): 
   const entries = await readDateColumns(table, columns, control);
   const sharedOrders = DATE_ORDERS.filter((order) => entries.every(({ orders }) => orders.includes(order)));
 
-  const survey: DateSurvey = { dateColumns: new Map(), dateQuestions: [] };
+  const analysis: DateAnalysis = { dateColumns: new Map(), dateQuestions: [] };
   for (const { column, readings, orders } of entries) {
     if (!fieldColumns.includes(column)) continue;
     const order = findDecidedOrder(readings, orders) ?? findDecidedOrder(readings, sharedOrders);
-    survey.dateColumns.set(column.index, { readings, order });
-    if (!order) survey.dateQuestions.push({ column, choices: listOrderChoices(readings) });
+    analysis.dateColumns.set(column.index, { readings, order });
+    if (!order) analysis.dateQuestions.push({ column, choices: listOrderChoices(readings) });
   }
-  return survey;
+  return analysis;
 }

@@ -1,13 +1,12 @@
 import type { JobControl } from '../jobs/jobControl';
 import type { SheetRow } from '../spreadsheets/sheet';
+import { analyzeDates, type DateAnalysis } from './analyzeDates';
+import { isBlankValue } from './cellMarkers';
 import { listColumnsOfFields, type ImportRequest, type ImportSettings } from './importSettings';
 import { processInBatches } from './processInBatches';
 import { createSkipCauseFinder } from './skippedRows';
-import { surveyDates, type DateSurvey } from './surveyDates';
-import { isBlankValue, matchStatus } from './valueWordings';
+import { matchStatus } from './valueWordings';
 import { getWordingKey } from './wordings';
-
-export type { DateQuestion } from './surveyDates';
 
 export interface StatusQuestion {
   wordingKey: string;
@@ -16,13 +15,16 @@ export interface StatusQuestion {
 }
 
 /** What must be known of whole columns before one row can be read, and what only the user can tell. */
-export interface ValueSurvey extends DateSurvey {
+export interface ValueAnalysis extends DateAnalysis {
   statusQuestions: StatusQuestion[];
 }
 
-export async function surveyValues(request: ImportRequest, control: JobControl = {}): Promise<ValueSurvey> {
-  const dateSurvey = await surveyDates(request, control);
-  const findSkipCause = createSkipCauseFinder(request, dateSurvey.dateColumns);
+export async function analyzeValues(
+  request: ImportRequest,
+  control: JobControl = {},
+): Promise<ValueAnalysis> {
+  const dateAnalysis = await analyzeDates(request, control);
+  const findSkipCause = createSkipCauseFinder(request, dateAnalysis.dateColumns);
   const statusColumns = listColumnsOfFields(request, ['status']);
   const questionByKey = new Map<string, StatusQuestion>();
 
@@ -39,12 +41,12 @@ export async function surveyValues(request: ImportRequest, control: JobControl =
 
   await processInBatches(request.table.rows, control, (rows) => rows.forEach(collectUnknownStatuses));
   const statusQuestions = [...questionByKey.values()].sort((left, right) => right.rowCount - left.rowCount);
-  return { ...dateSurvey, statusQuestions };
+  return { ...dateAnalysis, statusQuestions };
 }
 
-export function countOpenQuestions(survey: ValueSurvey, settings: ImportSettings): number {
+export function countOpenQuestions(analysis: ValueAnalysis, settings: ImportSettings): number {
   return (
-    survey.dateQuestions.filter(({ column }) => !settings.dateOrders[column.index]).length +
-    survey.statusQuestions.filter(({ wordingKey }) => !settings.statusAnswers.has(wordingKey)).length
+    analysis.dateQuestions.filter(({ column }) => !settings.dateOrders[column.index]).length +
+    analysis.statusQuestions.filter(({ wordingKey }) => !settings.statusAnswers.has(wordingKey)).length
   );
 }
