@@ -16,8 +16,10 @@ export interface SerialCounterTable {
   /** Empty for a sequence that all categories share. */
   sequenceCategoryCode: string;
   lastSerial: number;
-  /** The latest year in which the sequence was used. */
+  /** The years and the space-separated category codes of the records that the sequence has served. */
+  earliestYear: number;
   latestYear: number;
+  categoryCodes: string;
   /** Orders the writes to all counters: the higher revision is the later write. */
   revision: number;
 }

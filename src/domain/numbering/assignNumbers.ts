@@ -3,13 +3,13 @@ import type { NumberLogTable } from '../../database/schema/numbering';
 import type { RegisterTransaction } from '../../database/schema/registerSchema';
 import { countCodePoints } from '../../i18n/countCodePoints';
 import { loadCategoryCodeLookup } from '../categories/categories';
-import { getYear, type CalendarDate } from '../dates/calendarDates';
+import { getLocalDate, getYear, type CalendarDate } from '../dates/calendarDates';
 import { DomainError } from '../errors/domainError';
 import { DIRECTIONS, type Direction } from '../records/record';
 import { raiseCounters } from './counters';
 import { getNumberFormats, type NumberFormat } from './numberFormats';
 import { getNumberKey, REGISTER_NO_LIMIT } from './numberKey';
-import { createNumberLocator, listCounterChanges, type NumberPosition } from './numberPositions';
+import { createNumberLocator, type NumberPosition } from './numberPositions';
 import { planNumbers, type NumberSubject } from './planNumbers';
 import { createTakenNumberError, findTakenNumbers } from './takenNumbers';
 
@@ -94,6 +94,7 @@ async function logAssignments(
   assignments: Assignment[],
   assignedAt: string,
 ) {
+  if (assignments.length === 0) return;
   const entries = assignments.map(({ subject, registerNo, position }): NumberLogTable => ({
     ...position,
     numberKey: getNumberKey(registerNo),
@@ -104,7 +105,7 @@ async function logAssignments(
     assignedAt,
   }));
   await insertJsonRows(transaction, 'numberLog', entries);
-  await raiseCounters(transaction, listCounterChanges(entries));
+  await raiseCounters(transaction, entries, getYear(getLocalDate(assignedAt)));
 }
 
 /**

@@ -1,70 +1,113 @@
 import { sql } from 'kysely';
 
+import { selectJsonRows } from '../../database/jsonRows';
 import type { SerialCounterTable } from '../../database/schema/numbering';
-import type { RegisterDatabase } from '../../database/schema/registerSchema';
-import { areSequencesOverlapping, getSequenceKey, type Sequence } from './sequences';
+import type { RegisterDatabase, RegisterTransaction } from '../../database/schema/registerSchema';
+import { listCategories } from '../categories/categories';
+import { coversSequence, extendCoverage } from './counterCoverage';
+import type { NumberPosition } from './numberPositions';
+import { getSequenceKey, type Sequence } from './sequences';
 
 export type SerialCounter = SerialCounterTable;
 
-export type CounterChange = Omit<SerialCounter, 'revision'>;
+interface CounterChange {
+  sequence: Sequence;
+  lastSerial: number;
+  /** The years and category codes of the numbers that cause the change. */
+  years: number[];
+  categoryCodes: string[];
+}
+
+const WRITTEN_COLUMNS = [
+  'direction',
+  'sequenceYear',
+  'sequenceCategoryCode',
+  'lastSerial',
+  'earliestYear',
+  'latestYear',
+  'categoryCodes',
+] as const;
 
 export function listCounters(database: RegisterDatabase): Promise<SerialCounter[]> {
   return database.selectFrom('serialCounters').selectAll().execute();
 }
 
-/** The counters whose records could also belong to `sequence`, its own included. */
-export function listOverlappingCounters(counters: SerialCounter[], sequence: Sequence): SerialCounter[] {
-  return counters.filter(
-    (counter) => areSequencesOverlapping(counter, sequence) && counter.latestYear >= sequence.sequenceYear,
-  );
+function findOwnCounter(counters: SerialCounter[], sequence: Sequence): SerialCounter | undefined {
+  const sequenceKey = getSequenceKey(sequence);
+  return counters.find((counter) => getSequenceKey(counter) === sequenceKey);
 }
 
 /**
  * The serial after which `sequence` continues.
  *
  * A format change can replace sequences by others, such as one for each category by a shared one. A
- * sequence therefore continues after every overlapping counter that was written later than its own.
+ * sequence therefore continues after every counter that covers it and was written later than its own.
  * Nothing is copied when the format changes, so changing it and changing it back leaves no gap.
  */
 export function getLastSerial(counters: SerialCounter[], sequence: Sequence): number {
-  const overlappingCounters = listOverlappingCounters(counters, sequence);
-  const sequenceKey = getSequenceKey(sequence);
-  const ownCounter = overlappingCounters.find((counter) => getSequenceKey(counter) === sequenceKey);
-  const lastSerials = overlappingCounters
-    .filter((counter) => counter.revision >= (ownCounter?.revision ?? 0))
+  const coveringCounters = counters.filter((counter) => coversSequence(counter, sequence));
+  const ownRevision = findOwnCounter(coveringCounters, sequence)?.revision ?? 0;
+  const lastSerials = coveringCounters
+    .filter((counter) => counter.revision >= ownRevision)
     .map((counter) => counter.lastSerial);
   return Math.max(0, ...lastSerials);
 }
 
-/** Creates or overwrites the counters, all with one new revision. */
-export async function writeCounters(database: RegisterDatabase, changes: CounterChange[]) {
-  if (changes.length === 0) return;
-  // SQLite's grammar needs a `where` clause between `from` and `on conflict`.
-  await sql`
-    insert into serialCounters (direction, sequenceYear, sequenceCategoryCode, lastSerial, latestYear, revision)
-    select value ->> 'direction', value ->> 'sequenceYear', value ->> 'sequenceCategoryCode',
-      value ->> 'lastSerial', value ->> 'latestYear', (select coalesce(max(revision), 0) + 1 from serialCounters)
-    from json_each(${JSON.stringify(changes)}) where true
-    on conflict do update set
-      lastSerial = excluded.lastSerial,
-      latestYear = max(latestYear, excluded.latestYear),
-      revision = excluded.revision`.execute(database);
+/** Creates or replaces the counters, all with one new revision. */
+export async function writeCounters(
+  transaction: RegisterTransaction,
+  counters: Omit<SerialCounter, 'revision'>[],
+) {
+  const columns = sql.join(WRITTEN_COLUMNS.map((column) => sql.id(column)));
+  await sql`replace into serialCounters (${columns}, revision)
+    select *, (select coalesce(max(revision), 0) + 1 from serialCounters)
+    from (${selectJsonRows(counters, WRITTEN_COLUMNS)})`.execute(transaction);
 }
 
-/** Moves each counter up to its highest `lastSerial` in `changes`. No counter moves down. */
-export async function raiseCounters(database: RegisterDatabase, changes: CounterChange[]) {
-  if (changes.length === 0) return;
-  const counters = await listCounters(database);
+/** A shared sequence also serves the categories that exist but have taken no number from it. */
+async function applyChanges(transaction: RegisterTransaction, changes: CounterChange[], currentYear: number) {
+  const counters = await listCounters(transaction);
+  const existingCodes = (await listCategories(transaction)).map(({ code }) => code);
+  const changedCounters = changes.map(({ sequence, lastSerial, years, categoryCodes }) => {
+    const use = { years, categoryCodes: [...existingCodes, ...categoryCodes], currentYear };
+    return { ...sequence, lastSerial, ...extendCoverage(sequence, findOwnCounter(counters, sequence), use) };
+  });
+  await writeCounters(transaction, changedCounters);
+}
+
+/** Moves a counter up or down. */
+export async function setLastSerial(
+  transaction: RegisterTransaction,
+  { sequence, lastSerial }: Pick<CounterChange, 'sequence' | 'lastSerial'>,
+  currentYear: number,
+) {
+  const change = { sequence, lastSerial, years: [currentYear], categoryCodes: [] };
+  await applyChanges(transaction, [change], currentYear);
+}
+
+/** Moves each counter up to its highest serial in `positions`. A number outside the format moves none. */
+export async function raiseCounters(
+  transaction: RegisterTransaction,
+  positions: readonly NumberPosition[],
+  currentYear: number,
+) {
+  if (positions.length === 0) return;
+  const counters = await listCounters(transaction);
   const changeBySequenceKey = new Map<string, CounterChange>();
-  for (const change of changes) {
-    const sequenceKey = getSequenceKey(change);
-    const highest = changeBySequenceKey.get(sequenceKey) ?? {
-      ...change,
-      lastSerial: getLastSerial(counters, change),
+  for (const { direction, sequenceYear, sequenceCategoryCode, serial, year, categoryCode } of positions) {
+    if (sequenceYear === null || sequenceCategoryCode === null || serial === null) continue;
+    const sequence = { direction, sequenceYear, sequenceCategoryCode };
+    const sequenceKey = getSequenceKey(sequence);
+    const change = changeBySequenceKey.get(sequenceKey) ?? {
+      sequence,
+      lastSerial: getLastSerial(counters, sequence),
+      years: [],
+      categoryCodes: [],
     };
-    highest.lastSerial = Math.max(highest.lastSerial, change.lastSerial);
-    highest.latestYear = Math.max(highest.latestYear, change.latestYear);
-    changeBySequenceKey.set(sequenceKey, highest);
+    change.lastSerial = Math.max(change.lastSerial, serial);
+    change.years.push(year);
+    change.categoryCodes.push(categoryCode);
+    changeBySequenceKey.set(sequenceKey, change);
   }
-  await writeCounters(database, [...changeBySequenceKey.values()]);
+  await applyChanges(transaction, [...changeBySequenceKey.values()], currentYear);
 }

@@ -73,3 +73,14 @@ test('continues after numbers of a format that the restored register does not ha
 
   expect((await createIncomingRecord(restored)).registerNo).toBe('IN-2026-GEN-0010');
 });
+
+test('keeps a next number that was lowered below the sequence of an earlier format', async () => {
+  await saveFormat(replaced, { sharesSequence: true });
+  await createIncomingRecord(replaced, { manualNumber: 'IN-2026-GEN-4120' });
+  await saveFormat(replaced);
+  await setDefaultNextSerial(replaced, 412);
+
+  await mergeIntoRestored();
+
+  expect((await createIncomingRecord(restored)).registerNo).toBe('IN-2026-GEN-0412');
+});

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { RegisterDatabase, RegisterTransaction } from '../../database/schema/registerSchema';
 import { reportProgress, type JobControl } from '../jobs/jobControl';
-import { getLastSerial, listCounters, raiseCounters } from './counters';
+import { getLastSerial, listCounters, writeCounters } from './counters';
 
 const BATCH_SIZE = 5000;
 
@@ -60,13 +60,14 @@ async function mergeEntries({ source, target }: MergeInput, control: JobControl)
   return (await countEntries(target)) - initialTargetCount;
 }
 
+/** Keeps the order of the source's writes, which decides the counter that a sequence continues after. */
 async function mergeCounters({ source, target }: MergeInput) {
   const targetCounters = await listCounters(target);
   const sourceCounters = await listCounters(source);
-  const higherCounters = sourceCounters.filter(
-    (counter) => counter.lastSerial > getLastSerial(targetCounters, counter),
-  );
-  await raiseCounters(target, higherCounters);
+  const higherCounters = sourceCounters
+    .filter((counter) => counter.lastSerial > getLastSerial(targetCounters, counter))
+    .sort((left, right) => left.revision - right.revision);
+  for (const counter of higherCounters) await writeCounters(target, [counter]);
 }
 
 /**

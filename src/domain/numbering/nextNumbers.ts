@@ -4,7 +4,7 @@ import { getToday, getYear, type CalendarDate } from '../dates/calendarDates';
 import { DIRECTIONS } from '../records/record';
 import type { RegisterServices } from '../register/registerServices';
 import { parseInput } from '../validation/textSchemas';
-import { listCounters, writeCounters, type SerialCounter } from './counters';
+import { listCounters, setLastSerial, type SerialCounter } from './counters';
 import { getNumberFormats, type NumberFormat } from './numberFormats';
 import { createNextSerialSchema } from './numberingSchemas';
 import { planNumbers, type NumberSubject } from './planNumbers';
@@ -83,6 +83,8 @@ export async function setNextSerial(
   { sequence, nextSerial }: { sequence: Sequence; nextSerial: number },
 ) {
   parseInput(createNextSerialSchema(localization.t), { nextSerial: String(nextSerial) });
-  const latestYear = sequence.sequenceYear || getYear(getToday(clock));
-  await writeCounters(database, [{ ...sequence, lastSerial: nextSerial - 1, latestYear }]);
+  const change = { sequence, lastSerial: nextSerial - 1 };
+  await database
+    .transaction()
+    .execute((transaction) => setLastSerial(transaction, change, getYear(getToday(clock))));
 }

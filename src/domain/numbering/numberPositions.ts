@@ -1,17 +1,16 @@
 import type { NumberLogTable } from '../../database/schema/numbering';
-import type { CounterChange } from './counters';
 import type { NumberFormat } from './numberFormats';
 import { createNumberParser } from './parseNumber';
 import { getSequence } from './sequences';
 
-/** The columns that place a number in the log. */
+/** The columns that locate a number in the log. */
 export type NumberPosition = Pick<
   NumberLogTable,
   'direction' | 'year' | 'categoryCode' | 'sequenceYear' | 'sequenceCategoryCode' | 'serial'
 >;
 
 /**
- * Places typed or imported numbers. The year and category code inside a number take precedence over
+ * Locates typed or imported numbers. The year and category code inside a number take precedence over
  * those of its record, because they name the counter that could produce the same text.
  */
 export function createNumberLocator(format: NumberFormat) {
@@ -27,12 +26,4 @@ export function createNumberLocator(format: NumberFormat) {
     const { sequenceYear, sequenceCategoryCode } = getSequence(format, { year, categoryCode });
     return { direction, year, categoryCode, sequenceYear, sequenceCategoryCode, serial: parsed.serial };
   };
-}
-
-/** The counter value that each position implies. A number outside the format implies none. */
-export function listCounterChanges(positions: readonly NumberPosition[]): CounterChange[] {
-  return positions.flatMap(({ direction, sequenceYear, sequenceCategoryCode, serial, year }) => {
-    if (sequenceYear === null || sequenceCategoryCode === null || serial === null) return [];
-    return { direction, sequenceYear, sequenceCategoryCode, lastSerial: serial, latestYear: year };
-  });
 }

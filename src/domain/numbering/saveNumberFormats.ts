@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
 
 import type { RegisterTransaction } from '../../database/schema/registerSchema';
+import { getToday, getYear } from '../dates/calendarDates';
 import { yieldToEventLoop } from '../jobs/jobControl';
 import type { RegisterServices } from '../register/registerServices';
 import { parseInput } from '../validation/textSchemas';
 import { raiseCounters } from './counters';
 import type { NumberFormat } from './numberFormats';
 import { createNumberFormatSchema } from './numberingSchemas';
-import { createNumberLocator, listCounterChanges, type NumberPosition } from './numberPositions';
+import { createNumberLocator, type NumberPosition } from './numberPositions';
 
 const BATCH_SIZE = 2000;
 
@@ -39,7 +40,11 @@ async function updatePositions(
  * An office may import its numbers first and set its format second. Logged numbers that fitted no
  * format but fit this one join their sequence, so that numbering continues after them.
  */
-async function locateMatchingNumbers(transaction: RegisterTransaction, format: NumberFormat) {
+async function locateMatchingNumbers(
+  transaction: RegisterTransaction,
+  format: NumberFormat,
+  currentYear: number,
+) {
   const locateNumber = createNumberLocator(format);
   let afterKey = '';
   for (;;) {
@@ -48,7 +53,7 @@ async function locateMatchingNumbers(transaction: RegisterTransaction, format: N
       .map((entry) => ({ ...locateNumber(entry.numberKey, entry), numberKey: entry.numberKey }))
       .filter(({ serial }) => serial !== null);
     await updatePositions(transaction, positions);
-    await raiseCounters(transaction, listCounterChanges(positions));
+    await raiseCounters(transaction, positions, currentYear);
 
     const lastEntryOfFullBatch = entries[BATCH_SIZE - 1];
     if (!lastEntryOfFullBatch) return;
@@ -59,7 +64,7 @@ async function locateMatchingNumbers(transaction: RegisterTransaction, format: N
 
 /** Applies to numbers assigned from now on. No existing number changes. */
 export async function saveNumberFormats(
-  { database, localization }: RegisterServices,
+  { database, clock, localization }: RegisterServices,
   inputs: readonly NumberFormat[],
 ) {
   const formats = inputs.map((input) => parseInput(createNumberFormatSchema(localization.t), input));
@@ -74,7 +79,7 @@ export async function saveNumberFormats(
         })
         .where('direction', '=', format.direction)
         .execute();
-      await locateMatchingNumbers(transaction, format);
+      await locateMatchingNumbers(transaction, format, getYear(getToday(clock)));
     }
   });
 }

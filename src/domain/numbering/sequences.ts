@@ -34,14 +34,3 @@ export function getSequence(
 export function getSequenceKey({ direction, sequenceYear, sequenceCategoryCode }: Sequence): string {
   return `${direction}/${sequenceYear}/${sequenceCategoryCode}`;
 }
-
-/** True when one record could belong to both sequences, under different formats. */
-export function areSequencesOverlapping(left: Sequence, right: Sequence): boolean {
-  const years = [left.sequenceYear, right.sequenceYear];
-  const categoryCodes = [left.sequenceCategoryCode, right.sequenceCategoryCode];
-  return (
-    left.direction === right.direction &&
-    (years[0] === years[1] || years.includes(ALL_YEARS)) &&
-    (categoryCodes[0] === categoryCodes[1] || categoryCodes.includes(ALL_CATEGORIES))
-  );
-}

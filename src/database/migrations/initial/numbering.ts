@@ -26,7 +26,9 @@ export async function createNumberingTables(database: MigrationDatabase) {
     .addColumn('sequenceYear', 'integer', requireValue)
     .addColumn('sequenceCategoryCode', 'text', requireValue)
     .addColumn('lastSerial', 'integer', (column) => column.notNull().check(sql`lastSerial >= 0`))
+    .addColumn('earliestYear', 'integer', requireValue)
     .addColumn('latestYear', 'integer', requireValue)
+    .addColumn('categoryCodes', 'text', requireValue)
     .addColumn('revision', 'integer', requireValue)
     .addPrimaryKeyConstraint('sequence', ['direction', 'sequenceYear', 'sequenceCategoryCode'])
     .execute();

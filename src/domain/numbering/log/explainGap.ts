@@ -1,30 +1,39 @@
 import { sql } from 'kysely';
 
 import type { RegisterDatabase } from '../../../database/schema/registerSchema';
-import { listCounters, listOverlappingCounters } from '../counters';
+import { coversSequence } from '../counterCoverage';
+import { listCounters } from '../counters';
 import { getSequenceKey, type Sequence } from '../sequences';
 import type { GapLine, SerialRange } from './logLines';
 
-async function findAssignedRange(database: RegisterDatabase, sequences: Sequence[], gap: SerialRange) {
-  const { rows } = await sql<SerialRange>`
-    select min(serial) as firstSerial, max(serial) as lastSerial
+interface Gap extends SerialRange {
+  /** The row id of the log entry that ends the gap. Row ids follow the order of assignment. */
+  nextRowId: number;
+}
+
+/** The highest serial in `gap` that one of `sequences` had assigned when the gap arose. */
+async function findLastAssignedSerial(database: RegisterDatabase, sequences: Sequence[], gap: Gap) {
+  if (sequences.length === 0) return null;
+  const { rows } = await sql<{ lastSerial: number | null }>`
+    select max(serial) as lastSerial
     from json_each(${JSON.stringify(sequences)}) cross join numberLog
     where direction = value ->> 'direction'
       and sequenceYear = value ->> 'sequenceYear'
       and sequenceCategoryCode = value ->> 'sequenceCategoryCode'
       and serial between ${gap.firstSerial} and ${gap.lastSerial}
-    having count(*) > 0`.execute(database);
-  return rows[0];
+      and numberLog.rowid < ${gap.nextRowId}`.execute(database);
+  return rows[0]?.lastSerial ?? null;
 }
 
 /**
  * Returns a function that turns a gap in `sequence` into lines. A sequence that continued after another
- * one has a gap where that one ran, which an auditor must be able to tell from skipped serials.
+ * one has a gap where that one ran, which an auditor must be able to tell from skipped serials. The other
+ * sequence accounts for every serial up to its last, including those that it skipped.
  */
 export async function loadGapExplainer(database: RegisterDatabase, sequence: Sequence) {
   const sequenceKey = getSequenceKey(sequence);
-  const otherSequences = listOverlappingCounters(await listCounters(database), sequence).filter(
-    (counter) => getSequenceKey(counter) !== sequenceKey,
+  const otherSequences = (await listCounters(database)).filter(
+    (counter) => coversSequence(counter, sequence) && getSequenceKey(counter) !== sequenceKey,
   );
 
   function buildLines(kind: GapLine['kind'], { firstSerial, lastSerial }: SerialRange): GapLine[] {
@@ -32,13 +41,12 @@ export async function loadGapExplainer(database: RegisterDatabase, sequence: Seq
     return [{ kind, key: `${sequenceKey}/${firstSerial}`, firstSerial, lastSerial }];
   }
 
-  return async (gap: SerialRange): Promise<GapLine[]> => {
-    const otherRange = otherSequences.length > 0 && (await findAssignedRange(database, otherSequences, gap));
-    if (!otherRange) return buildLines('skipped', gap);
+  return async (gap: Gap): Promise<GapLine[]> => {
+    const lastOtherSerial = await findLastAssignedSerial(database, otherSequences, gap);
+    if (lastOtherSerial === null) return buildLines('skipped', gap);
     return [
-      ...buildLines('skipped', { ...gap, lastSerial: otherRange.firstSerial - 1 }),
-      ...buildLines('otherSequence', otherRange),
-      ...buildLines('skipped', { ...gap, firstSerial: otherRange.lastSerial + 1 }),
+      ...buildLines('otherSequence', { ...gap, lastSerial: lastOtherSerial }),
+      ...buildLines('skipped', { ...gap, firstSerial: lastOtherSerial + 1 }),
     ];
   };
 }

@@ -1,6 +1,7 @@
 import { createIncomingRecord } from '../../../../tests/support/recordBuilders';
 import {
   createAdmCategory,
+  readLogGroups,
   renumberRecord,
   saveFormat,
   setDefaultNextSerial,
@@ -9,12 +10,22 @@ import {
 import { createTestServices, type TestServices } from '../../../../tests/support/testServices';
 import { deleteRecord } from '../../records/deleteRecord';
 import { voidRecord } from '../../records/voidRecord';
+import { ALL_CATEGORIES } from '../sequences';
+import { isGapLine } from './logLines';
 
 let services: TestServices;
 
 beforeEach(async () => {
   services = await createTestServices();
 });
+
+/** The gaps in the sequence of one category code, such as "2-5 skipped". */
+async function listGaps(sequenceCategoryCode: string) {
+  return (await readLogGroups(services))
+    .filter(({ section }) => section.sequence?.sequenceCategoryCode === sequenceCategoryCode)
+    .flatMap(({ lines }) => lines.filter(isGapLine))
+    .map(({ firstSerial, lastSerial, kind }) => `${firstSerial}-${lastSerial} ${kind}`);
+}
 
 test('says what became of each number', async () => {
   await voidRecord(services, {
@@ -63,6 +74,37 @@ test('does not call serials skipped that an earlier format assigned', async () =
     '3-4 skipped',
     'IN-0005/2026 inUse',
   ]);
+});
+
+test('does not call serials skipped that the format before the previous one assigned', async () => {
+  const categoryId = await createAdmCategory(services);
+  await createIncomingRecord(services);
+  await saveFormat(services, { sharesSequence: true });
+  await createIncomingRecord(services);
+  await saveFormat(services);
+  await createIncomingRecord(services, { categoryId });
+
+  expect(await listGaps('ADM')).toEqual(['1-2 otherSequence']);
+});
+
+test('calls serials skipped that a shared sequence assigned before the category existed', async () => {
+  await saveFormat(services, { sharesSequence: true });
+  await createIncomingRecord(services);
+  await saveFormat(services);
+  const categoryId = await createAdmCategory(services);
+  await createIncomingRecord(services, { categoryId, manualNumber: 'IN-2026-ADM-0002' });
+
+  expect(await listGaps('ADM')).toEqual(['1-1 skipped']);
+});
+
+test('still calls serials skipped after a later sequence assigns them', async () => {
+  await saveFormat(services, { sharesSequence: true });
+  await createIncomingRecord(services, { manualNumber: 'IN-2026-GEN-0002' });
+  await saveFormat(services);
+  const categoryId = await createAdmCategory(services);
+  await createIncomingRecord(services, { categoryId, manualNumber: 'IN-2026-ADM-0001' });
+
+  expect(await listGaps(ALL_CATEGORIES)).toEqual(['1-1 skipped']);
 });
 
 test('starts a sequence that spans years where the previous year ended', async () => {

@@ -92,7 +92,8 @@ async function buildLines(
   for (const row of rows) {
     const serial = row.serial ?? previousSerial;
     if (serial > previousSerial + 1) {
-      lines.push(...(await explainGap({ firstSerial: previousSerial + 1, lastSerial: serial - 1 })));
+      const gap = { firstSerial: previousSerial + 1, lastSerial: serial - 1, nextRowId: row.rowId };
+      lines.push(...(await explainGap(gap)));
     }
     lines.push(buildEntryLine(row));
     previousSerial = serial;
