@@ -1,6 +1,10 @@
-import { Alert, Platform } from 'react-native';
+import { Alert, AppState, Platform } from 'react-native';
 
 import { showAlert } from './showAlert';
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
 
 function openAlert() {
   const alert = jest.spyOn(Alert, 'alert').mockClear();
@@ -54,4 +58,25 @@ test('gives the first action the primary position of the platform', () => {
   expect(openAlert().buttons.map(({ text }) => text)).toEqual(
     Platform.select({ ios: ['Cancel', 'Void', 'Delete'], android: ['Cancel', 'Delete', 'Void'] }),
   );
+});
+
+describe('while the app is in the background', () => {
+  beforeEach(() => {
+    AppState.currentState = 'background';
+  });
+
+  test('shows nothing', () => {
+    openAlert();
+
+    expect(Alert.alert).not.toHaveBeenCalled();
+  });
+
+  test('shows the alert when the app returns', () => {
+    openAlert();
+    const [, onStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall ?? [];
+
+    onStateChange?.('active');
+
+    expect(Alert.alert).toHaveBeenCalledTimes(1);
+  });
 });
