@@ -8,6 +8,7 @@ import {
   Directory,
   File,
   toContentUri,
+  toPipeUri,
   writeModuleOutput,
 } from '../../tests/support/device/expoFileSystemMock';
 import { deviceDocumentPicker } from './deviceDocumentPicker';
@@ -38,6 +39,12 @@ test('measures a picked file whose provider reports no size', async () => {
     name: 'Letters.csv',
     byteCount: 3,
   });
+});
+
+test('copies a picked file that its provider streams through a pipe', async () => {
+  queuePickedFile(toPipeUri(writeModuleOutput('original.csv', BYTES)));
+
+  expect(await deviceDocumentPicker.pickFile()).toMatchObject({ byteCount: 3 });
 });
 
 test('does not let the picker copy the file on the main thread', async () => {
@@ -87,6 +94,14 @@ test('numbers the name when the directory already has it', async () => {
   await deviceDocumentPicker.saveFile(FILE);
 
   expect(directory.list().map(({ name }) => name)).toEqual(['backup (2).db', 'backup.db']);
+});
+
+test('deletes the local copy that a numbered name needs', async () => {
+  await prepareSave();
+  await deviceDocumentPicker.saveFile(FILE);
+
+  await deviceDocumentPicker.saveFile(FILE);
+
   expect(await deviceFileStore.listNames('cache/temporary')).toEqual([]);
 });
 

@@ -6,8 +6,9 @@ import { joinPath, TEMPORARY_DIRECTORY, type StoragePath } from '../services/fil
 import type { DocumentPicker } from '../services/sharing';
 import { deviceFileStore } from './deviceFileStore';
 import { hasErrorCode } from './hasErrorCode';
+import { copyExternalFile, importFile } from './importFile';
 import { rethrowWriteError } from './rethrowWriteError';
-import { getStorageUri, moveToTemporaryDirectory, prepareFile } from './storageUris';
+import { getStorageUri, prepareFile } from './storageUris';
 
 /** Android's code, then iOS's. */
 const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
@@ -66,26 +67,13 @@ async function copyIntoDirectory(path: StoragePath, directory: Directory): Promi
   throw new Error(`The copy of "${path}" is missing from the chosen directory`);
 }
 
-/** iOS hands over a copy that the app owns. Android hands over the user's own file, by content URI. */
-async function importPickedFile(uri: string): Promise<StoragePath> {
-  if (uri.startsWith('file:')) return moveToTemporaryDirectory(uri);
-  const path = joinPath(TEMPORARY_DIRECTORY, randomUUID());
-  try {
-    await new File(uri).copy(prepareFile(path));
-    return path;
-  } catch (error) {
-    await deviceFileStore.deletePath(path);
-    throw error;
-  }
-}
-
 export const deviceDocumentPicker: DocumentPicker = {
   // It accepts any type, because providers report CSV and backup files under many. The caller checks the content.
   async pickFile() {
     // The module's own copy runs on the main thread, where a large backup makes Android end the app.
     const [asset] = (await getDocumentAsync({ copyToCacheDirectory: false })).assets ?? [];
     if (!asset) return null;
-    const path = await importPickedFile(asset.uri);
+    const path = await importFile(asset.uri);
     // `asset.size` is absent for some Android providers.
     return { path, name: asset.name, byteCount: new File(getStorageUri(path)).size };
   },
@@ -96,9 +84,6 @@ export const deviceDocumentPicker: DocumentPicker = {
     const byteCount = new File(getStorageUri(path)).size;
     const rethrowCopyError = (error: unknown) => rethrowWriteError(error, byteCount);
     const savedFile = await copyIntoDirectory(path, directory).catch(rethrowCopyError);
-    return {
-      readBack: (destination) =>
-        savedFile.copy(prepareFile(destination), { overwrite: true }).catch(rethrowCopyError),
-    };
+    return { readBack: (destination) => copyExternalFile(savedFile, destination).catch(rethrowCopyError) };
   },
 };

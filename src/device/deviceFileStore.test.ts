@@ -1,6 +1,6 @@
 import '../../tests/support/device/mockDeviceStorage';
 
-import { Paths } from '../../tests/support/device/expoFileSystemMock';
+import { legacyModule, Paths } from '../../tests/support/device/expoFileSystemMock';
 import { createTestAppServices } from '../../tests/support/testServices';
 import type { FileStore } from '../services/files';
 import { deviceFileStore } from './deviceFileStore';
@@ -130,8 +130,15 @@ describe.each([
   });
 });
 
+test('counts the space that iOS purges on demand as free', async () => {
+  Paths.availableDiskSpace = 2e9;
+  legacyModule.getFreeDiskStorageAsync.mockResolvedValue(30e9);
+
+  expect(await deviceFileStore.getAvailableByteCount()).toBe(30e9);
+});
+
 test('reports unknown free space as null', async () => {
-  Paths.availableDiskSpace = undefined;
+  legacyModule.getFreeDiskStorageAsync.mockRejectedValue(new Error('Unable to determine free disk capacity'));
 
   expect(await deviceFileStore.getAvailableByteCount()).toBeNull();
 });

@@ -1,7 +1,13 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 // Only the legacy module lists, measures and deletes off the JavaScript thread, which matters
 // for a directory with tens of thousands of photos.
-import { deleteAsync, getInfoAsync, moveAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+import {
+  deleteAsync,
+  getFreeDiskStorageAsync,
+  getInfoAsync,
+  moveAsync,
+  readDirectoryAsync,
+} from 'expo-file-system/legacy';
 
 import type { FileStore, StoragePath } from '../services/files';
 import { rethrowWriteError } from './rethrowWriteError';
@@ -83,5 +89,7 @@ export const deviceFileStore: FileStore = {
   },
 
   deletePath: async (path) => deleteAsync(getStorageUri(path), { idempotent: true }),
-  getAvailableByteCount: async () => Paths.availableDiskSpace ?? null,
+
+  /** `Paths.availableDiskSpace` omits what iOS purges on demand, and counts blocks that Android reserves. */
+  getAvailableByteCount: () => getFreeDiskStorageAsync().catch(() => null),
 };

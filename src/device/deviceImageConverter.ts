@@ -3,8 +3,9 @@ import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo
 import type { StoragePath } from '../services/files';
 import type { ImageConverter, JpegOptions } from '../services/photos';
 import { deviceFileStore } from './deviceFileStore';
+import { importFile } from './importFile';
 import { rethrowWriteError } from './rethrowWriteError';
-import { getStorageUri, moveToTemporaryDirectory } from './storageUris';
+import { getStorageUri } from './storageUris';
 
 const JPEG_END_MARKER = [0xff, 0xd9];
 
@@ -48,7 +49,7 @@ async function isCompleteJpeg(path: StoragePath): Promise<boolean> {
 export const deviceImageConverter: ImageConverter = {
   async convertToJpeg(source, options) {
     const { uri, width, height } = await saveJpeg(source, options);
-    const path = await moveToTemporaryDirectory(uri);
+    const path = await importFile(uri);
     if (await isCompleteJpeg(path)) return { path, width, height };
     await deviceFileStore.deletePath(path);
     throw new Error(`The JPEG converted from "${source}" is truncated: no space left on the device`);

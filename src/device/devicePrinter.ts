@@ -1,8 +1,8 @@
 import { printToFileAsync } from 'expo-print';
 
 import type { Printer } from '../services/printer';
+import { importFile } from './importFile';
 import { rethrowWriteError } from './rethrowWriteError';
-import { moveToTemporaryDirectory } from './storageUris';
 
 export const devicePrinter: Printer = {
   async printToFile({ html, pageWidth, pageHeight }) {
@@ -14,6 +14,6 @@ export const devicePrinter: Printer = {
       // Android's WebView otherwise applies the system's font size, and the pages overflow.
       textZoom: 100,
     }).catch(rethrowWriteError);
-    return moveToTemporaryDirectory(uri);
+    return importFile(uri);
   },
 };

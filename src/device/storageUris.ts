@@ -1,7 +1,6 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { joinPath, TEMPORARY_DIRECTORY, type StoragePath } from '../services/files';
+import type { StoragePath } from '../services/files';
 
 /** Encodes each segment itself: `Paths.join` leaves `[`, `]` and `^`, which Android's URI parser rejects. */
 export function getStorageUri(path: StoragePath): string {
@@ -20,12 +19,4 @@ export function prepareFile(path: StoragePath): File {
   const uri = getStorageUri(path);
   createDirectoryAt(uri.slice(0, uri.lastIndexOf('/')));
   return new File(uri);
-}
-
-/** Each Expo module writes into a cache directory of its own, which the start-up cleanup does not visit. */
-export async function moveToTemporaryDirectory(uri: string): Promise<StoragePath> {
-  const source = new File(uri);
-  const path = joinPath(TEMPORARY_DIRECTORY, randomUUID() + source.extension);
-  await source.move(prepareFile(path));
-  return path;
 }

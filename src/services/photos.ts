@@ -6,7 +6,7 @@ export type PhotoPickResult =
 
 export interface PhotoPicker {
   takePhoto(): Promise<PhotoPickResult>;
-  /** `selectionLimit` is at least 1. Some Android pickers ignore it and return more. */
+  /** `selectionLimit` is at least 1. */
   pickFromLibrary(options: { selectionLimit: number }): Promise<PhotoPickResult>;
   /** Photos that the camera or picker delivered after Android ended the process. Returned once. */
   takePendingPhotos(): Promise<StoragePath[]>;

@@ -98,6 +98,14 @@ describe('Android', () => {
     expect(readProjectFile(MAIN_MANIFEST)).toContain(`${permissionName}" tools:node="remove"`);
   });
 
+  test('expo-image-picker writes into the directory that devicePhotoPicker recovers photos from', () => {
+    const sourceDirectory = 'node_modules/expo-image-picker/android/src/main/java/expo/modules/imagepicker';
+
+    expect(readProjectFile(`${sourceDirectory}/ImagePickerConstants.kt`)).toContain(
+      'CACHE_DIR_NAME = "ImagePicker"',
+    );
+  });
+
   test('cloud backup is off', () => {
     expect(readProjectFile(MAIN_MANIFEST)).toContain('android:allowBackup="false"');
   });

@@ -15,14 +15,21 @@ let containerDirectory = '';
 export function createAppContainer() {
   containerDirectory = fs.mkdtempSync(join(tmpdir(), 'app container '));
   Paths.availableDiskSpace = 1e9;
+  legacyModule.getFreeDiskStorageAsync.mockResolvedValue(1e9);
   registerCleanup(() => fs.rmSync(containerDirectory, { recursive: true }));
 }
 
 const CONTENT_URI_PREFIX = 'content://provider/document/';
+const PIPE_URI_PREFIX = `${CONTENT_URI_PREFIX}pipe/`;
 
 /** The URI under which an Android document provider serves a file. It does not end in the file's name. */
 export function toContentUri(fileUri: string): string {
   return CONTENT_URI_PREFIX + Buffer.from(fileUri).toString('hex');
+}
+
+/** The content URI of a provider that streams the file through a pipe, as for a file in a ZIP archive. */
+export function toPipeUri(fileUri: string): string {
+  return toContentUri(fileUri).replace(CONTENT_URI_PREFIX, PIPE_URI_PREFIX);
 }
 
 function toSystemPath(uri: string): string {
@@ -121,9 +128,12 @@ export class File extends Entry {
     const filePath = destination instanceof Directory ? join(destinationPath, this.name) : destinationPath;
     if (!fs.existsSync(dirname(filePath))) throw new Error('Destination does not exist');
     if (fs.existsSync(filePath) && !overwrite) throw createNativeError('ERR_DESTINATION_ALREADY_EXISTS');
-    fs.copyFileSync(toSystemPath(this.uri), filePath);
+    // Android transfers as many bytes as the descriptor's size, which is 0 for a pipe.
+    if (this.uri.startsWith(PIPE_URI_PREFIX)) fs.writeFileSync(filePath, '');
+    else fs.copyFileSync(toSystemPath(this.uri), filePath);
   }
 
+  /** As on Android, it also deletes the source of a content URI. */
   async move(destination: File) {
     await this.copy(destination);
     fs.rmSync(toSystemPath(this.uri));
@@ -165,6 +175,9 @@ export const legacyModule = {
       modificationTime: fs.statSync(systemPath).mtimeMs / 1000,
     };
   },
+  getFreeDiskStorageAsync: jest.fn<Promise<number>, []>(),
+  copyAsync: async ({ from, to }: { from: string; to: string }) =>
+    fs.copyFileSync(toSystemPath(from), toSystemPath(to)),
   readDirectoryAsync: async (uri: string) => [...fs.readdirSync(toSystemPath(uri))],
   deleteAsync: async (uri: string, { idempotent = false } = {}) =>
     fs.rmSync(toSystemPath(uri), { recursive: true, force: idempotent }),
