@@ -36,14 +36,20 @@ function drawIcon({ glyphScale, sheetColor, trayColor, backgroundColor = 'none' 
   </svg>`;
 }
 
-const onAccent = { sheetColor: WHITE, trayColor: DARK_COLORS.accent };
-const monochrome = { sheetColor: WHITE, trayColor: WHITE };
+const ON_ACCENT_COLORS = { sheetColor: WHITE, trayColor: DARK_COLORS.accent };
+const MONOCHROME_COLORS = { sheetColor: WHITE, trayColor: WHITE };
 
 const ICONS: Icon[] = [
-  { fileName: 'icon.png', size: 1024, glyphScale: 1.08, ...onAccent, backgroundColor: LIGHT_COLORS.accent },
-  { fileName: 'adaptive-icon.png', size: 1024, glyphScale: 0.68, ...onAccent },
-  { fileName: 'monochrome-icon.png', size: 1024, glyphScale: 0.68, ...monochrome },
-  { fileName: 'notification-icon.png', size: 96, glyphScale: 1.5, ...monochrome },
+  {
+    fileName: 'icon.png',
+    size: 1024,
+    glyphScale: 1.08,
+    ...ON_ACCENT_COLORS,
+    backgroundColor: LIGHT_COLORS.accent,
+  },
+  { fileName: 'adaptive-icon.png', size: 1024, glyphScale: 0.68, ...ON_ACCENT_COLORS },
+  { fileName: 'monochrome-icon.png', size: 1024, glyphScale: 0.68, ...MONOCHROME_COLORS },
+  { fileName: 'notification-icon.png', size: 96, glyphScale: 1.5, ...MONOCHROME_COLORS },
   {
     fileName: 'splash-light.png',
     size: 640,

@@ -65,7 +65,7 @@ const ROUTINE_SUBJECTS = [
 
 const ROUTINE_DOCUMENT_COUNT = 140;
 
-function toDocument(direction: RecordInput['direction'], row: Row): SampleDocument {
+function buildDocument(direction: RecordInput['direction'], row: Row): SampleDocument {
   const [ageDayCount, categoryCode, title, organization, status, extras = {}] = row;
   const { deadlineDayOffset, photoKinds, ...otherFields } = extras;
   const fields = { direction, title, organization, status, ...otherFields };
@@ -84,7 +84,7 @@ function buildRoutineDocuments(): SampleDocument[] {
       direction === 'in'
         ? { handler: random.pickItem(['J. Rivera', 'A. Chen', 'M. Okafor']) }
         : { signer: random.pickItem(['L. Moreau', 'D. Haddad']) };
-    return toDocument(direction, [
+    return buildDocument(direction, [
       ageDayCount,
       categoryCode,
       title,
@@ -98,8 +98,8 @@ function buildRoutineDocuments(): SampleDocument[] {
 /** Oldest first, which is the order of numbering. */
 export function listSampleDocuments(): SampleDocument[] {
   return [
-    ...RECENT_INCOMING.map((row) => toDocument('in', row)),
-    ...RECENT_OUTGOING.map((row) => toDocument('out', row)),
+    ...RECENT_INCOMING.map((row) => buildDocument('in', row)),
+    ...RECENT_OUTGOING.map((row) => buildDocument('out', row)),
     ...buildRoutineDocuments(),
   ].sort((left, right) => right.ageDayCount - left.ageDayCount);
 }

@@ -29,7 +29,7 @@ function bundleWriter() {
     outfile: WRITER_BUNDLE_PATH,
     bundle: true,
     platform: 'node',
-    external: ['better-sqlite3', 'sharp', 'playwright-core'],
+    external: ['better-sqlite3', 'sharp'],
   });
   process.on('exit', () => rmSync(WRITER_BUNDLE_PATH));
 }
