@@ -94,6 +94,7 @@ test.each<[string, RecordFilter, string]>([
   ],
   ['a location', { archiveLocation: 'Box 1' }, 'recordsByLocation (archiveLocation=?)'],
   ['a search', { direction: 'in', search: { words: ['water'], isExtended: false } }, 'recordsBySearchText'],
+  ['a search with notes', { search: { words: ['water'], isExtended: true } }, 'recordsByExtendedSearchText'],
 ])('the query for %s reads one covering index', async (_name, filter, expectedAccess) => {
   const { database } = await createTestServices();
   const query = selectRecords(database, filter)

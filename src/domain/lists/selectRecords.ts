@@ -52,6 +52,7 @@ function selectByBestIndex(database: RegisterDatabase, filter: RecordFilter) {
   if (filter.archiveLocation !== undefined) return selectWithHint(database, 'indexed by recordsByLocation');
   if (filter.dueRange) return selectByFilterKey(database, 'openRecordsWithDeadline', filter);
   if (filter.handler !== undefined) return selectByFilterKey(database, 'recordsByHandler', filter);
+  if (filter.search?.isExtended) return selectWithHint(database, 'indexed by recordsByExtendedSearchText');
   if (filter.search) return selectWithHint(database, 'indexed by recordsBySearchText');
   return selectByFilterKey(database, 'recordsByStatus', filter);
 }

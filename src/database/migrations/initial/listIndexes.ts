@@ -4,6 +4,7 @@ import type { MigrationDatabase } from '../createStrictTable';
 
 const SORT_KEY = ['documentDate', 'registrationOrder'];
 const FILTER_KEY = ['direction', 'status', 'categoryId', ...SORT_KEY];
+const SEARCH_KEY = [...SORT_KEY, 'direction', 'searchText'];
 
 /**
  * `selectRecords` names one of these for each filter. Columns after the sort key make an index
@@ -14,7 +15,9 @@ export async function createListIndexes(database: MigrationDatabase) {
     return database.schema.createIndex(name).on('records').columns(columns);
   }
 
-  await createIndex('recordsBySearchText', [...SORT_KEY, 'direction', 'searchText']).execute();
+  await createIndex('recordsBySearchText', SEARCH_KEY).execute();
+  // A separate index, because the notes would lengthen the scan of every plain search.
+  await createIndex('recordsByExtendedSearchText', [...SEARCH_KEY, 'extendedSearchText']).execute();
   await createIndex('recordsByStatus', [...FILTER_KEY, 'voidReason', 'handler']).execute();
   await createIndex('recordsByHandler', ['handler', ...FILTER_KEY, 'voidReason']).execute();
   await createIndex('recordsByLocation', ['archiveLocation', ...SORT_KEY]).execute();
