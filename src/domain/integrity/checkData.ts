@@ -8,6 +8,7 @@ import type { RegisterServices } from '../register/registerServices';
 import { checkReferences, checkStructure } from './checkDatabase';
 import { checkExports, checkPhotos, checkUnreferencedFiles } from './checkFiles';
 import { checkRecords } from './checkRecords';
+import { checkSuggestions } from './checkSuggestions';
 import { IS_REPAIRED_BY_KIND, type Problem, type ProblemKind } from './problem';
 
 const LISTED_RECORD_LIMIT = 20;
@@ -55,7 +56,8 @@ export async function checkData(
   return groupProblems(database, [
     ...structureProblems,
     ...(await checkReferences(database)),
-    ...(await checkRecords(services, limitProgress(control, { from: 10, to: 80 }))),
+    ...(await checkRecords(services, limitProgress(control, { from: 10, to: 70 }))),
+    ...(await checkSuggestions(database, limitProgress(control, { from: 70, to: 80 }))),
     ...(await checkPhotos(services, limitProgress(control, { from: 80, to: 95 }))),
     ...(await checkExports(services)),
     ...(await checkUnreferencedFiles(services, ageLimit)),

@@ -8,6 +8,7 @@ export const IS_REPAIRED_BY_KIND = {
   damagedIndex: true,
   unloggedNumber: true,
   staleSearchText: true,
+  staleSuggestion: true,
   missingThumbnail: true,
   missingExport: true,
   unreferencedFile: true,

@@ -8,7 +8,7 @@ export const integrity = {
     title: 'What is checked',
     database: { title: 'Database', description: 'The file is intact and readable.' },
     numbers: { title: 'Number log', description: 'Every record’s number is in it.' },
-    search: { title: 'Search', description: 'Every record can be found.' },
+    search: { title: 'Search', description: 'Every record, name and archive location can be found.' },
     files: { title: 'Photos and files', description: 'None is missing or left over.' },
   },
   start: 'Start check',
@@ -61,6 +61,11 @@ export const integrity = {
       title_one: 'Search was out of date for {{count, number}} record',
       title_other: 'Search was out of date for {{count, number}} records',
       description: 'Brought up to date.',
+    },
+    staleSuggestion: {
+      title_one: '{{count, number}} name or archive location was out of date in the lists',
+      title_other: '{{count, number}} names or archive locations were out of date in the lists',
+      description: 'Rebuilt from your records.',
     },
     missingThumbnail: {
       title_one: '{{count, number}} photo had no thumbnail',

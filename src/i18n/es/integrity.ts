@@ -10,7 +10,10 @@ export const integrity: Catalog['integrity'] = {
     title: 'Qué se comprueba',
     database: { title: 'Base de datos', description: 'El archivo está íntegro y se puede leer.' },
     numbers: { title: 'Control de números', description: 'Contiene el número de cada asiento.' },
-    search: { title: 'Búsqueda', description: 'Todos los asientos se pueden encontrar.' },
+    search: {
+      title: 'Búsqueda',
+      description: 'Todos los asientos, nombres y ubicaciones se pueden encontrar.',
+    },
     files: { title: 'Fotos y archivos', description: 'No falta ni sobra ninguno.' },
   },
   start: 'Comprobar ahora',
@@ -66,6 +69,11 @@ export const integrity: Catalog['integrity'] = {
       title_one: 'La búsqueda estaba desactualizada para {{count, number}} asiento',
       title_other: 'La búsqueda estaba desactualizada para {{count, number}} asientos',
       description: 'Ya está al día.',
+    },
+    staleSuggestion: {
+      title_one: 'Las listas estaban desactualizadas para {{count, number}} nombre o ubicación',
+      title_other: 'Las listas estaban desactualizadas para {{count, number}} nombres o ubicaciones',
+      description: 'Se reconstruyeron a partir de sus asientos.',
     },
     missingThumbnail: {
       title_one: '{{count, number}} foto no tenía miniatura',

@@ -10,7 +10,7 @@ export const integrity: CatalogWithoutSingular['integrity'] = {
     title: '检查内容',
     database: { title: '数据库', description: '文件完好且可以读取。' },
     numbers: { title: '编号日志', description: '包含每条记录的编号。' },
-    search: { title: '搜索', description: '每条记录都能搜到。' },
+    search: { title: '搜索', description: '每条记录、名称和归档位置都能搜到。' },
     files: { title: '照片和文件', description: '没有丢失，也没有多余。' },
   },
   start: '开始检查',
@@ -52,6 +52,10 @@ export const integrity: CatalogWithoutSingular['integrity'] = {
       description: '已补入日志，不会重号。',
     },
     staleSearchText: { title_other: '{{count, number}} 条记录的搜索数据已过时', description: '已更新。' },
+    staleSuggestion: {
+      title_other: '列表中有 {{count, number}} 个名称或归档位置已过时',
+      description: '已根据您的记录重建。',
+    },
     missingThumbnail: {
       title_other: '{{count, number}} 张照片缺少缩略图',
       description: '已根据原图重新生成。',
