@@ -25,8 +25,12 @@ function getAddPhotosKey(recordId: string | null) {
   return ['addPhotos', recordId];
 }
 
+export function getAttachmentsKey(recordId: string | null) {
+  return ['attachments', recordId];
+}
+
 export function useAttachments(recordId: string | null) {
-  return useRegisterQuery(['attachments', recordId], ({ database }) => listAttachments(database, recordId));
+  return useRegisterQuery(getAttachmentsKey(recordId), ({ database }) => listAttachments(database, recordId));
 }
 
 /** False for a voided record, and until the record has been read. */

@@ -1,5 +1,7 @@
 import { commitDraft } from '../domain/drafts/commitDraft';
 import { startDraft, type FormRequest } from '../domain/drafts/startDraft';
+import { getAttachmentsKey } from './attachments';
+import { NUMBER_PREVIEW_KEY } from './numbering';
 import { refreshRecordQueries } from './refreshRecordQueries';
 import { useRegisterMutation } from './useRegisterMutation';
 import { useRegisterQuery } from './useRegisterQuery';
@@ -13,8 +15,8 @@ export function useCommitDraft() {
   return useRegisterMutation(commitDraft, {
     refreshQueries: ({ queryClient, services, result }) => {
       // The next form mounts before the refresh ends. It must not start from the saved one's number and photos.
-      queryClient.removeQueries({ queryKey: ['numberPreview'] });
-      queryClient.removeQueries({ queryKey: ['attachments', null] });
+      queryClient.removeQueries({ queryKey: [NUMBER_PREVIEW_KEY] });
+      queryClient.removeQueries({ queryKey: getAttachmentsKey(null) });
       return refreshRecordQueries(queryClient, services.database, [result.id]);
     },
   });

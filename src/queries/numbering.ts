@@ -9,6 +9,8 @@ import { useRegisterMutation } from './useRegisterMutation';
 import { useRegisterQuery } from './useRegisterQuery';
 import { useToday } from './useToday';
 
+export const NUMBER_PREVIEW_KEY = 'numberPreview';
+
 export function useNumberFormats() {
   return useRegisterQuery(['numberFormats'], ({ database }) => getNumberFormats(database));
 }
@@ -19,7 +21,7 @@ export function useSaveNumberFormats() {
 
 export function useNumberPreview({ direction, documentDate, categoryId }: NumberPreviewInput) {
   const input = { direction, documentDate, categoryId };
-  return useRegisterQuery(['numberPreview', input], ({ database }) => previewNumber(database, input), {
+  return useRegisterQuery([NUMBER_PREVIEW_KEY, input], ({ database }) => previewNumber(database, input), {
     placeholderData: keepPreviousData,
   });
 }
