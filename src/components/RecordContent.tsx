@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import type { ReactNode } from 'react';
 
-import type { RemovedNumber } from '../domain/history/findRemovedNumber';
+import type { RemovedNumber } from '../domain/numbering/findRemovedNumber';
 import type { RegisterRecord } from '../domain/records/record';
 import { useLocalization } from '../i18n/useLocalization';
+import { useRemovedNumber } from '../queries/numberLog';
 import { useRecord } from '../queries/records';
-import { useRemovedNumber } from '../queries/removedNumbers';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryContent } from './QueryContent';

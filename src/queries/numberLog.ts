@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { getYear } from '../domain/dates/calendarDates';
+import { findRemovedNumber } from '../domain/numbering/findRemovedNumber';
 import { joinLogPages, listLogPage, type LogCursor, type LogPage } from '../domain/numbering/log/logPages';
 import { getLogOutline, type LogSection } from '../domain/numbering/log/logSections';
 import { findRetiredNumber } from '../domain/numbering/takenNumbers';
@@ -42,4 +43,10 @@ export function useLogGroups(sections: readonly LogSection[]) {
 
 export function useRetiredNumber(input: { registerNo: string; direction?: Direction }) {
   return useRegisterQuery(['retiredNumber', input], ({ database }) => findRetiredNumber(database, input));
+}
+
+export function useRemovedNumber(recordId: string) {
+  return useRegisterQuery(['removedNumber', recordId], ({ database }) =>
+    findRemovedNumber(database, recordId),
+  );
 }

@@ -8,13 +8,19 @@ async function createRegisterWithLocations(locations: string[]) {
   return services.database;
 }
 
-test('counts the records of each location, and leaves out records without one', async () => {
-  const database = await createRegisterWithLocations(['Box 1', '', 'Box 2', 'Box 1']);
+test('counts the records of each location', async () => {
+  const database = await createRegisterWithLocations(['Box 1', 'Box 2', 'Box 1']);
 
   expect((await listArchiveLocationPage(database, 0)).locations).toEqual([
     { name: 'Box 1', recordCount: 2 },
     { name: 'Box 2', recordCount: 1 },
   ]);
+});
+
+test('leaves out records without a location', async () => {
+  const database = await createRegisterWithLocations(['']);
+
+  expect((await listArchiveLocationPage(database, 0)).locations).toEqual([]);
 });
 
 test('sorts by name, and trailing numbers by value', async () => {

@@ -3,16 +3,24 @@ import { createAdmCategory } from '../../../tests/support/register/numberingSetu
 import { createTestServices } from '../../../tests/support/testServices';
 import { createCategory, listCategories, updateCategory } from './categories';
 
-test('stores a code in upper case, and both fields trimmed', async () => {
+test('stores a code in upper case', async () => {
   const services = await createTestServices();
 
-  await createCategory(services, { code: ' fin2 ', name: ' Finance ' });
+  await createCategory(services, { code: 'fin2', name: 'Finance' });
 
-  expect((await listCategories(services.database))[0]).toMatchObject({
-    code: 'FIN2',
-    name: 'Finance',
-    isActive: 1,
-  });
+  expect((await listCategories(services.database))[0]).toMatchObject({ code: 'FIN2' });
+});
+
+test('trims the code and the name', async () => {
+  const category = await createCategory(await createTestServices(), { code: ' FIN ', name: ' Finance ' });
+
+  expect(category).toMatchObject({ code: 'FIN', name: 'Finance' });
+});
+
+test('a new category is active', async () => {
+  const category = await createCategory(await createTestServices(), { code: 'FIN', name: 'Finance' });
+
+  expect(category.isActive).toBe(1);
 });
 
 test.each(['', 'A-1', 'QĐ', 'ABCDEFGHI'])('refuses the code "%s"', async (code) => {

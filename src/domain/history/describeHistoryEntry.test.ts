@@ -25,9 +25,15 @@ test('a status change uses the names of the statuses', () => {
   );
 });
 
-test('a date is formatted, and an absent value reads as not set', () => {
-  expect(getSentence({ field: 'deadline', newValue: '2026-04-01' })).toBe(
-    'Deadline changed from “Not set” to “1 Apr 2026”',
+test('a date is formatted', () => {
+  expect(getSentence({ field: 'deadline', oldValue: '2026-03-31', newValue: '2026-04-01' })).toBe(
+    'Deadline changed from “31 Mar 2026” to “1 Apr 2026”',
+  );
+});
+
+test('an absent value reads as not set', () => {
+  expect(getSentence({ field: 'handler', newValue: 'A. Chen' })).toBe(
+    'Handler changed from “Not set” to “A. Chen”',
   );
 });
 

@@ -23,7 +23,7 @@ async function createRegister() {
     photoPath: getPath(attachments[0].filePath),
     thumbnailPath: getPath(attachments[0].thumbnailPath),
     exportPath: getPath(exportFile.filePath),
-    strayPath: getPath('photos/stray.jpg'),
+    unreferencedPath: getPath('photos/unreferenced.jpg'),
     runScript: (script: string) => executeScript(services, databasePath, script),
   };
 }
@@ -69,7 +69,10 @@ test.each<[string, (register: Register) => unknown]>([
     ({ services, thumbnailPath }) => services.files.writeBytes(thumbnailPath, new Uint8Array()),
   ],
   ['missingExport', ({ services, exportPath }) => services.files.deletePath(exportPath)],
-  ['unreferencedFile', ({ services, strayPath }) => services.files.writeBytes(strayPath, new Uint8Array(1))],
+  [
+    'unreferencedFile',
+    ({ services, unreferencedPath }) => services.files.writeBytes(unreferencedPath, new Uint8Array(1)),
+  ],
 ])('repairs %s, so that a second check is clean', async (kind, introduceProblem) => {
   const register = await createRegister();
   await introduceProblem(register);
@@ -143,26 +146,26 @@ test('reports a row whose record is gone', async () => {
 });
 
 test('keeps an unreferenced file that is newer than the age limit', async () => {
-  const { services, strayPath } = await createRegister();
-  await services.files.writeBytes(strayPath, new Uint8Array(1));
+  const { services, unreferencedPath } = await createRegister();
+  await services.files.writeBytes(unreferencedPath, new Uint8Array(1));
 
   await checkData(services, { modifiedBeforeMs: 0 });
 
-  expect(await services.files.getInfo(strayPath)).not.toBeNull();
+  expect(await services.files.getInfo(unreferencedPath)).not.toBeNull();
 });
 
 test.each([
   ['cannot be read', damageRootPage],
   ['reads as empty', emptyRootPage],
 ])('deletes no file when a damaged table %s', async (_, damageTable) => {
-  const { services, databasePath, strayPath } = await createRegister();
-  await services.files.writeBytes(strayPath, new Uint8Array(1));
+  const { services, databasePath, unreferencedPath } = await createRegister();
+  await services.files.writeBytes(unreferencedPath, new Uint8Array(1));
   damageTable(services, databasePath, 'attachments');
 
   const findings = await checkData(await restartTestServices(services), ANY_AGE);
 
   expect(findings).toMatchObject([{ kind: 'damagedDatabase', isRepaired: false }]);
-  expect(await services.files.getInfo(strayPath)).not.toBeNull();
+  expect(await services.files.getInfo(unreferencedPath)).not.toBeNull();
 });
 
 test('stops when cancelled', async () => {

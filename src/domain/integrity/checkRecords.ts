@@ -6,7 +6,7 @@ import { reportProgress, type JobControl } from '../jobs/jobControl';
 import { countRecords } from '../lists/selectRecords';
 import { assignNumbers } from '../numbering/assignNumbers';
 import { getNumberKey } from '../numbering/numberKey';
-import { findTakenNumbers } from '../numbering/takenNumbers';
+import { findTakenNumber, findTakenNumbers } from '../numbering/takenNumbers';
 import { DIRECTIONS } from '../records/record';
 import { buildSearchColumns, listFormerNumbers } from '../records/searchColumns';
 import type { RegisterServices } from '../register/registerServices';
@@ -19,7 +19,7 @@ type RecordRow = Selectable<RecordTable>;
 async function checkLogEntry(transaction: RegisterTransaction, record: RecordRow): Promise<Problem[]> {
   const { id: recordId, direction, registerNo } = record;
   // An earlier record of the batch may just have been logged with the same key.
-  const [logEntry] = (await findTakenNumbers(transaction, direction, [registerNo])).values();
+  const logEntry = await findTakenNumber(transaction, direction, registerNo);
   if (logEntry) return [{ kind: 'conflictingNumber', recordId }];
   await assignNumbers(transaction, [{ ...record, recordId }], record.createdAt);
   return [{ kind: 'unloggedNumber' }];

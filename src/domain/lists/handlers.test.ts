@@ -8,10 +8,16 @@ async function createRegisterWithHandlers(handlers: string[]) {
   return services.database;
 }
 
-test('lists each handler once, and omits the empty one', async () => {
-  const database = await createRegisterWithHandlers(['Rivera', '', 'Rivera']);
+test('lists each handler once', async () => {
+  const database = await createRegisterWithHandlers(['Rivera', 'Rivera']);
 
   expect(await listHandlers(database)).toEqual(['Rivera']);
+});
+
+test('omits the empty handler', async () => {
+  const database = await createRegisterWithHandlers(['']);
+
+  expect(await listHandlers(database)).toEqual([]);
 });
 
 test('sorts without regard to case and accents', async () => {

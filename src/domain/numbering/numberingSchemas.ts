@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { countCodePoints } from '../../i18n/countCodePoints';
 import type { Translate } from '../../i18n/localization';
+import { DIRECTIONS } from '../records/record';
 import { createOptionalTextSchema } from '../validation/textSchemas';
 import { getNumberKey, REGISTER_NO_LIMIT } from './numberKey';
 import { findUnknownToken, toPlaceholder } from './pattern';
@@ -34,7 +35,7 @@ function describePatternProblem(t: Translate, pattern: string): string | undefin
 
 export function createNumberFormatSchema(t: Translate) {
   return z.object({
-    direction: z.enum(['in', 'out']),
+    direction: z.enum(DIRECTIONS),
     pattern: createOptionalTextSchema(t, PATTERN_LIMIT).superRefine((pattern, context) => {
       const problem = describePatternProblem(t, pattern);
       if (problem) context.addIssue(problem);

@@ -7,7 +7,7 @@ import { getNumberFormats, type NumberFormat } from './numberFormats';
 import { createNumberLocator } from './numberPositions';
 import { planNumber } from './planNumbers';
 import { getSequence, restartsEachYear } from './sequences';
-import { findNumberBySerial, findTakenNumbers } from './takenNumbers';
+import { findNumberBySerial, findTakenNumber } from './takenNumbers';
 
 /** An override that skips this many serials is more likely a typing mistake than intended. */
 const FAR_AHEAD_SKIP_COUNT = 10;
@@ -100,9 +100,9 @@ export async function listNumberingWarnings(
   if (registerNo === undefined) return checkYear(services, { ...record, format, monthAndDay });
 
   const { year, categoryCode, serial } = createNumberLocator(format)(registerNo, record);
-  const isTaken = (await findTakenNumbers(database, direction, [registerNo])).size > 0;
+  const takenNumber = await findTakenNumber(database, direction, registerNo);
   // A number outside the format moves no counter, and the save itself refuses a taken one.
-  if (serial === null || isTaken) return [];
+  if (serial === null || takenNumber) return [];
   const candidate = { format, year, categoryCode, monthAndDay };
   return [
     ...(await checkYear(services, candidate)),

@@ -4,6 +4,7 @@ import type { RegisterDatabase } from '../../database/schema/registerSchema';
 import { getYear, type CalendarDate } from '../dates/calendarDates';
 import { getLastSerial, listCounters } from './counters';
 import { createNumberFormatter } from './formatNumber';
+import { joinSequenceEntries } from './joinSequenceEntries';
 import type { NumberFormat } from './numberFormats';
 import { getNumberKey } from './numberKey';
 import { getSequence, getSequenceKey, type Sequence } from './sequences';
@@ -37,11 +38,8 @@ async function listSerialKeysAhead(
 ) {
   const { rows } = await sql<Sequence & { serial: number }>`
     select direction, sequenceYear, sequenceCategoryCode, serial
-    from json_each(${JSON.stringify(starts)}) cross join numberLog
-    where direction = value ->> 'direction'
-      and sequenceYear = value ->> 'sequenceYear'
-      and sequenceCategoryCode = value ->> 'sequenceCategoryCode'
-      and serial > value ->> 'lastSerial'`.execute(database);
+    from ${joinSequenceEntries(starts)}
+    where serial > value ->> 'lastSerial'`.execute(database);
   return new Set(rows.map((row) => getSerialKey(row, row.serial)));
 }
 

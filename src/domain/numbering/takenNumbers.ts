@@ -39,13 +39,22 @@ export async function findTakenNumbers(
   return new Map(takenNumbers.map((takenNumber) => [takenNumber.numberKey, takenNumber]));
 }
 
+export async function findTakenNumber(
+  database: RegisterDatabase,
+  direction: Direction,
+  registerNo: string,
+): Promise<TakenNumber | null> {
+  const [takenNumber = null] = (await findTakenNumbers(database, direction, [registerNo])).values();
+  return takenNumber;
+}
+
 /** The log entry of a number that no record has any more. Without `direction`, both are searched. */
 export async function findRetiredNumber(
   database: RegisterDatabase,
   { registerNo, direction }: { registerNo: string; direction?: Direction },
 ): Promise<TakenNumber | null> {
   for (const searchedDirection of direction ? [direction] : DIRECTIONS) {
-    const [takenNumber] = (await findTakenNumbers(database, searchedDirection, [registerNo])).values();
+    const takenNumber = await findTakenNumber(database, searchedDirection, registerNo);
     if (takenNumber && takenNumber.state !== 'assigned') return takenNumber;
   }
   return null;

@@ -23,10 +23,10 @@ test.each([
 
 describe('isOverdue', () => {
   const today = '2026-03-18';
-  const lateRecord = { deadline: '2026-03-17', status: 'in_progress', voidReason: null } as const;
+  const overdueRecord = { deadline: '2026-03-17', status: 'in_progress', voidReason: null } as const;
 
   test('holds for an open record whose deadline was yesterday', () => {
-    expect(isOverdue(lateRecord, today)).toBe(true);
+    expect(isOverdue(overdueRecord, today)).toBe(true);
   });
 
   test.each([
@@ -35,6 +35,6 @@ describe('isOverdue', () => {
     ['that is completed', { status: 'completed' }],
     ['that is voided', { voidReason: 'Entered twice' }],
   ] as const)('does not hold for a record %s', (_description, overrides) => {
-    expect(isOverdue({ ...lateRecord, ...overrides }, today)).toBe(false);
+    expect(isOverdue({ ...overdueRecord, ...overrides }, today)).toBe(false);
   });
 });

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { RegisterDatabase } from '../../../database/schema/registerSchema';
 import { coversSequence } from '../counterCoverage';
 import { listCounters } from '../counters';
+import { joinSequenceEntries } from '../joinSequenceEntries';
 import { getSequenceKey, type Sequence } from '../sequences';
 import type { GapLine, SerialRange } from './logLines';
 
@@ -16,11 +17,8 @@ async function findLastAssignedSerial(database: RegisterDatabase, sequences: Seq
   if (sequences.length === 0) return null;
   const { rows } = await sql<{ lastSerial: number | null }>`
     select max(serial) as lastSerial
-    from json_each(${JSON.stringify(sequences)}) cross join numberLog
-    where direction = value ->> 'direction'
-      and sequenceYear = value ->> 'sequenceYear'
-      and sequenceCategoryCode = value ->> 'sequenceCategoryCode'
-      and serial between ${gap.firstSerial} and ${gap.lastSerial}
+    from ${joinSequenceEntries(sequences)}
+    where serial between ${gap.firstSerial} and ${gap.lastSerial}
       and numberLog.rowid < ${gap.nextRowId}`.execute(database);
   return rows[0]?.lastSerial ?? null;
 }
