@@ -44,6 +44,14 @@ test.each([
   '26年3月2日',
   '2026年03月02日 下午3:05',
   '2026年3月2日星期一',
+  '2026年3月2日 10时',
+  '2026年3月2日下午3点30分',
+  '二〇二六年三月二日',
+  '二○二六年三月二日',
+  '二O二六年三月二号',
+  '二零二六年三月二日（星期一）',
+  '中華民國一一五年三月二日',
+  '民國一百一十五年三月二日',
   '２０２６－０３－０２',
   '2\u00a0March\u00a02026',
   '2º de marzo de 2026',
@@ -58,6 +66,19 @@ test.each([
     monthFirst: '2026-03-02',
     yearFirst: '2026-03-02',
   });
+});
+
+test.each([
+  ['二〇二六年元月十日', '2026-01-10'],
+  ['二〇二六年十月十五日', '2026-10-15'],
+  ['二〇二六年十一月二十日', '2026-11-20'],
+  ['二〇一〇年十二月三十一日', '2010-12-31'],
+  ['二〇二六年三月廿五日', '2026-03-25'],
+  ['民國一百零五年三月卅日', '2016-03-30'],
+  ['二〇二六年二月三十日', null],
+  ['mar 24/03/2026', '2026-03-24'],
+])('%s is %s', (text, date) => {
+  expect(parseDateText(text, { uses1904Dates: false })?.dayFirst).toBe(date);
 });
 
 test.each(['ASAP', 'March 2026', '2 March', '3/4', '2026', '10 working days', '2 March 2026 or later'])(
@@ -98,8 +119,17 @@ describe('a date without a year', () => {
     return { services, plan: await planFile(services, file) };
   }
 
-  test.each(['3月2日', '2 March', '02-Mar'])('%s takes the year of the title', async (dateText) => {
-    const { plan } = await planUnderTitle('2025年收文登记簿', dateText);
+  test.each(['3月2日', '三月二日', '2 March', '02-Mar'])(
+    '%s takes the year of the title',
+    async (dateText) => {
+      const { plan } = await planUnderTitle('2025年收文登记簿', dateText);
+
+      expect(plan.records[0]?.values.documentDate).toBe('2025-03-02');
+    },
+  );
+
+  test('takes a year that the title states in Chinese numerals', async () => {
+    const { plan } = await planUnderTitle('二〇二五年度收文登记簿', '3月2日');
 
     expect(plan.records[0]?.values.documentDate).toBe('2025-03-02');
   });

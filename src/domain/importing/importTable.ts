@@ -3,6 +3,7 @@ import type { Sheet, SheetRow } from '../spreadsheets/sheet';
 import { findTitleYear } from './findTitleYear';
 import { joinDateParts } from './joinDateParts';
 import { locateHeader } from './locateHeader';
+import { normalizeCells } from './normalizeCells';
 import { splitSheet } from './splitSheet';
 import { isDirectionColumn, listColumns, type TableColumn } from './tableColumns';
 
@@ -40,9 +41,9 @@ function createImportTable(t: Translate, sheet: Sheet): Omit<ImportTable, 'share
 
 /** The tables of `sheet` that have rows below their header, from top to bottom. */
 export function listImportTables(t: Translate, sheet: Sheet): ImportTable[] {
-  const sections = splitSheet(sheet);
+  const sections = splitSheet(sheet).map(normalizeCells).map(joinDateParts);
   return sections
-    .map((section) => ({ ...createImportTable(t, joinDateParts(section)), sharesSheet: sections.length > 1 }))
+    .map((section) => ({ ...createImportTable(t, section), sharesSheet: sections.length > 1 }))
     .filter(({ rows }) => rows.length > 0);
 }
 

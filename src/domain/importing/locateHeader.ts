@@ -60,7 +60,9 @@ function locateUnknownHeader(sheet: Sheet): HeaderLocation {
   const valueCounts = sheet.rows.slice(0, SEARCHED_ROW_COUNT).map(countValues);
   const rowIndex = valueCounts.findIndex((valueCount) => valueCount > Math.max(...valueCounts) / 2);
   const row = sheet.rows[rowIndex];
-  if (!row || containsDate(sheet, row)) return { rowIndex: 0, rowCount: 0, headers: [] };
+  // A cell that starts with a digit may be a date in a language that `parseDateText` does not read.
+  const isRecord = row && (containsDate(sheet, row) || row.cells.some((cell) => /^\d/.test(cell)));
+  if (!row || isRecord) return { rowIndex: 0, rowCount: 0, headers: [] };
   return { rowIndex, rowCount: 1, headers: row.cells };
 }
 

@@ -18,12 +18,16 @@ const SHARED_FIELD_MEANINGS: FieldMeanings = [
   ['voidReason', ['voidReason']],
 ];
 
-/** The fields choose in this order. Each takes the free column whose meaning it lists first. */
+/**
+ * The fields are matched in this order, each to the unassigned column whose meaning it lists first.
+ * A field's second entry applies only when its first matches no column.
+ */
 const FIELD_MEANINGS: Record<Direction, FieldMeanings> = {
   in: [
     ['registerNo', ['incomingNumber', 'ownNumber', 'plainNumber', 'reference']],
     ['externalDocNo', ['senderNumber', 'documentNumber', 'outgoingNumber', 'reference']],
-    ['documentDate', ['receivedDate', 'registrationDate', 'date', 'letterDate', 'issueDate']],
+    ['documentDate', ['receivedDate', 'registrationDate', 'date']],
+    ['documentDate', ['letterDate', 'issueDate']],
     ['letterDate', ['letterDate', 'issueDate']],
     ['deadline', ['deadline']],
     ['organization', ['sender', 'organization']],
@@ -39,6 +43,24 @@ const FIELD_MEANINGS: Record<Direction, FieldMeanings> = {
   ],
 };
 
+/** True for a column that counts the rows, beside another that holds the register number. */
+function isRowIndex({ headerMatch, sampleValues }: TableColumn): boolean {
+  if (headerMatch?.meaning !== 'rowIndex' && headerMatch?.meaning !== 'plainNumber') return false;
+  const isNextIndex = (value: string) =>
+    Number(value) === sampleValues.indexOf(value) + Number(sampleValues[0]);
+  return headerMatch.meaning === 'rowIndex'
+    ? matchesMostValues(sampleValues, (value) => Number.isInteger(Number(value)))
+    : matchesMostValues(sampleValues, isNextIndex);
+}
+
+/** True for "No." in "No., Folio": both headers can name the register number, and the second one does. */
+function isIndexBeforeNumber({ columns }: ImportTable, column: TableColumn): boolean {
+  const nextColumn = columns[columns.indexOf(column) + 1];
+  const isNumberNext =
+    nextColumn?.headerMatch?.meaning === 'plainNumber' && nextColumn.sampleValues.length > 0;
+  return isNumberNext && isRowIndex(column);
+}
+
 function findColumn(
   table: ImportTable,
   unassignedColumns: TableColumn[],
@@ -49,17 +71,10 @@ function findColumn(
   );
   const hasExpectedValueType = (column: TableColumn) =>
     containsWrittenDates(table, column) === DATE_FIELDS.includes(field);
-  return candidates.find(({ headerMatch }) => headerMatch?.isExact) ?? candidates.find(hasExpectedValueType);
-}
-
-/** True for a column that counts the rows, beside another that holds the register number. */
-function isRowIndex({ headerMatch, sampleValues }: TableColumn): boolean {
-  if (headerMatch?.meaning !== 'rowIndex' && headerMatch?.meaning !== 'plainNumber') return false;
-  const isNextIndex = (value: string) =>
-    Number(value) === sampleValues.indexOf(value) + Number(sampleValues[0]);
-  return headerMatch.meaning === 'rowIndex'
-    ? matchesMostValues(sampleValues, (value) => Number.isInteger(Number(value)))
-    : matchesMostValues(sampleValues, isNextIndex);
+  const exactCandidate = candidates.find(
+    (column) => column.headerMatch?.isExact && !isIndexBeforeNumber(table, column),
+  );
+  return exactCandidate ?? candidates.find(hasExpectedValueType);
 }
 
 /** Offices name their numbers freely, as in "FOI ref" or "Ticket ID", and put them in the first column. */
@@ -82,21 +97,21 @@ export function matchColumns(table: ImportTable, direction: Direction): ColumnTa
   const targets: ColumnTargets = {};
   const listUnassignedColumns = () => table.columns.filter(({ index }) => !targets[index]);
 
-  function assignUnlessMatched(
-    field: ImportField,
-    fits: (table: ImportTable, column: TableColumn) => boolean,
-  ) {
-    if (Object.values(targets).includes(field)) return;
-    const column = listUnassignedColumns().find((candidate) => fits(table, candidate));
-    if (column) targets[column.index] = field;
+  function assignField(field: ImportField, column: TableColumn | undefined) {
+    if (column && !Object.values(targets).includes(field)) targets[column.index] = field;
   }
 
-  for (const fieldMeanings of FIELD_MEANINGS[direction]) {
-    const column = findColumn(table, listUnassignedColumns(), fieldMeanings);
-    if (column) targets[column.index] = fieldMeanings[0];
+  for (const [field, meanings] of FIELD_MEANINGS[direction]) {
+    assignField(field, findColumn(table, listUnassignedColumns(), [field, meanings]));
   }
-  assignUnlessMatched('documentDate', containsWrittenDates);
-  assignUnlessMatched('registerNo', isLeadingNumberColumn);
+  assignField(
+    'documentDate',
+    listUnassignedColumns().find((column) => containsWrittenDates(table, column)),
+  );
+  assignField(
+    'registerNo',
+    listUnassignedColumns().find((column) => isLeadingNumberColumn(table, column)),
+  );
   for (const column of listUnassignedColumns())
     targets[column.index] = chooseTargetOfUnassignedColumn(table, column);
   return targets;

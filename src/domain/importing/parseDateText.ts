@@ -2,6 +2,7 @@ import type { CalendarDate } from '../dates/calendarDates';
 import { normalizeSearchText } from '../search/normalizeSearchText';
 import { convertSerialToDate } from '../spreadsheets/serialDates';
 import type { DateSystem } from '../spreadsheets/sheet';
+import { convertChineseNumerals } from './convertChineseNumerals';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 
@@ -26,9 +27,12 @@ const MONTH_NAMES = [
 ];
 
 const TIME_OF_DAY =
-  /(t|\s|(?<=日))(at |a las |上午|下午)?\s*\d{1,2}([:时]\d{2}|h\d{2}|\s?[ap]\.?\s?m\b)[\d:.\s+\-a-z分秒]*$/;
-const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun|lun|martes|mie|jue|vie|sab|dom)[a-z]*\b|(星期|周)./;
-const WORDS_BETWEEN_PARTS = /(?<=\d)(st|nd|rd|th|o)\b|\b(of|del?|ngay|thang|nam)\b|[年月日号號г]|民[国國]/g;
+  /(t|\s|(?<=日))(at |a las |上午|下午)?\s*\d{1,2}(:\d{2}|[时時点點]|h\d{2}|\s?[ap]\.?\s?m\b)[\d:.\s+\-a-z分秒]*$/;
+/** "mar" is Tuesday (martes) before a complete date, and otherwise March. */
+const WEEKDAY =
+  /^(mon|tue|wed|thu|fri|sat|sun|lun|martes|mie|jue|vie|sab|dom)[a-z]*\b|^mar\b(?=\W+\d+[/-]\w+[/-])|(星期|周)./;
+const WORDS_BETWEEN_PARTS =
+  /(?<=\d)(st|nd|rd|th|o)\b|\b(of|del?|ngay|thang|nam)\b|[年月日号號г]|(中[华華])?民[国國]/g;
 
 /** Two-digit years below this are in the 2000s. */
 const CENTURY_PIVOT = 60;
@@ -63,7 +67,10 @@ function readNamedMonth(parts: string[]): DateReadings | null {
 
 /** Returns null for text that is not shaped like a date with a day, a month and a year. */
 export function parseDateText(text: string, dateSystem: DateSystem): DateReadings | null {
-  const dateText = normalizeSearchText(text).replace(TIME_OF_DAY, '').replace(WEEKDAY, '').trim();
+  const dateText = convertChineseNumerals(normalizeSearchText(text))
+    .replace(TIME_OF_DAY, '')
+    .replace(WEEKDAY, '')
+    .trim();
   // A date cell that lost its format: 20000 is in 1954 and 69999 in 2091.
   if (/^[2-6]\d{4}([.,]\d+)?$/.test(dateText)) {
     return readInEveryOrder(convertSerialToDate(parseInt(dateText, 10), dateSystem));

@@ -3,7 +3,6 @@ import type { JobControl } from '../jobs/jobControl';
 import { getNumberKey } from '../numbering/numberKey';
 import type { SheetRow } from '../spreadsheets/sheet';
 import type { ValueAnalysis } from './analyzeValues';
-import { isDittoMark } from './cellMarkers';
 import type { ImportRequest } from './importSettings';
 import { processInBatches } from './processInBatches';
 import type { DraftValues, RecordDraft } from './recordDraft';
@@ -39,7 +38,6 @@ export async function readDrafts(
   const skippedRows: RowReport[] = [];
   const letterByKey = new Map<string, RecordDraft>();
   let missingDateCount = 0;
-  let organizationAbove = '';
 
   function readDraft(row: SheetRow): RecordDraft {
     if (!table.directionColumn) return rowReaders[settings.direction](row);
@@ -79,20 +77,11 @@ export async function readDrafts(
     }
   }
 
-  function replaceDittoMark({ values, adjustments }: RecordDraft) {
-    if (!isDittoMark(values.organization) || organizationAbove === '') return;
-    const messageValues = { mark: values.organization, text: organizationAbove };
-    adjustments.push({ code: 'importing.adjustments.dittoMark', values: messageValues });
-    values.organization = organizationAbove;
-  }
-
   function addRow(row: SheetRow) {
     const skipCause = findSkipCause(row);
     if (skipCause) return skipRow(row, skipCause);
     const draft = readDraft(row);
     if (!draft.hasDateText) fillMissingDate(draft);
-    replaceDittoMark(draft);
-    organizationAbove = draft.values.organization;
     addDraft(draft);
   }
 

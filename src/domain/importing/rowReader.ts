@@ -2,11 +2,12 @@ import type { CalendarDate } from '../dates/calendarDates';
 import type { Direction } from '../records/record';
 import type { SheetRow } from '../spreadsheets/sheet';
 import type { ValueAnalysis } from './analyzeValues';
-import { isBlankValue, isDittoMark } from './cellMarkers';
+import { isBlankValue } from './cellMarkers';
 import { isField, type ImportField } from './importFields';
 import type { ImportRequest } from './importSettings';
 import { parseDateText, parseDateWithoutYear } from './parseDateText';
 import { appendNote, type DraftValues, type RecordDraft } from './recordDraft';
+import type { RowMessage } from './rowReports';
 import type { TableColumn } from './tableColumns';
 import { matchAnswer, matchStatus } from './valueWordings';
 import { getWordingKey } from './wordings';
@@ -18,6 +19,10 @@ interface ReadingContext extends ImportRequest {
 }
 
 type DateField = 'documentDate' | 'letterDate' | 'deadline';
+
+function describeDittoMarks({ dittoMarks = [] }: SheetRow): RowMessage[] {
+  return dittoMarks.map((values) => ({ code: 'importing.adjustments.dittoMark', values }));
+}
 
 /** Returns the function that turns a row into a draft of a record in `direction`. */
 export function createRowReader(context: ReadingContext, direction: Direction) {
@@ -31,7 +36,8 @@ export function createRowReader(context: ReadingContext, direction: Direction) {
   }
 
   function getText({ cells }: SheetRow, field: ImportField): string {
-    return cells[columnByField[field]?.index ?? -1] ?? '';
+    const column = columnByField[field];
+    return (column && cells[column.index]) ?? '';
   }
 
   function getTextUnlessBlank(row: SheetRow, field: ImportField): string {
@@ -107,9 +113,9 @@ export function createRowReader(context: ReadingContext, direction: Direction) {
       notes: getText(row, 'notes'),
       voidReason: getTextUnlessBlank(row, 'voidReason'),
     };
-    const dateText = getTextUnlessBlank(row, 'documentDate');
-    const hasDateText = dateText !== '' && !isDittoMark(dateText);
-    const draft: RecordDraft = { row, mergedRows: [], values, hasDateText, adjustments: [], problems: [] };
+    const hasDateText = getTextUnlessBlank(row, 'documentDate') !== '';
+    const adjustments = describeDittoMarks(row);
+    const draft: RecordDraft = { row, mergedRows: [], values, hasDateText, adjustments, problems: [] };
     if (hasDateText) values.documentDate = readDate(draft, 'documentDate') ?? '';
     values.letterDate = readDate(draft, 'letterDate');
     values.deadline = readDate(draft, 'deadline');

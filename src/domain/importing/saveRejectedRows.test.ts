@@ -9,13 +9,13 @@ const FILE = buildTextFile(
   'Mail 2026.csv',
 );
 
-async function saveRowsOfFile() {
+async function saveRowsOfFile(file = FILE) {
   const services = await createTestServices();
-  const { reports } = await planFile(services, FILE);
+  const { reports } = await planFile(services, file);
   await saveRejectedRows(services, {
-    ...(await openFile(services, FILE)),
+    ...(await openFile(services, file)),
     reports: reports.rejected,
-    fileName: FILE.name,
+    fileName: file.name,
   });
   return { services, savedFile: services.documentPicker.savedFiles[0]! };
 }
@@ -31,6 +31,14 @@ test('the file holds the rejected rows as they were, with their causes', async (
     ['No', 'Sent', 'To', 'Subject', 'Import problem'],
     ['002', '2026-03-03', '', '=Two', 'Row 3: It has no recipient.'],
   ]);
+});
+
+test('the file holds the value of a ditto mark, because the row above it is absent', async () => {
+  const { savedFile } = await saveRowsOfFile(
+    buildTextFile(['Sent,To,Subject', '2026-03-02,Lab,One', '2026-03-03,〃,']),
+  );
+
+  expect(parseZippedWorkbook(savedFile.bytes)[0]?.rows[1]?.cells[1]).toBe('Lab');
 });
 
 test('importing the file again leaves the causes out', async () => {

@@ -1,14 +1,17 @@
-import { hasValue, type SheetRow } from '../spreadsheets/sheet';
+import { hasSameValues, hasValue, type SheetRow } from '../spreadsheets/sheet';
 import type { DateColumns } from './analyzeDates';
-import { isFooterLabel } from './cellMarkers';
+import { isBlankValue, isFooterLabel } from './cellMarkers';
+import type { ImportField } from './importFields';
 import { listColumnsOfFields, type ImportRequest } from './importSettings';
 import type { ImportTable } from './importTable';
+import type { TableColumn } from './tableColumns';
 
 export type SkipCause = 'aboveHeader' | 'repeatedHeader' | 'notRecord';
 
-function hasSameValues(row: SheetRow, referenceRow: SheetRow): boolean {
-  return row.cells.every((cell, columnIndex) => cell === (referenceRow.cells[columnIndex] ?? ''));
-}
+const REQUIRED_FIELDS: ImportField[] = ['documentDate', 'organization', 'title'];
+
+/** A template fills these in its unused rows, with values or with formulas. */
+const PREFILLED_FIELDS: ImportField[] = ['registerNo', 'status', 'category', 'deadline'];
 
 /** Registers that are laid out for printing repeat their title and header on each page. */
 function isRepeatedHeader({ headerRows, titleRows }: ImportTable, row: SheetRow): boolean {
@@ -27,19 +30,31 @@ function isHeadingOrFooter({ columns }: ImportTable, { cells }: SheetRow): boole
   return isAloneInFirstColumn || isFooterLabel(firstValue);
 }
 
-/** Returns the function that tells why a row below the header is not a record, or null if it is one. */
+/**
+ * Returns the function that tells why a row below the header is not a record, or null if it may be one.
+ * A doubtful row counts as a record, so that it is rejected with its cause and can be saved to fix.
+ */
 export function createSkipCauseFinder(request: ImportRequest, dateColumns: DateColumns) {
   const { table } = request;
   const documentDateColumns = listColumnsOfFields(request, ['documentDate']);
-  const contentColumns = listColumnsOfFields(request, ['title', 'organization']);
+  const requiredColumns = listColumnsOfFields(request, REQUIRED_FIELDS);
+  const prefilledColumns = listColumnsOfFields(request, PREFILLED_FIELDS);
+  const textColumns = table.columns.filter(
+    (column) => !prefilledColumns.includes(column) && column !== table.directionColumn,
+  );
 
   return (row: SheetRow): SkipCause | null => {
-    const hasDate = documentDateColumns.some(({ index }) =>
-      dateColumns.get(index)?.readings.has(row.cells[index] ?? ''),
+    const getText = ({ index }: TableColumn) => row.cells[index] ?? '';
+    const hasDate = documentDateColumns.some((column) =>
+      dateColumns.get(column.index)?.readings.has(getText(column)),
     );
     if (hasDate) return null;
     if (isRepeatedHeader(table, row)) return 'repeatedHeader';
-    const hasContent = contentColumns.some(({ index }) => row.cells[index]);
-    return !hasContent || isColumnNumbering(row) || isHeadingOrFooter(table, row) ? 'notRecord' : null;
+    if (isColumnNumbering(row)) return 'notRecord';
+
+    const requiredValueCount = requiredColumns.filter((column) => !isBlankValue(getText(column))).length;
+    if (requiredValueCount >= REQUIRED_FIELDS.length) return null;
+    const hasContent = requiredValueCount > 0 || textColumns.some((column) => /\p{L}/u.test(getText(column)));
+    return hasContent && !isHeadingOrFooter(table, row) ? null : 'notRecord';
   };
 }

@@ -10,11 +10,12 @@ const catalogs = Object.values(CATALOGS);
 const STATUS_BY_KEY = indexWordings<ImportedStatus>([
   {
     pending: `pending, new, open, not started, to do, pendiente, nuevo, nueva, abierto, abierta,
-      待办, 待办理, 待处理, 未办, 未办理`,
+      待办, 待办理, 待处理, 未办, 未办理, 未完成`,
     in_progress: `in progress, inprogress, ongoing, processing, in process, under way, underway, en curso,
       en tramite, en proceso, en progreso, 办理中, 处理中, 进行中, 在办`,
     completed: `completed, complete, done, closed, finished, resolved, answered, replied, completado,
-      finalizado, terminado, cerrado, resuelto, atendido, contestado, tramitado, completada, finalizada,
+      finalizado, terminado, cerrado, resuelto, atendido, contestado, tramitado, concluido,
+      concluida, completada, finalizada,
       terminada, cerrada, resuelta, atendida, contestada, tramitada, 已完成, 完成, 已办结, 办结, 已办, 已办理,
       已处理`,
     archived: `archived, filed, archivado, archivada, 已归档, 归档, 已存档, 存档`,

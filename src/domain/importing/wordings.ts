@@ -6,6 +6,7 @@ const CANONICAL_WORDS = new Map([
   ...['no', 'nr', 'nro', 'num', 'n', 'numero', '#'].map((word) => [word, 'number'] as const),
   ...['reference', 'referencia'].map((word) => [word, 'ref'] as const),
   ...['doc', 'documento'].map((word) => [word, 'document'] as const),
+  ['f', 'fecha'],
   ['organisation', 'organization'],
   ['senders', 'sender'],
 ]);

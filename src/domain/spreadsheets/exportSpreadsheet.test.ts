@@ -69,13 +69,17 @@ test('a CSV file starts with a UTF-8 byte order mark', async () => {
   expect([...(await exportBytes(services, 'csv')).slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
 });
 
-test('Vietnamese text in a CSV file imports back unchanged', async () => {
+test.each([
+  ['Vietnamese text', 'Sở Tài chính'],
+  ['a ditto mark', '同上'],
+  ['a no-break space', 'Water\u00a0Board'],
+])('%s in a CSV file imports back unchanged', async (_, organization) => {
   const [services, newServices] = [await createTestServices(), await createTestServices()];
-  await createIncomingRecord(services, { organization: 'Sở Tài chính' });
+  await createIncomingRecord(services, { organization });
 
   await importFile(newServices, { name: 'Mail.csv', bytes: await exportBytes(services, 'csv') });
 
-  expect(await listRecordFields(newServices)).toMatchObject([{ organization: 'Sở Tài chính' }]);
+  expect(await listRecordFields(newServices)).toMatchObject([{ organization }]);
 });
 
 test.each(FORMULAS)('CSV puts an apostrophe before %s', async (title) => {

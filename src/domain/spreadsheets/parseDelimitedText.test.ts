@@ -1,5 +1,6 @@
 import { readCells } from '../../../tests/support/importRuns';
 import { buildTextFile } from '../../../tests/support/spreadsheetFiles';
+import { parseDelimitedText } from './parseDelimitedText';
 
 test('finds the separator below title lines that have none', async () => {
   const titleLines = ['Incoming mail', 'Registry', 'Year 2026', 'Confidential'];
@@ -41,10 +42,10 @@ test('unwraps a number that is written as a text formula', async () => {
   expect(await readCells(buildTextFile(['No,Subject', '="00417",One']))).toEqual([['00417', 'One']]);
 });
 
-test('removes no-break spaces around a value and keeps those inside it', async () => {
-  const file = buildTextFile(['From,Subject', '\u00a0Board\u3000,10\u00a0km\u00a0']);
+test('removes no-break and ideographic spaces around a value', async () => {
+  const file = buildTextFile(['From,Subject', '\u00a0Board\u3000,One\u00a0']);
 
-  expect(await readCells(file)).toEqual([['Board', '10\u00a0km']]);
+  expect(await readCells(file)).toEqual([['Board', 'One']]);
 });
 
 test('keeps characters and quoted line breaks whole across chunks', async () => {
@@ -62,4 +63,46 @@ test('refuses a quote that would swallow the following rows, and names its row',
   const file = buildTextFile(['From,Subject', 'A,One', 'B,"Two', 'C,Three']);
 
   await expect(readCells(file)).rejects.toThrow('spreadsheets.errors.unbalancedQuote {"rowNumber":3}');
+});
+
+describe('a quotation mark', () => {
+  async function parseLines(lines: string[]) {
+    const rows = await parseDelimitedText(['From,Subject,Notes', ...lines].join('\n'), 'comma');
+    return rows.slice(1).map(({ cells }) => cells);
+  }
+
+  test.each([
+    [['A,",x']],
+    [['A,x,"']],
+    [['A,",x', 'B,",y']],
+    [['A,x,"', 'B,y,"', 'C,z,z']],
+    [['A,x,"', '",y,z']],
+    [['",","']],
+    [['A,"', 'B,",y', 'C']],
+    [['A,",x', 'B,Pipe 5",y']],
+  ])('alone in an unquoted cell is text in %j', async (lines) => {
+    expect(await parseLines(lines)).toEqual(lines.map((line) => line.split(',')));
+  });
+
+  test('alone in an unquoted cell leaves a later quoted cell whole', async () => {
+    expect(await parseLines(['A,",x', 'B,"One, two",y'])).toEqual([
+      ['A', '"', 'x'],
+      ['B', 'One, two', 'y'],
+    ]);
+  });
+
+  test.each([',', ', and more', ',a,', '\nOne', '\nOne\n', '\n'])(
+    'opens the quoted cell %j',
+    async (text) => {
+      expect(await parseLines([`A,"${text}",x`])).toEqual([['A', text.trim(), 'x']]);
+    },
+  );
+
+  test.each([';', '\t', '|'])('alone in a cell does not hide the separator %j', async (separator) => {
+    const lines = ['Date,From,Subject', '2026-03-02,Lab,One', '",",Two', '2026-03-03,",Three'];
+
+    const rows = await readCells(buildTextFile(lines.map((line) => line.replaceAll(',', separator))));
+
+    expect(rows.map((cells) => cells[2])).toEqual(['One', 'Two', 'Three']);
+  });
 });

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { DomainError } from '../errors/domainError';
 import { yieldToEventLoop } from '../jobs/jobControl';
 import { removeFormulaGuard } from './formulaGuard';
+import { normalizeQuotes } from './normalizeQuotes';
 import { checkRowCountWithHeaders } from './readingLimits';
 import { hasValue, type SheetRow } from './sheet';
 import { SEPARATOR_NAMES, SEPARATORS, type SeparatorName } from './textFormat';
@@ -18,16 +19,6 @@ export function detectSeparator(text: string): SeparatorName {
     preview: 1,
   });
   return SEPARATOR_NAMES.find((name) => SEPARATORS[name] === meta.delimiter) ?? 'comma';
-}
-
-/**
- * The parser recognizes a quote only directly after a separator, and would split `a, "b, c"` into three.
- * The pattern consumes each quoted cell whole, so the text inside one is never changed.
- */
-function trimQuotedCells(text: string, separator: string): string {
-  const padding = `[^\\S\\n${separator}]*`;
-  const quotedCell = new RegExp(`(^|[\\n${separator}])${padding}("[^"]*(?:""[^"]*)*"?)${padding}`, 'g');
-  return text.replace(quotedCell, '$1$2');
 }
 
 /** Yields to the UI after each chunk, and stops at the chunk that passes the row limit. */
@@ -54,7 +45,7 @@ export function parseDelimitedText(text: string, separatorName: SeparatorName): 
 
   return new Promise((resolve, reject) => {
     // The parser takes one line ending for the whole text, and files that were joined have several.
-    Papa.parse<string[]>(trimQuotedCells(text.replace(/\r\n?/g, '\n'), separator), {
+    Papa.parse<string[]>(normalizeQuotes(text.replace(/\r\n?/g, '\n'), separator), {
       delimiter: separator,
       newline: '\n',
       chunkSize: CHUNK_CHARACTER_COUNT,

@@ -17,6 +17,7 @@ const AWKWARD_TEXTS = [
   ...['=1+1', "'=1", "''+1", "'a", '-', '@', 'N/A', '00417', '3/4', '1E5', 'TRUE', '2026-03-02', '#REF!'],
   ...['"', '","', 'a;b;c;d', '\t', '\n', '\r\n', ' ', '<b>&amp;</b>', '<![CDATA[x]]>', '_x0041_', '\\n'],
   ...['Total', 'Sender', 'Title', 'Incoming', 'Sở Tài chính', '预算', 'عقد', '😀'],
+  ...['同上', 'ditto', 'a\u00a0b', ','],
 ];
 
 function buildText(limit: number) {
