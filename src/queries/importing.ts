@@ -13,7 +13,8 @@ import type { ImportPlan } from '../domain/importing/planImport';
 import { saveRejectedRows } from '../domain/importing/saveRejectedRows';
 import { undoImport } from '../domain/importing/undoImport';
 import type { JobControl } from '../domain/jobs/jobControl';
-import type { TextFormat } from '../domain/spreadsheets/textFormat';
+import { UnknownEncodingError } from '../domain/spreadsheets/encodingChoices';
+import type { TextEncoding, TextFormat } from '../domain/spreadsheets/textFormat';
 import type { PickedFile } from '../services/sharing';
 import { useJob } from './useJob';
 import { useRegisterMutation } from './useRegisterMutation';
@@ -49,13 +50,17 @@ export function useImportFlow() {
     if (pickedFile) return () => void discardFiles(services.files, [pickedFile.path]);
   }, [pickedFile, services.files]);
 
+  function startReading(file: PickedFile, encoding?: TextEncoding) {
+    transition.mutate({ activity: 'reading', run: () => openSession(services, file, { encoding }) });
+  }
+
   const pickMutation = useMutation({
     mutationFn: () => services.documentPicker.pickFile(),
     onMutate: () => transition.reset(),
     onSuccess: (file) => {
       if (!file) return;
       setPickedFile(file);
-      transition.mutate({ activity: 'reading', run: () => openSession(services, file) });
+      startReading(file);
     },
   });
 
@@ -111,8 +116,11 @@ export function useImportFlow() {
     reviewedSession: transition.isPending ? transition.variables.reviewedSession : undefined,
     progress,
     error: transition.error ?? pickMutation.error,
+    /** Set while the picked file waits for `chooseEncoding`. */
+    encodingChoices: transition.error instanceof UnknownEncodingError ? transition.error.choices : null,
     isPicking: pickMutation.isPending,
     pickFile: () => pickMutation.mutate(),
+    chooseEncoding: (encoding: TextEncoding) => pickedFile && startReading(pickedFile, encoding),
     cancelActivity: cancelJob,
     updateSession,
     startReview,

@@ -177,14 +177,38 @@ test('the rejected rows can be saved', async () => {
   ]);
 });
 
-test('the preview reads the file again in another encoding', async () => {
+describe('a file that is not Unicode', () => {
   const bytes = Buffer.from('Date,From,Subject\n2026-03-02,Caf\x8e Central,Invoice', 'latin1');
-  await openPreview({ name: 'mail.csv', bytes });
+  const file = { name: 'mail.csv', bytes };
 
-  await pressButton(/^Encoding/);
-  await pressControl('radio', 'Western (Mac)');
+  test('is read in the encoding whose sample the user taps', async () => {
+    await chooseFile(file);
 
-  expect(await screen.findByText('Café Central')).toBeOnTheScreen();
+    await pressButton('Café Central, Western (Mac)');
+
+    expect(await screen.findByRole('heading', { name: 'mail.csv' })).toBeOnTheScreen();
+    expect(screen.getByText('Café Central')).toBeOnTheScreen();
+  });
+
+  test('can be read again in another encoding on the preview', async () => {
+    await chooseFile(file);
+    await pressButton(/Western \(Windows\)$/);
+    await continueTo('Check the columns');
+    await continueTo('1 record is ready');
+
+    await pressButton(/^Encoding/);
+    await pressControl('radio', 'Western (Mac)');
+
+    expect(await screen.findByText('Café Central')).toBeOnTheScreen();
+  });
+
+  test('is dropped by going back from the question', async () => {
+    await chooseFile(file);
+
+    goBackThroughSystem(await screen.findByText('Which line reads correctly?'));
+
+    expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+  });
 });
 
 test('a file that was already imported has nothing to add', async () => {

@@ -45,6 +45,9 @@ test('clean file', async ({ page, services, launchApp, capture, t }) => {
   services.documentPicker.queuedFiles.push(file);
   await launchApp();
   await chooseFile(page, t);
+  await getControl(page, 'heading', t('importing.encoding.title')).waitFor();
+  await capture('encoding-question');
+  await page.getByText(t('spreadsheets.encodings.windows-1252')).click();
   await getControl(page, 'heading', file.name).waitFor();
   await capture('file');
   await pressButton(page, new RegExp(`^${t('importing.sheet.encoding')}`));

@@ -12,10 +12,10 @@ import type { TestFile } from './spreadsheetFiles';
 import { createTestServices } from './testServices';
 
 /** Reads the file as if the user had picked it, and accepts the suggested sheet, direction and columns. */
-export async function openFile(services: RegisterServices, { name, bytes }: TestFile) {
+export async function openFile(services: RegisterServices, { name, bytes, encoding }: TestFile) {
   const path = joinPath(TEMPORARY_DIRECTORY, services.cryptography.createId());
   await services.files.writeBytes(path, bytes);
-  return openSession(services, { path, name, byteCount: bytes.length });
+  return openSession(services, { path, name, byteCount: bytes.length }, { encoding });
 }
 
 /** The cells below the header of the suggested table. */

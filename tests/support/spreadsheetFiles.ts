@@ -2,13 +2,18 @@ import { readFileSync } from 'node:fs';
 
 import { utils, write, type BookType, type WorkBook, type WorkSheet } from '@e965/xlsx';
 
+import type { TextEncoding } from '../../src/domain/spreadsheets/textFormat';
+
 export interface TestFile {
   name: string;
   bytes: Uint8Array;
+  /** The user's answer for a file that is not Unicode. */
+  encoding?: TextEncoding;
 }
 
 export function readSampleFile(name: string): TestFile {
-  return { name, bytes: new Uint8Array(readFileSync(`tests/fixtures/spreadsheets/${name}`)) };
+  const bytes = new Uint8Array(readFileSync(`tests/fixtures/spreadsheets/${name}`));
+  return { name, bytes, encoding: name.includes('windows-1252') ? 'windows-1252' : undefined };
 }
 
 /** UTF-8 without a byte order mark. */

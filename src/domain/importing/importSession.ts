@@ -23,8 +23,12 @@ export interface ImportSession extends ImportRequest {
   importedTables: ImportTable[];
 }
 
-export async function openSession(services: RegisterServices, file: PickedFile): Promise<ImportSession> {
-  const source = await readImportSource(services, { file });
+export async function openSession(
+  services: RegisterServices,
+  file: PickedFile,
+  chosenFormat?: Partial<TextFormat>,
+): Promise<ImportSession> {
+  const source = await readImportSource(services, { file, chosenFormat });
   return selectTable({ source, importedTables: [] }, source.suggestedTable);
 }
 

@@ -79,7 +79,7 @@ const CLEAN_FILE_NAMES = [
   'incoming-title-rows.xlsx',
 ];
 
-test.each(CLEAN_FILE_NAMES)('%s gives the four records without help', async (fileName) => {
+test.each(CLEAN_FILE_NAMES)('%s gives the four records with the suggested columns', async (fileName) => {
   const services = await createTestServices();
 
   await importFile(services, readSampleFile(fileName));

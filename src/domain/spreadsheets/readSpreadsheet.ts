@@ -2,7 +2,7 @@ import type { FileStore } from '../../services/files';
 import type { PickedFile } from '../../services/sharing';
 import { DomainError } from '../errors/domainError';
 import { yieldToEventLoop } from '../jobs/jobControl';
-import { decodeTextFile, detectEncoding } from './decodeTextFile';
+import { decodeTextFile } from './decodeTextFile';
 import { detectSeparator, parseDelimitedText } from './parseDelimitedText';
 import { parseMarkupWorkbook, parseXlsWorkbook, parseZippedWorkbook } from './parseWorkbook';
 import { checkFileSize } from './readingLimits';
@@ -33,8 +33,7 @@ async function readTextFile(
   chosenFormat: Partial<TextFormat>,
 ): Promise<Spreadsheet> {
   checkFileSize('text', file.byteCount);
-  const encoding = chosenFormat.encoding ?? (await detectEncoding(files, file));
-  const text = await decodeTextFile(files, file, encoding);
+  const { text, encoding } = await decodeTextFile(files, file, chosenFormat.encoding);
   if (text.includes('\0')) throw new DomainError('spreadsheets.errors.unreadable');
   if (/^\s*<(\?xml|!doctype|html|head|meta|style|table)/i.test(text)) {
     checkFileSize('workbook', file.byteCount);
@@ -45,7 +44,7 @@ async function readTextFile(
   return { sheets: [{ name: '', rows, uses1904Dates: false }], textFormat: { encoding, separatorName } };
 }
 
-/** `chosenFormat` replaces the detected encoding or separator of a text file. */
+/** `chosenFormat` applies to a text file. It replaces Unicode and the detected separator. */
 export async function readSpreadsheet(
   files: FileStore,
   file: PickedFile,

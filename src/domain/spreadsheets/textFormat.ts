@@ -1,12 +1,10 @@
 /** WHATWG encoding names, in the order that the user chooses from. Each has a catalogue label. */
 export const TEXT_ENCODINGS = [
-  'utf-8',
-  'utf-16le',
-  'utf-16be',
   'windows-1252',
-  'macintosh',
   'gb18030',
+  'macintosh',
   'big5',
+  'utf-8',
   'shift_jis',
   'euc-jp',
   'euc-kr',
@@ -22,6 +20,8 @@ export const TEXT_ENCODINGS = [
   'windows-1257',
   'windows-1258',
   'windows-874',
+  'utf-16le',
+  'utf-16be',
 ] as const;
 
 export type TextEncoding = (typeof TEXT_ENCODINGS)[number];

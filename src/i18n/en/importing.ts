@@ -26,6 +26,10 @@ export const importing = {
   },
   rowCount_one: '{{count, number}} row',
   rowCount_other: '{{count, number}} rows',
+  encoding: {
+    title: 'Which line reads correctly?',
+    description: 'The file does not say how its letters are saved. Tap the line where they all look right.',
+  },
   sheet: {
     sheets: 'Sheet',
     sheetsFooter: 'You can import the other sheets afterwards.',

@@ -28,6 +28,11 @@ export const importing: Catalog['importing'] = {
   },
   rowCount_one: '{{count, number}} fila',
   rowCount_other: '{{count, number}} filas',
+  encoding: {
+    title: '¿Qué línea se lee bien?',
+    description:
+      'El archivo no indica cómo están guardadas sus letras. Toque la línea en la que todas se vean bien.',
+  },
   sheet: {
     sheets: 'Hoja',
     sheetsFooter: 'Después puede importar las demás hojas.',

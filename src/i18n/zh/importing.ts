@@ -27,6 +27,10 @@ export const importing: CatalogWithoutSingular['importing'] = {
     undoing: '正在撤销导入',
   },
   rowCount_other: '{{count, number}} 行',
+  encoding: {
+    title: '哪一行显示正常？',
+    description: '此文件未标明文字编码。请轻点没有乱码的一行。',
+  },
   sheet: {
     sheets: '工作表',
     sheetsFooter: '其他工作表可以稍后导入。',

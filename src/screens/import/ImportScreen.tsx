@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useImportFlow, type ImportFlow } from '../../queries/importing';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { ColumnsStep } from './ColumnsStep';
+import { EncodingStep } from './EncodingStep';
 import { PreviewStep } from './PreviewStep';
 import { QuestionsStep } from './QuestionsStep';
 import { ResultStep } from './ResultStep';
@@ -16,7 +17,8 @@ import { SheetStep } from './SheetStep';
 import { StartStep } from './StartStep';
 
 function CurrentStep({ flow, onOpenLedger }: { flow: ImportFlow; onOpenLedger: () => void }) {
-  const { session } = flow;
+  const { session, encodingChoices } = flow;
+  if (encodingChoices) return <EncodingStep flow={flow} choices={encodingChoices} />;
   if (!session) return <StartStep flow={flow} />;
   const { step } = session;
   const props = { flow, session };
@@ -38,7 +40,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const { t } = useLocalization();
   const flow = useImportFlow();
   const { session, activity } = flow;
-  const isBetweenSteps = session !== null && session.step.name !== 'result';
+  const isBetweenSteps = session ? session.step.name !== 'result' : flow.encodingChoices !== null;
   const canCancel = activity === 'checking' || activity === 'importing';
 
   useScreenHeader({
@@ -52,7 +54,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   usePreventRemove(isBetweenSteps || activity === 'undoing', ({ data: { action } }) => {
     if (action.type !== 'GO_BACK' && action.type !== 'POP') navigation.dispatch(action);
     else if (activity) flow.cancelActivity();
-    else if (session) flow.updateSession(goToPreviousStep(session));
+    else flow.updateSession(session && goToPreviousStep(session));
   });
 
   function openLedger() {
