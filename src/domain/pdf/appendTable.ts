@@ -56,8 +56,11 @@ function createTableWriter(flow: PageFlow, section: TableSection, t: Translate) 
     flow.startPage();
   }
 
-  function countFittingLines(rowCount: number) {
-    const usedHeight = pageRows.reduce((total, row) => total + row.height, tableStart.height);
+  function countFittingLines(rowCount: number, reservedHeight = 0) {
+    const usedHeight = pageRows.reduce(
+      (total, row) => total + row.height,
+      tableStart.height + reservedHeight,
+    );
     return Math.floor((flow.remainingHeight - usedHeight - rowCount * ROW_INSET) / lineHeight);
   }
 
@@ -65,10 +68,11 @@ function createTableWriter(flow: PageFlow, section: TableSection, t: Translate) 
     return { cellLines: wrapCells([text], spanningStyle.columns), style: { ...spanningStyle, className } };
   }
 
-  function writePart({ cellLines, style }: RowPart) {
+  /** At least the last line shares its page with `reservedHeight`. */
+  function writePart({ cellLines, style }: RowPart, reservedHeight: number) {
     let remainingLines = cellLines;
-    while (countLines(remainingLines) > countFittingLines(1)) {
-      const lineCount = Math.max(0, countFittingLines(1));
+    while (countLines(remainingLines) > countFittingLines(1, reservedHeight)) {
+      const lineCount = Math.max(0, Math.min(countFittingLines(1), countLines(remainingLines) - 1));
       const fittingLines = remainingLines.map((lines) => lines.slice(0, lineCount));
       remainingLines = remainingLines.map((lines) => lines.slice(lineCount));
       if (lineCount > 0) pageRows.push(createBodyRow(fittingLines, style));
@@ -92,9 +96,9 @@ function createTableWriter(flow: PageFlow, section: TableSection, t: Translate) 
     for (const { style } of parts.slice(0, -1)) style.className += ' joined';
 
     const lineCount = parts.reduce((total, part) => total + countLines(part.cellLines), 0);
-    const requiredLineCount = Math.min(lineCount, UNBROKEN_LINE_COUNT) + reservedHeight / lineHeight;
-    if (countFittingLines(parts.length) < requiredLineCount) breakPage();
-    parts.forEach(writePart);
+    if (countFittingLines(parts.length, reservedHeight) < Math.min(lineCount, UNBROKEN_LINE_COUNT))
+      breakPage();
+    for (const part of parts) writePart(part, part === parts.at(-1) ? reservedHeight : 0);
   }
 
   return { writeRow, flushRows };

@@ -62,17 +62,25 @@ export function createGrid({ width, columnCount, gap }: Omit<Grid, 'columnWidth'
   return { columnCount, columnWidth: (width - gap * (columnCount - 1)) / columnCount, gap };
 }
 
+/** Places `cells` side by side, each at its own width. */
+export function createRow(cells: { block: Block; width: number }[], gap: number): Block {
+  const cellsHtml = cells.map(
+    ({ block, width }, index) =>
+      `<div style="width:${toPoints(width)};margin-left:${toPoints(index === 0 ? 0 : gap)}">${block.html}</div>`,
+  );
+  return {
+    html: `<div class="row">${cellsHtml.join('')}</div>`,
+    height: Math.max(...cells.map(({ block }) => block.height)),
+  };
+}
+
 /** Places `cells` left to right, and returns one block for each row of the grid. */
 export function arrangeInRows(cells: Block[], { columnCount, columnWidth, gap }: Grid): Block[] {
   return Array.from({ length: Math.ceil(cells.length / columnCount) }, (_, rowIndex) => {
     const rowCells = cells.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount);
-    const cellsHtml = rowCells.map(
-      (cell, index) =>
-        `<div style="width:${toPoints(columnWidth)};margin-left:${toPoints(index === 0 ? 0 : gap)}">${cell.html}</div>`,
+    return createRow(
+      rowCells.map((block) => ({ block, width: columnWidth })),
+      gap,
     );
-    return {
-      html: `<div class="row">${cellsHtml.join('')}</div>`,
-      height: Math.max(...rowCells.map((cell) => cell.height)),
-    };
   });
 }

@@ -50,6 +50,19 @@ describe('content', () => {
     );
   });
 
+  test('gives a long office name the header width that the title leaves', async () => {
+    const services = await createTestServices();
+    const printToFile = stubPrinter(services);
+    const officeName =
+      'Ayuntamiento de San Sebastián de los Reyes, Concejalía de Urbanismo y Medio Ambiente, Registro General';
+    await updateSettings(services.database, { officeName });
+    await createIncomingRecord(services);
+
+    await printLedger(services);
+
+    expect(printToFile.mock.calls[0][0].html).toContain(officeName);
+  });
+
   test('keeps the lines to sign on a page with the last record', async () => {
     const services = await createTestServices();
     // This many rows fill the first page.
@@ -60,6 +73,16 @@ describe('content', () => {
     expect(lastPage).toMatch(
       new RegExp(`${records.at(-1)?.registerNo} .* Prepared by Checked by .* Page 2 of 2`),
     );
+  });
+
+  test.each([31, 34, 37])('keeps the lines to sign with the end of a note of %i lines', async (lineCount) => {
+    const services = await createTestServices();
+    const printToFile = stubPrinter(services);
+    await insertTestRecords(services, 1, () => ({ notes: `${'Item\n'.repeat(lineCount - 1)}Last item` }));
+
+    await printLedger(services);
+
+    expect(printToFile.mock.calls[0][0].html.split('<section>').at(-1)).toMatch(/Last item.*Prepared by/s);
   });
 
   test('strikes a voided record through and gives the reason', async () => {

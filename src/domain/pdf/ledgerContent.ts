@@ -16,26 +16,26 @@ export interface Ledger {
   categories: Category[];
 }
 
-/** Longer notes would fill pages in their narrow column, so they are printed across the table. */
-const MAX_COLUMN_NOTES_LENGTH = 80;
+/** Longer notes would take many lines in their narrow column, so they are printed across the table. */
+const MAX_COLUMN_NOTES_LENGTH = 30;
 
 /** Fits 2026年12月28日 on one line. */
 const DATE_COLUMN_STYLE = { maxWidth: 70 };
 
 const COLUMN_STYLES: Record<FieldName, ({ weight: number } | { maxWidth: number }) & { isBold?: true }> = {
-  registerNo: { maxWidth: 104, isBold: true },
+  registerNo: { maxWidth: 112, isBold: true },
   documentDate: DATE_COLUMN_STYLE,
   organization: { weight: 3 },
   externalDocNo: { maxWidth: 60 },
   letterDate: DATE_COLUMN_STYLE,
-  title: { weight: 7 },
+  title: { weight: 5 },
   category: { maxWidth: 62 },
   handler: { maxWidth: 54 },
   signer: { maxWidth: 80 },
   deadline: DATE_COLUMN_STYLE,
   status: { maxWidth: 56 },
   archiveLocation: { maxWidth: 54 },
-  notes: { weight: 4 },
+  notes: { maxWidth: 58 },
 };
 
 export function listLedgerFacts(localization: Localization, { filter, records, categories }: Ledger): Fact[] {
@@ -64,7 +64,7 @@ export function listLedgerSections(localization: Localization, ledger: Ledger): 
   const { t } = localization;
   const formatField = createFieldFormatter(localization, ledger.categories);
 
-  function createRow(record: RegisterRecord): TableRow {
+  function createRecordRow(record: RegisterRecord): TableRow {
     const { notes } = record;
     const hasLongNotes = notes.length > MAX_COLUMN_NOTES_LENGTH || notes.includes('\n');
     return {
@@ -83,7 +83,7 @@ export function listLedgerSections(localization: Localization, ledger: Ledger): 
       label: getFieldLabel(t, name, direction),
       ...COLUMN_STYLES[name],
     })),
-    rows: ledger.records.filter((record) => record.direction === direction).map(createRow),
+    rows: ledger.records.filter((record) => record.direction === direction).map(createRecordRow),
   }));
   return sections.filter((section) => section.rows.length > 0);
 }

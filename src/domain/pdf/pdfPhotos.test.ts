@@ -17,6 +17,7 @@ import {
   writeTestPhoto,
 } from '../../../tests/support/register/photoFixtures';
 import { createTestServices } from '../../../tests/support/testServices';
+import { joinPath } from '../../services/files';
 import { addPhotos } from '../attachments/addPhotos';
 import { updatePhoto } from '../attachments/updatePhoto';
 import type { RegisterServices } from '../register/registerServices';
@@ -75,6 +76,17 @@ describe.each([
     const services = await createTestServices();
     const { id: recordId } = await createIncomingRecord(services);
     await insertPhotoRows(services, [recordId]);
+
+    expect(readPdfText(await print(services, recordId))).toContain('Photo missing');
+  });
+
+  test('prints a placeholder for a file that a power failure left empty', async () => {
+    const services = await createTestServices();
+    const { id: recordId } = await createIncomingRecord(services);
+    const { filePath, thumbnailPath } = await addTestPhoto(services, recordId);
+    for (const path of [filePath, thumbnailPath]) {
+      await services.files.writeBytes(joinPath(services.registerDirectory, path), new Uint8Array());
+    }
 
     expect(readPdfText(await print(services, recordId))).toContain('Photo missing');
   });

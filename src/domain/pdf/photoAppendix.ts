@@ -6,7 +6,7 @@ import { createSectionHeading } from './appendTable';
 import { arrangeInRows, createGrid, createSpacer, createTextBlock, stackBlocks, type Block } from './blocks';
 import { FONTS } from './fonts';
 import type { PageFlow } from './pageFlow';
-import { createPhotoBlock, readBase64IfPresent } from './photoBlock';
+import { createPhotoBlock, hasContent } from './photoBlock';
 
 const COLUMN_COUNT = 6;
 const GAP = 12;
@@ -14,11 +14,10 @@ const FRAME_HEIGHT = 111;
 const PHOTOS_PER_BATCH = 25;
 
 async function createThumbnailCell(services: RegisterServices, photo: FilteredPhoto, width: number) {
-  const { t } = services.localization;
-  const base64 = await readBase64IfPresent(
-    services.files,
-    joinPath(services.registerDirectory, photo.thumbnailPath),
-  );
+  const { files, localization, registerDirectory } = services;
+  const { t } = localization;
+  const path = joinPath(registerDirectory, photo.thumbnailPath);
+  const base64 = (await hasContent(files, path)) ? await files.readBase64(path) : null;
   return stackBlocks([
     createPhotoBlock(t, { ...photo, base64 }, { width, height: FRAME_HEIGHT }),
     createSpacer(3),

@@ -6,12 +6,13 @@ import type { Size } from './paper';
 
 /** Neither phone loads a `file://` image while printing, so a photo is embedded as base64. */
 interface EmbeddedPhoto extends Size {
-  /** Null when the file is missing. */
+  /** Null when the file has no content. */
   base64: string | null;
 }
 
-export async function readBase64IfPresent(files: FileStore, path: StoragePath): Promise<string | null> {
-  return (await files.getInfo(path)) ? files.readBase64(path) : null;
+/** False for a missing file, and for one that a power failure left empty. */
+export async function hasContent(files: FileStore, path: StoragePath): Promise<boolean> {
+  return Boolean((await files.getInfo(path))?.byteCount);
 }
 
 /** The largest size with the proportions of `size` that fits in `bounds`. */

@@ -42,6 +42,7 @@ function createStyleSheet(pageSize: Size): string {
     th, td { padding: ${CELL_PADDING}pt; vertical-align: top; border-bottom: ${rule} ${COLORS.line} }
     th { font-weight: inherit; vertical-align: bottom; background: ${COLORS.tint}; border-color: ${COLORS.accent} }
     .remark { font-style: italic }
+    .remark:lang(zh) { font-style: normal }
     .joined td { border-color: transparent }
     .photo { display: flex; align-items: center; justify-content: center; border: ${rule} ${COLORS.line} }
     .label { display: flex; align-items: center }

@@ -8,7 +8,7 @@ import { SECTION_GAP } from './appendTable';
 import { createSpacer, createTextBlock, stackBlocks } from './blocks';
 import { FONTS } from './fonts';
 import type { PageFlow } from './pageFlow';
-import { createPhotoBlock, scaleToFit } from './photoBlock';
+import { createPhotoBlock, hasContent, scaleToFit } from './photoBlock';
 
 /** A missing photo, and a very flat one, still get a frame of this height. */
 const MIN_FRAME_HEIGHT = 90;
@@ -21,7 +21,7 @@ function getCopyOptions(photoCount: number): JpegOptions {
 async function readPhotoCopy(services: RegisterServices, photo: Attachment, options: JpegOptions) {
   const { files, imageConverter, registerDirectory } = services;
   const path = joinPath(registerDirectory, photo.filePath);
-  if (!(await files.getInfo(path))) return null;
+  if (!(await hasContent(files, path))) return null;
   const copy = await imageConverter.convertToJpeg(path, options);
   try {
     return await files.readBase64(copy.path);

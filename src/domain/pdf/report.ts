@@ -5,6 +5,7 @@ import { getSettings } from '../settings/settings';
 import {
   arrangeInRows,
   createGrid,
+  createRow,
   createRule,
   createSpacer,
   createTextBlock,
@@ -17,6 +18,7 @@ import { PageFlow } from './pageFlow';
 import { getPageSize, getRegionPaper, type Orientation } from './paper';
 import { PAGE_LIMIT } from './pdfLimits';
 import { createPrintJob } from './printJob';
+import { estimateTextWidth } from './textWidth';
 
 /**
  * A landscape report is bound along its top edge and a portrait one along its left. The bottom margin
@@ -26,6 +28,8 @@ const MARGINS = {
   landscape: { top: 42, right: 24, bottom: 27, left: 24 },
   portrait: { top: 36, right: 42, bottom: 30, left: 54 },
 };
+
+const COLUMN_GAP = 12;
 
 /** Keeps one or two facts near the left margin. */
 const MIN_FACT_COLUMN_COUNT = 3;
@@ -41,14 +45,20 @@ export interface Fact {
   value: string;
 }
 
+/** `rightText` takes the width that it needs, up to half, and `leftText` the rest. */
 function createRunningLine(leftText: string, rightText: string, width: number): Block {
-  const grid = createGrid({ width, columnCount: 2, gap: 12 });
-  const textBox = { font: FONTS.small, width: grid.columnWidth };
-  const cells = [
-    createTextBlock(leftText, { ...textBox, modifiers: ['muted'] }),
-    createTextBlock(rightText, { ...textBox, modifiers: ['muted', 'align-right'] }),
-  ];
-  return stackBlocks(arrangeInRows(cells, grid));
+  const font = FONTS.small;
+  const rightWidth = Math.min(Math.ceil(estimateTextWidth(rightText, font)), width / 2);
+  const leftWidth = width - COLUMN_GAP - rightWidth;
+  const left = createTextBlock(leftText, { font, width: leftWidth, modifiers: ['muted'] });
+  const right = createTextBlock(rightText, { font, width: rightWidth, modifiers: ['muted', 'align-right'] });
+  return createRow(
+    [
+      { block: left, width: leftWidth },
+      { block: right, width: rightWidth },
+    ],
+    COLUMN_GAP,
+  );
 }
 
 export async function createReport(
@@ -93,7 +103,7 @@ export async function createReport(
 /** Labelled values, side by side. */
 export function appendFacts({ flow }: Report, facts: Fact[]) {
   const columnCount = Math.max(MIN_FACT_COLUMN_COUNT, facts.length);
-  const grid = createGrid({ width: flow.size.width, columnCount, gap: 12 });
+  const grid = createGrid({ width: flow.size.width, columnCount, gap: COLUMN_GAP });
   const cells = facts.map(({ label, value }) =>
     stackBlocks([
       createTextBlock(label, { font: FONTS.small, width: grid.columnWidth, modifiers: ['muted'] }),

@@ -7,7 +7,7 @@ import { wrapText } from './wrapText';
 const font = FONTS.body;
 
 const textArbitrary = fc.string({
-  unit: fc.constantFrom(...'aWi  -/\n\t.预算，ضЖ', 'e\u0301', '🎉', '🇻🇳', '\u00a0', '\u3000'),
+  unit: fc.constantFrom(...'aWi  -/\n\t.预算，《》ضЖ', 'e\u0301', '🎉', '🇻🇳', '\u00a0', '\u3000'),
   maxLength: 200,
   size: 'max',
 });
@@ -17,9 +17,10 @@ function wrapToWidthOf(text: string, lineSample: string) {
   return wrapText(text, { font, width: estimateTextWidth(lineSample, font) + 0.01 });
 }
 
-test('drops nothing but white space', () => {
+test('changes nothing but white space and hyphens', () => {
+  const removeSeparators = (text: string) => text.replace(/[\s-]/g, '');
   const property = fc.property(textArbitrary, widthArbitrary, (text, width) => {
-    expect(wrapText(text, { font, width }).join('').replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
+    expect(removeSeparators(wrapText(text, { font, width }).join(''))).toBe(removeSeparators(text));
   });
   fc.assert(property, { seed: 1 });
 });
@@ -45,6 +46,22 @@ test('breaks a number after a hyphen', () => {
 
 test('starts no line with Chinese punctuation', () => {
   expect(wrapToWidthOf('年度预算，通知', '年度预算')).toEqual(['年度预', '算，通知']);
+});
+
+test.each(['》', '〕', '”'])('starts no line with the closing mark %s', (mark) => {
+  expect(wrapToWidthOf(`年度预算${mark}通知`, '年度预算')).toEqual(['年度预', `算${mark}通知`]);
+});
+
+test.each(['《', '（', '〔', '“'])('ends no line with the opening mark %s', (mark) => {
+  expect(wrapToWidthOf(`关于转${mark}预算`, `关于转${mark}`)).toEqual(['关于转', `${mark}预算`]);
+});
+
+test('hyphenates a word that is wider than the box', () => {
+  expect(wrapToWidthOf('Northumberland', 'Northumber-')).toEqual(['Northumber-', 'land']);
+});
+
+test('adds no hyphen to an identifier', () => {
+  expect(wrapToWidthOf('registro@madrid.es', 'registro@mad')).toEqual(['registro@mad', 'rid.es']);
 });
 
 test('keeps the line breaks of the text', () => {

@@ -10,12 +10,24 @@ const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 
 const SPACE_RUN = /[\p{Cc} ]+/gu;
 
-/**
- * A line may end after each match: a Chinese date, an ideograph with its punctuation, or a word with
- * its separator.
- */
-const WORD =
-  /(?:\d+年\d+月\d+日|[\u3040-\u9fff])[\u3001\u3002\u3099\u309a\uff01\uff09\uff0c\uff1a\uff1b\uff1f]* ?|[^ /\u3040-\u9fff-]+[/-]? ?|[/-] ?/g;
+const IDEOGRAPHS = '\u3040-\u9fff';
+const OPENING_MARKS = '‘“〈《「『【〔（';
+const CLOSING_MARKS = '’”〉》」』】〕）、。！，：；？…\u3099\u309a';
+
+/** A line may end after each match. */
+const WORD = new RegExp(
+  [
+    // A Chinese date or an ideograph, with its punctuation.
+    `[${OPENING_MARKS}]*(?:\\d+年\\d+月\\d+日|[${IDEOGRAPHS}])[${CLOSING_MARKS}]* ?`,
+    // A word with its separator.
+    `[${OPENING_MARKS}]*[^ /${IDEOGRAPHS}${OPENING_MARKS}-]+[/-]? ?`,
+    `[${OPENING_MARKS}/-] ?`,
+  ].join('|'),
+  'g',
+);
+
+/** A word of a language. A hyphen in a number, a code or an address would read as a part of it. */
+const HYPHENATABLE_WORD = /^\p{Lu}?\p{Ll}+[.,:;]?$/u;
 
 /** A flag, or a character with its marks and joined emoji. Hermes has no `Intl.Segmenter`. */
 const GRAPHEME = /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d.){0,8}/gu;
@@ -25,9 +37,9 @@ function wrapParagraph(paragraph: string, { font, width }: TextBox): string[] {
   let line = '';
   let lineWidth = 0;
 
-  function breakLineUnlessFitting(segmentWidth: number) {
+  function breakLineUnlessFitting(segmentWidth: number, hyphen = '') {
     if (line === '' || lineWidth + segmentWidth <= width) return;
-    lines.push(line.trimEnd());
+    lines.push(line.trimEnd() + hyphen);
     line = '';
     lineWidth = 0;
   }
@@ -38,9 +50,10 @@ function wrapParagraph(paragraph: string, { font, width }: TextBox): string[] {
   }
 
   function appendLongWord(word: string) {
+    const hyphen = HYPHENATABLE_WORD.test(word) ? '-' : '';
     for (const grapheme of word.match(GRAPHEME) ?? []) {
       const graphemeWidth = estimateTextWidth(grapheme, font);
-      breakLineUnlessFitting(graphemeWidth);
+      breakLineUnlessFitting(graphemeWidth + estimateTextWidth(hyphen, font), hyphen);
       appendSegment(grapheme, graphemeWidth);
     }
   }
@@ -57,7 +70,7 @@ function wrapParagraph(paragraph: string, { font, width }: TextBox): string[] {
   return [...lines, line.trimEnd()];
 }
 
-/** Breaks `text` into at least one line, each of which fits `box.width`. Only white space is dropped. */
+/** Breaks `text` into at least one line, each of which fits `box.width`. Only white space is dropped, and only hyphens are added. */
 export function wrapText(text: string, box: TextBox): string[] {
   return text.split(LINE_BREAK).flatMap((line) => {
     const paragraph = line.replace(SPACE_RUN, ' ').trim();
