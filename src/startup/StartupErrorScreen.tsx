@@ -33,7 +33,7 @@ export function StartupErrorScreen({ error }: { error: unknown }) {
         <View style={styles.header}>
           <HeaderButton label={t('common.back')} onPress={() => setIsRestoring(false)} />
         </View>
-        <RestoreFlow />
+        <RestoreFlow isRegisterOpen={false} />
       </SafeAreaView>
     );
   }

@@ -29,6 +29,14 @@ async function chooseOutdatedBackup() {
   return services;
 }
 
+async function chooseBackupOverUnreadableRegister() {
+  const { bytes } = await createOutdatedBackup();
+  const services = createTestAppServices();
+  await services.files.writeBytes(getDatabasePath(getRegisterDirectory(1)), new Uint8Array(5000).fill(7));
+  await launchApp(services);
+  await chooseBackup(services, bytes);
+}
+
 async function confirmRestore() {
   await pressButton('Replace and restore');
   await pressButton('Confirm next numbers');
@@ -44,15 +52,27 @@ test('restores from the empty first-launch Ledger', async () => {
 });
 
 test('restores from the start-up error screen', async () => {
-  const { bytes } = await createOutdatedBackup();
-  const services = createTestAppServices();
-  await services.files.writeBytes(getDatabasePath(getRegisterDirectory(1)), new Uint8Array(5000).fill(7));
-  await launchApp(services);
+  await chooseBackupOverUnreadableRegister();
 
-  await chooseBackup(services, bytes);
   await confirmRestore();
 
   expect(await screen.findByText('Lease renewal')).toBeOnTheScreen();
+});
+
+test('promises that no number is reused when the register is readable', async () => {
+  await chooseOutdatedBackup();
+
+  await screen.findByText('Restore this backup?');
+
+  expect(screen.getByText('No number is reused')).toBeOnTheScreen();
+});
+
+test('makes no promise about the numbers of an unreadable register', async () => {
+  await chooseBackupOverUnreadableRegister();
+
+  await screen.findByText('Restore this backup?');
+
+  expect(screen.queryByText('No number is reused')).toBeNull();
 });
 
 test('shows the counts of the backup beside the current ones', async () => {

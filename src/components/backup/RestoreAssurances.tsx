@@ -6,7 +6,8 @@ import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 
-export function RestoreAssurances() {
+/** The number log of an unreadable register is unknown, so its numbers cannot be promised to stay taken. */
+export function RestoreAssurances({ isRegisterReadable }: { isRegisterReadable: boolean }) {
   const { t } = useLocalization();
   return (
     <Card>
@@ -15,11 +16,13 @@ export function RestoreAssurances() {
         title={t('backup.restore.kept.title')}
         subtitle={t('backup.restore.kept.description')}
       />
-      <ListRow
-        leading={<IconTile glyph={Hash} />}
-        title={t('backup.restore.numbers.title')}
-        subtitle={t('backup.restore.numbers.description')}
-      />
+      {isRegisterReadable && (
+        <ListRow
+          leading={<IconTile glyph={Hash} />}
+          title={t('backup.restore.numbers.title')}
+          subtitle={t('backup.restore.numbers.description')}
+        />
+      )}
     </Card>
   );
 }

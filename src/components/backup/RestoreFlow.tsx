@@ -12,7 +12,7 @@ import { RestoreAssurances } from './RestoreAssurances';
 import { RestoreFailureNotice, RestoreSteps } from './RestoreSteps';
 
 /** Needs neither an open register nor a navigator, so the start-up error screen can show it. */
-export function RestoreFlow() {
+export function RestoreFlow({ isRegisterOpen }: { isRegisterOpen: boolean }) {
   const { t } = useLocalization();
   const restore = useRestore();
   const picker = usePickBackupFile();
@@ -41,7 +41,7 @@ export function RestoreFlow() {
           title={t('backup.restore.action')}
           description={t('backup.restore.introDescription')}
         />
-        <RestoreAssurances />
+        <RestoreAssurances isRegisterReadable={isRegisterOpen} />
       </ScrollScreen>
     </RestoreSteps>
   );

@@ -57,7 +57,7 @@ function RestoreConfirmation({ restore, source, preview }: RestoreProps & { prev
       <Message icon={ShieldCheck} tone="success" title={title} description={t('backup.restore.verified')} />
       <LossWarning preview={preview} />
       <RestoreComparison preview={preview} sourceName={t(`backup.restore.sources.${source}.name`)} />
-      <RestoreAssurances />
+      <RestoreAssurances isRegisterReadable={preview.currentSummary !== null} />
     </ScrollScreen>
   );
 }

@@ -92,7 +92,7 @@ export const backup: Catalog['backup'] = {
       'No se puede leer el registro de este teléfono, así que quizá se desconozcan algunos números que asignó. Después puede subir los próximos números.',
     kept: {
       title: 'Los datos actuales se conservan',
-      description: 'Quedan en Copia de seguridad hasta que los elimine.',
+      description: 'Quedan en este teléfono hasta que los elimine, así que puede deshacer la restauración.',
     },
     numbers: {
       title: 'Ningún número se reutiliza',

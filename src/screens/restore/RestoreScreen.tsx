@@ -5,5 +5,5 @@ import { useLocalization } from '../../i18n/useLocalization';
 export function RestoreScreen() {
   const { t } = useLocalization();
   useScreenHeader({ title: t('backup.restore.title') });
-  return <RestoreFlow />;
+  return <RestoreFlow isRegisterOpen />;
 }
