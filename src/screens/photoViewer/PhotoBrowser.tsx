@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -11,12 +9,12 @@ import type { Attachment } from '../../domain/attachments/attachment';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useArePhotosEditable } from '../../queries/attachments';
 import { IconButton } from '../../ui/IconButton';
-import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
-import { BAR_MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 import { DeletePhotoButton } from './DeletePhotoButton';
 import { PhotoDetails } from './PhotoDetails';
 import { PhotoGallery } from './PhotoGallery';
+import { PhotoPager } from './PhotoPager';
 
 interface PhotoBrowserProps {
   recordId: string | null;
@@ -56,30 +54,7 @@ export function PhotoBrowser({ recordId, attachments, initialAttachmentId }: Pho
     >
       <View style={styles.toolbar}>
         <IconButton label={t('common.close')} icon={X} color="onPhoto" onPress={navigation.goBack} />
-        <View style={styles.pager}>
-          <IconButton
-            label={t('photos.viewer.previous')}
-            icon={ChevronLeft}
-            color="onPhoto"
-            isDisabled={index === 0}
-            onPress={() => showPhoto(index - 1)}
-          />
-          <Text
-            role="heading"
-            variant="bodyStrong"
-            color="onPhoto"
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          >
-            {t('photos.viewer.position', { position: index + 1, total: photoCount })}
-          </Text>
-          <IconButton
-            label={t('photos.viewer.next')}
-            icon={ChevronRight}
-            color="onPhoto"
-            isDisabled={index === photoCount - 1}
-            onPress={() => showPhoto(index + 1)}
-          />
-        </View>
+        {photoCount > 1 && <PhotoPager index={index} photoCount={photoCount} onChange={showPhoto} />}
         <View style={styles.toolbarEnd}>
           {isEditable && (
             <DeletePhotoButton
@@ -108,6 +83,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     padding: spacing.xs,
   },
-  pager: { flexDirection: 'row', alignItems: 'center' },
   toolbarEnd: { width: MIN_TOUCH_SIZE },
 }));
