@@ -1,3 +1,5 @@
+import Layers from 'lucide-react-native/icons/layers';
+
 import { RECORD_STATUSES, type RecordStatus } from '../../domain/records/record';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Button } from '../../ui/Button';
@@ -36,6 +38,7 @@ export function StatusFilterSheet({ controller, statuses = [], onChange }: Statu
         <OptionRow
           role="checkbox"
           title={t('ledger.filters.allStatuses')}
+          leading={<IconTile glyph={Layers} />}
           isSelected={statuses.length === 0}
           onPress={() => onChange(undefined)}
         />

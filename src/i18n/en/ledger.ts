@@ -26,7 +26,7 @@ export const ledger = {
   },
   list: {
     emptyTitle: 'No records here',
-    emptyDescription: 'Records appear in this list as soon as they match it.',
+    emptyDescription: 'No record matches this list at the moment.',
   },
   due: {
     title: 'Due today or overdue',

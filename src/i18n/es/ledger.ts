@@ -28,7 +28,7 @@ export const ledger: Catalog['ledger'] = {
   },
   list: {
     emptyTitle: 'Aquí no hay asientos',
-    emptyDescription: 'Los asientos aparecen en esta lista en cuanto cumplen sus condiciones.',
+    emptyDescription: 'Por ahora, ningún asiento corresponde a esta lista.',
   },
   due: {
     title: 'Para hoy o vencidos',

@@ -25,7 +25,7 @@ export const ledger: CatalogWithoutSingular['ledger'] = {
     due: '{{date}}到期',
     select: '选择',
   },
-  list: { emptyTitle: '这里没有记录', emptyDescription: '符合条件的记录会显示在此列表中。' },
+  list: { emptyTitle: '这里没有记录', emptyDescription: '目前没有符合此列表条件的记录。' },
   due: {
     title: '今天到期或已逾期',
     emptyTitle: '没有到期的公文',

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import Hash from 'lucide-react-native/icons/hash';
 import Info from 'lucide-react-native/icons/info';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import Sheet from 'lucide-react-native/icons/sheet';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Tags from 'lucide-react-native/icons/tags';
 import User from 'lucide-react-native/icons/user';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -89,14 +89,18 @@ export function SettingsScreen() {
               title={t('backup.title')}
               onPress={() => navigate('Backup')}
             />
-            <SettingsLink icon={Sheet} title={t('importing.title')} onPress={() => navigate('Import')} />
+            <SettingsLink
+              icon={FileSpreadsheet}
+              title={t('importing.title')}
+              onPress={() => navigate('Import')}
+            />
             <SettingsLink
               icon={ListOrdered}
               title={t('numbering.log.title')}
               onPress={() => navigate('NumberLog')}
             />
             <SettingsLink
-              icon={ShieldCheck}
+              icon={Stethoscope}
               title={t('integrity.title')}
               onPress={() => navigate('CheckData')}
             />
