@@ -13,7 +13,9 @@ export function CrashScreen({ error, resetErrorBoundary }: FallbackProps) {
   const { t } = useLocalization();
   const { system } = useAppServices();
   // An error in the first render would otherwise leave this screen behind the splash screen.
-  useEffect(() => system.hideSplashScreen(), [system]);
+  useEffect(() => {
+    system.hideSplashScreen();
+  }, [system]);
   return (
     <SafeAreaView style={{ flex: 1 }}>
       <EmptyState
