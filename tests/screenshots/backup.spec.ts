@@ -4,8 +4,17 @@ import { seedSampleData } from '../../dev/sampleData/seedSampleData';
 import { getDatabasePath } from '../../src/domain/register/registerDirectories';
 import type { MessageKey, Translate } from '../../src/i18n/localization';
 import { joinPath } from '../../src/services/files';
-import { answerDialog, holdForever, openTab, pressButton, rejectCall } from '../support/browser/pageActions';
+import {
+  answerDialog,
+  getControl,
+  goBack,
+  holdForever,
+  openTab,
+  pressButton,
+  rejectCall,
+} from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
+import { interceptSql } from '../support/browser/sqlFaults';
 import { createIncomingRecord } from '../support/recordBuilders';
 import { createBackupBytes, seedSmallRegister, setBackupState } from '../support/register/backupFixtures';
 import { damageRootPage } from '../support/register/databaseDamage';
@@ -38,6 +47,9 @@ test('backup is due, created and saved', async ({ page, services, launchApp, cap
   await pressButton(page, t('backup.create.action'));
   await waitForText(page, t('backup.save.title'));
   await capture('ready');
+  await goBack(page);
+  await capture('leave-question');
+  await answerDialog(page, t('backup.save.leave.cancel'));
   await pressButton(page, t('common.share'));
   await capture('confirm-shared');
   await answerDialog(page, t('backup.save.confirmShared.confirm'));
@@ -73,6 +85,33 @@ test('backup in progress', async ({ page, services, launchApp, capture, t }) => 
   await capture('creating');
 });
 
+test('saved copy is being checked', async ({ page, services, launchApp, capture, t }) => {
+  await seedSmallRegister(services);
+  await launchApp();
+  await openFromSettings(page, t, 'backup.title');
+  await pressButton(page, t('backup.create.action'));
+  await waitForText(page, t('backup.save.title'));
+  interceptSql(services, /^select "data" from "sqlar"/, holdForever);
+  await pressButton(page, t('backup.save.toLocation'));
+  await waitForText(page, t('backup.save.running'));
+  await capture('saving');
+});
+
+test('chosen backup is being checked', async ({ page, services, launchApp, capture, t }) => {
+  await seedSmallRegister(services);
+  services.documentPicker.queuedFiles.push({
+    name: 'backup.sqlar',
+    bytes: await createBackupBytes(services),
+  });
+  await launchApp();
+  await openFromSettings(page, t, 'backup.title');
+  await pressButton(page, t('backup.restore.action'));
+  services.files.writeBytes = holdForever;
+  await pressButton(page, t('backup.restore.chooseFile'));
+  await waitForText(page, t('backup.restore.sources.backup.checking'));
+  await capture('restore-checking');
+});
+
 test('restore and undo', async ({ page, services, launchApp, capture, t }) => {
   await seedSampleData(services);
   const bytes = await createBackupBytes(services);
@@ -91,12 +130,16 @@ test('restore and undo', async ({ page, services, launchApp, capture, t }) => {
   await pressButton(page, t('backup.restore.chooseAnotherFile'));
   await waitForText(page, t('backup.restore.sources.backup.question'));
   await capture('restore-question');
+  await capture('restore-comparison', page.getByText(t('photos.heading'), { exact: true }));
   await pressButton(page, t('backup.restore.confirm'));
   await waitForText(page, t('backup.numbers.title'));
   await capture('next-numbers');
   await pressButton(page, t('backup.numbers.confirm'));
   await openFromSettings(page, t, 'backup.title');
-  await capture('replaced-data');
+  await capture('replaced-data', getControl(page, 'button', t('backup.replaced.undo')));
+  await pressButton(page, t('common.delete'));
+  await capture('replaced-data-deletion');
+  await answerDialog(page, t('common.cancel'));
   await pressButton(page, t('backup.replaced.undo'));
   await waitForText(page, t('backup.restore.sources.replacedData.question'));
   await capture('undo-question');
@@ -120,7 +163,7 @@ test('restore over an unreadable register', async ({ page, services, launchApp, 
   await pressButton(page, t('backup.restore.confirm'));
   await pressButton(page, t('backup.numbers.confirm'));
   await openFromSettings(page, t, 'backup.title');
-  await capture('replaced-data-unreadable');
+  await capture('replaced-data-unreadable', getControl(page, 'button', t('common.delete')));
 });
 
 test('check data', async ({ page, services, launchApp, capture, t }) => {
@@ -140,6 +183,16 @@ test('check data', async ({ page, services, launchApp, capture, t }) => {
   services.files.listNames = holdForever;
   await pressButton(page, t('integrity.checkAgain'));
   await capture('checking');
+});
+
+test('check data repairs everything', async ({ page, services, launchApp, capture, t }) => {
+  await seedSmallRegister(services);
+  await services.database.updateTable('records').set({ searchText: '' }).execute();
+  await launchApp();
+  await openFromSettings(page, t, 'integrity.title');
+  await pressButton(page, t('integrity.start'));
+  await waitForText(page, t('integrity.results.repaired.title'));
+  await capture('check-repaired');
 });
 
 test('check data finds a damaged database', async ({ page, services, launchApp, capture, t }) => {

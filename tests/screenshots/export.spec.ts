@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { seedSampleData } from '../../dev/sampleData/seedSampleData';
 import { addDays } from '../../src/domain/dates/calendarDates';
 import { saveExportFile } from '../../src/domain/exports/saveExportFile';
@@ -28,14 +26,10 @@ async function seedHistory(services: RegisterServices) {
   }
 }
 
-function scrollToEnd(page: Page) {
-  return page.getByRole('switch').evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
-
 test('empty register', async ({ page, launchApp, capture, t }) => {
   await launchApp();
   await openTab(page, t('common.tabs.export'));
-  await capture('empty');
+  await capture('empty', page.getByText(t('exporting.errors.noRecords')));
 });
 
 test('form and history', async ({ page, services, launchApp, capture, t }) => {
@@ -45,8 +39,7 @@ test('form and history', async ({ page, services, launchApp, capture, t }) => {
   await openTab(page, t('common.tabs.export'));
   await page.getByRole('switch').click();
   await capture('filled');
-  await scrollToEnd(page);
-  await capture('history');
+  await capture('history', getControl(page, 'button', /^Box list/));
   await pressButton(page, /^Outgoing, 2025/);
   await capture('file-actions');
   await pressButton(page, t('common.delete'));
@@ -74,12 +67,14 @@ test('limits', async ({ page, services, launchApp, capture, t }) => {
   await launchApp();
   await openTab(page, t('common.tabs.export'));
   await page.getByRole('switch').click();
-  await scrollToEnd(page);
-  await capture('too-many-records');
-  await pressButton(page, new RegExp(t('exporting.summary.useRange', { range: '.*' })));
-  await page.getByText(/340/).waitFor();
-  await scrollToEnd(page);
-  await capture('too-many-photos');
+  const useRangeButton = getControl(
+    page,
+    'button',
+    new RegExp(t('exporting.summary.useRange', { range: '.*' })),
+  );
+  await capture('too-many-records', useRangeButton);
+  await useRangeButton.click();
+  await capture('too-many-photos', page.getByText(/340/));
 });
 
 test('job', async ({ page, services, launchApp, capture, t }) => {
@@ -105,6 +100,5 @@ test('failed read', async ({ page, services, launchApp, capture, t }) => {
   interceptSql(services, /from "exportFiles" order/, rejectCall);
   await launchApp();
   await openTab(page, t('common.tabs.export'));
-  await scrollToEnd(page);
-  await capture('history-error');
+  await capture('history-error', getControl(page, 'button', t('common.retry')));
 });

@@ -104,10 +104,12 @@ test('ledger loading', async ({ services, launchApp, capture }) => {
   await capture('ledger-loading');
 });
 
-test('ledger error', async ({ services, launchApp, capture }) => {
+test('list errors', async ({ page, services, launchApp, capture, t }) => {
   interceptSql(services, LIST_PAGE_SQL, rejectCall);
   await launchApp();
   await capture('ledger-error');
+  await openTab(page, t('common.tabs.search'));
+  await capture('search-error');
 });
 
 test('selection', async ({ page, services, launchApp, capture, t }) => {

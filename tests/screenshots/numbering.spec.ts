@@ -54,8 +54,8 @@ test('numbering format', async ({ page, launchApp, capture, t }) => {
     t('numbering.format.pattern'),
     '中华人民共和国国务院办公厅 Quyết định〔{YEAR}〕{MONTH_ROMAN}/{SERIAL}号',
   );
-  await getControl(page, 'switch', t('numbering.format.sharedSequence')).scrollIntoViewIfNeeded();
   await capture('format-longest');
+  await capture('format-options', getControl(page, 'switch', t('numbering.format.sharedSequence')));
 });
 
 test('next numbers', async ({ page, services, launchApp, capture, t }) => {
@@ -65,6 +65,8 @@ test('next numbers', async ({ page, services, launchApp, capture, t }) => {
   await launchApp();
   await openSettingsLink(page, t, 'numbering.nextNumbers.title');
   await capture('next-numbers');
+  await pressButton(page, t('numbering.nextNumbers.showEarlierYears'));
+  await capture('next-numbers-earlier-years', getControl(page, 'button', /^IN-2025-GEN/));
   await pressButton(page, /^IN-2026-GEN/);
   await capture('next-number-sheet');
   await fillField(page, t('numbering.nextNumbers.serialLabel'), '0');

@@ -25,11 +25,14 @@ test('adding photos', async ({ page, services, t, launchApp, capture }) => {
   await pressButton(page, t('photos.sources.camera'));
   await expect(getControl(page, 'button', t('common.openSettings'))).toBeVisible();
   await capture('camera-denied');
+  await pressButton(page, t('photos.denied.camera.alternative'));
+  await expect(page.getByText(t('photos.denied.library.title'))).toBeVisible();
+  await capture('library-denied');
 
   services.photoPicker.isPermissionDenied = false;
   services.photoPicker.queuedPhotos.push(drawLetter(record));
   services.disk.availableByteCount = 0;
-  await pressButton(page, t('photos.denied.camera.alternative'));
+  await pressButton(page, t('photos.denied.library.alternative'));
   await expect(page.getByTestId('dialog')).toBeVisible();
   await capture('low-storage');
   await answerDialog(page, t('common.close'));
@@ -55,6 +58,9 @@ test('viewer', async ({ page, services, t, launchApp, capture }) => {
   await capture('strip-with-missing-file');
   await openCoverPhoto(page, t);
   await capture('viewer');
+  await pressButton(page, t('photos.viewer.delete'));
+  await capture('delete-question');
+  await answerDialog(page, t('common.cancel'));
   await pressButton(page, t('photos.viewer.next'));
   await capture('viewer-longest-caption');
   await pressButton(page, t('photos.viewer.next'));

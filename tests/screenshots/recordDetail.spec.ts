@@ -6,7 +6,7 @@ import { deleteRecord } from '../../src/domain/records/deleteRecord';
 import { RECORD_LIMITS } from '../../src/domain/records/record';
 import { updateRecord } from '../../src/domain/records/updateRecord';
 import { voidRecord } from '../../src/domain/records/voidRecord';
-import { scrollToText, seedLetterPhoto, seedOpenedRecord } from '../support/browser/detailScenes';
+import { seedLetterPhoto, seedOpenedRecord } from '../support/browser/detailScenes';
 import { answerDialog, fillField, getControl, pressButton, rejectCall } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
 import { interceptSql } from '../support/browser/sqlFaults';
@@ -22,8 +22,11 @@ test('incoming record', async ({ page, services, t, launchApp, capture }) => {
   await launchApp();
   await expect(getControl(page, 'button', t('detail.reply'))).toBeVisible();
   await capture('incoming');
-  await scrollToText(page, t('detail.links.title.in'));
-  await capture('links-and-history');
+  await getControl(page, 'radio', t('common.statuses.pending')).click();
+  await capture('move-back-question');
+  await answerDialog(page, t('common.cancel'));
+  await capture('fields', page.getByText('CFS/26/0318'));
+  await capture('links-and-history', getControl(page, 'button', t('detail.links.add.in')));
   await pressButton(page, new RegExp(t('history.showAll')));
   await capture('history');
 });
@@ -47,6 +50,8 @@ test('voided record', async ({ page, services, t, launchApp, capture }) => {
   await launchApp();
   await expect(getControl(page, 'button', t('detail.reinstate.action'))).toBeVisible();
   await capture('voided');
+  await pressButton(page, t('detail.reinstate.action'));
+  await capture('reinstate-question');
 });
 
 test('outgoing record and archive prompt', async ({ page, services, t, launchApp, capture }) => {
@@ -93,8 +98,7 @@ test('longest values', async ({ page, services, t, launchApp, capture }) => {
   await launchApp();
   await expect(getControl(page, 'button', t('common.edit'))).toBeVisible();
   await capture('longest');
-  await scrollToText(page, t('common.fields.externalDocNo'));
-  await capture('longest-fields');
+  await capture('longest-fields', page.getByText(record.handler));
   await pressButton(page, new RegExp(t('history.showAll')));
   await capture('longest-history');
 });

@@ -3,9 +3,11 @@ import type { Page } from '@playwright/test';
 import { drawLetter } from '../../dev/sampleData/drawLetter';
 import { MAX_PHOTO_COUNT } from '../../src/domain/attachments/attachment';
 import { createCategory } from '../../src/domain/categories/categories';
+import { deleteRecord } from '../../src/domain/records/deleteRecord';
 import { RECORD_LIMITS } from '../../src/domain/records/record';
 import type { RegisterServices } from '../../src/domain/register/registerServices';
 import type { Translate } from '../../src/i18n/localization';
+import { seedOpenedRecord } from '../support/browser/detailScenes';
 import {
   answerDialog,
   fillField,
@@ -50,13 +52,13 @@ test('new incoming record', async ({ page, services, launchApp, capture, t }) =>
   await fillField(page, t('common.fields.title'), 'Meter replacement schedule');
   await pickDate(page, t('common.fields.deadline'), '2026-03-11');
   await fillField(page, t('common.fields.organization.in'), 'Wat');
-  await capture('suggestions-and-deadline-error');
+  await capture('suggestions');
+  await capture('deadline-error', page.getByText(t('records.errors.deadlineBeforeReceived')));
   await pressButton(page, t('records.useSuggestion', { value: 'Water Board' }));
   await pickDate(page, t('common.fields.deadline'), '2026-03-25');
   await pickDate(page, t('common.fields.letterDate'), '2026-03-16');
   await fillField(page, t('common.fields.externalDocNo'), 'WB/26/114');
-  await page.getByText(t('form.duplicate.title')).waitFor();
-  await capture('duplicate-warning');
+  await capture('duplicate-warning', page.getByText(t('form.duplicate.title')));
   await pressButton(page, t('form.saveAndAddAnother'));
   await getSavedBanner(page, t).waitFor();
   await page.getByText('IN-2026-GEN-0004').waitFor();
@@ -75,7 +77,7 @@ test('handling and photos', async ({ page, services, launchApp, capture, t }) =>
   await pressButton(page, t('photos.add'));
   await pressButton(page, t('photos.sources.camera'));
   await page.getByText(t('photos.headingWithCount', { photoCount: 1, limit: MAX_PHOTO_COUNT })).waitFor();
-  await capture('handling-and-photos');
+  await capture('handling-and-photos', getControl(page, 'button', t('photos.add')));
   await pressButton(page, new RegExp(`^${t('common.fields.category')},`));
   await capture('category-sheet');
   await getControl(page, 'radio', /ADM/).click();
@@ -136,6 +138,16 @@ test('second form', async ({ page, services, launchApp, capture, t }) => {
   await getControl(page, 'link', t('form.duplicate.open', { registerNo })).click();
   await pressButton(page, t('common.edit'));
   await capture('other-form-open');
+});
+
+test('record is gone', async ({ page, services, launchApp, capture, t }) => {
+  const record = await seedOpenedRecord(services);
+  await launchApp();
+  await getControl(page, 'button', t('common.edit')).waitFor();
+  await deleteRecord(services, record.id);
+  await pressButton(page, t('common.edit'));
+  await page.getByText(t('records.errors.notFound')).waitFor();
+  await capture('record-not-found');
 });
 
 test('longest text', async ({ page, services, launchApp, capture, t }) => {

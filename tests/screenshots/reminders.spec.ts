@@ -37,8 +37,7 @@ test('reminders denied', async ({ page, services, t, launchApp, capture }) => {
   await launchApp();
   await openReminders(page, t);
   await turnRemindersOn(page, t);
-  await page.getByText(t('reminders.blocked.title')).waitFor();
-  await capture('denied');
+  await capture('denied', getControl(page, 'button', t('common.openSettings')));
 });
 
 test('reminders failed', async ({ page, services, t, launchApp, capture }) => {
@@ -46,6 +45,5 @@ test('reminders failed', async ({ page, services, t, launchApp, capture }) => {
   await launchApp();
   await openReminders(page, t);
   await turnRemindersOn(page, t);
-  await page.getByText(t('reminders.scheduleFailed')).waitFor();
-  await capture('failed');
+  await capture('failed', getControl(page, 'button', t('common.retry')));
 });

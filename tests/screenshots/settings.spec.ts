@@ -11,10 +11,10 @@ test('settings', async ({ page, services, launchApp, capture, t }) => {
   await launchApp();
   await openTab(page, t('common.tabs.settings'));
   await capture('settings');
-  await getControl(page, 'button', t('settings.about.title')).scrollIntoViewIfNeeded();
-  await capture('settings-end');
+  await capture('settings-end', getControl(page, 'button', t('settings.about.title')));
   await pressButton(page, t('settings.about.title'));
   await capture('about');
+  await capture('about-storage', page.getByText(t('settings.about.storage.total'), { exact: true }));
 });
 
 test('default handler', async ({ page, launchApp, capture, t }) => {

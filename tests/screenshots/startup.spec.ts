@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { openTab, pressButton, rejectCall } from '../support/browser/pageActions';
+import { INJECTED_FAILURE, openTab, pressButton, rejectCall } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
 
 test('register cannot be opened', async ({ page, services, launchApp, capture, t }) => {
@@ -20,13 +20,13 @@ test('register is newer than the app', async ({ services, launchApp, capture }) 
 test('a screen throws while rendering', async ({ page, launchApp, capture, t }) => {
   await launchApp();
   // Settings formats the category count.
-  await page.evaluate(() => {
+  await page.evaluate((message) => {
     Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
       get() {
-        throw new Error('Injected failure');
+        throw new Error(message);
       },
     });
-  });
+  }, INJECTED_FAILURE);
   await openTab(page, t('common.tabs.settings'));
   await page.getByText(t('startup.crash.title')).waitFor();
   await capture('crash');

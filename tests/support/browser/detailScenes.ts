@@ -1,5 +1,3 @@
-import { expect, type Page } from '@playwright/test';
-
 import { drawLetter } from '../../../dev/sampleData/drawLetter';
 import { createTemporaryPath } from '../../../dev/standIns/disk';
 import type { NodeServices } from '../../../dev/standIns/nodeServices';
@@ -42,10 +40,4 @@ export async function seedLetterPhoto(
   const [attachment] = await addPhotos(services, { recordId: record.id, sourcePaths: [sourcePath] });
   await updatePhoto(services, { attachmentId: attachment!.id, ...details });
   return attachment!;
-}
-
-export async function scrollToText(page: Page, text: string) {
-  const element = page.getByText(text, { exact: true }).filter({ visible: true }).last();
-  await expect(element).toBeVisible();
-  await element.evaluate((node) => node.scrollIntoView({ block: 'start' }));
 }

@@ -3,6 +3,9 @@ import type { Page } from '@playwright/test';
 type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
 
+/** The message of an error that a test causes on purpose. */
+export const INJECTED_FAILURE = 'Injected failure';
+
 /** A string matches the whole name. Of several visible matches, the last is the one on top. */
 export function getControl(page: Page, role: Role, name: Name) {
   return page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
@@ -14,6 +17,11 @@ export function pressButton(page: Page, name: Name) {
 
 export function openTab(page: Page, name: Name) {
   return getControl(page, 'tab', name).click();
+}
+
+/** Presses the back button of the stack header. */
+export function goBack(page: Page) {
+  return page.getByLabel(/back$/i).filter({ visible: true }).last().click();
 }
 
 export function fillField(page: Page, label: Name, text: string) {
@@ -38,5 +46,5 @@ export function holdForever(): Promise<never> {
 
 /** Replaces a service method to show the app's error state. */
 export function rejectCall(): Promise<never> {
-  return Promise.reject(new Error('Injected failure'));
+  return Promise.reject(new Error(INJECTED_FAILURE));
 }

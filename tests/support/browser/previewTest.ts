@@ -11,9 +11,13 @@ import { closeDatabase } from '../../../src/database/openDatabase';
 import { openRegister } from '../../../src/domain/register/openRegister';
 import type { RegisterServices } from '../../../src/domain/register/registerServices';
 import type { Translate } from '../../../src/i18n/localization';
+import { INJECTED_FAILURE } from './pageActions';
 import { TEXT_SCALE } from './textScale';
 
 const FIRST_LOAD_TIMEOUT_MS = 240_000;
+
+/** React logs an error that a boundary catches, and the browser logs the request for a missing photo. */
+const EXPECTED_ERROR = new RegExp(`${INJECTED_FAILURE}|status of 404`);
 
 interface PreviewFixtures {
   /** The very stand-ins that the page calls: seed through them, set their controls or replace a method. */
@@ -38,10 +42,13 @@ export const test = baseTest.extend<PreviewFixtures>({
   async page({ page }, provide) {
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !EXPECTED_ERROR.test(message.text())) pageErrors.push(message.text());
+    });
     // Metro's hot reload sockets stay unconnected, so a saved file cannot change the page under a test.
     await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
     await provide(page);
-    expect(pageErrors, 'uncaught errors in the page').toEqual([]);
+    expect(pageErrors, 'uncaught errors and console errors in the page').toEqual([]);
   },
 
   async services({ locale }, provide) {

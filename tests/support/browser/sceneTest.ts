@@ -1,6 +1,6 @@
 import { basename, join } from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { DEFAULT_LANGUAGE_TAG } from '../../../dev/standIns/standInDefaults';
 import { test as previewTest } from './previewTest';
@@ -35,8 +35,11 @@ async function waitUntilSettled(page: Page) {
 }
 
 interface SceneFixtures {
-  /** Saves the current state in each theme and width, as `screenshots/TOPIC/NAME-WIDTH-THEME.png`. */
-  capture: (name: string) => Promise<void>;
+  /**
+   * Saves the current state in each theme and width, as `screenshots/TOPIC/NAME-WIDTH-THEME.png`.
+   * `subject` is scrolled into view at each width.
+   */
+  capture: (name: string, subject?: Locator) => Promise<void>;
 }
 
 export const test = previewTest.extend<SceneFixtures>({
@@ -44,13 +47,14 @@ export const test = previewTest.extend<SceneFixtures>({
     const languageSuffix = locale === DEFAULT_LANGUAGE_TAG ? '' : `-${locale}`;
     const scaleSuffix = TEXT_SCALE === 1 ? '' : `-text${TEXT_SCALE}x`;
     const outputDirectory = join('screenshots', basename(testInfo.file, '.spec.ts'));
-    await provide(async (name) => {
+    await provide(async (name, subject) => {
       for (const width of widths) {
         await page.setViewportSize({ width: Number(width), height: VIEWPORT_HEIGHTS[width] ?? 844 });
         for (const colorScheme of themes) {
           await page.emulateMedia({ colorScheme });
           await waitUntilSettled(page);
           if (TEXT_SCALE !== 1) await scaleText(page);
+          await subject?.scrollIntoViewIfNeeded();
           const fileName = `${name}-${width}-${colorScheme}${languageSuffix}${scaleSuffix}.png`;
           await page.screenshot({ path: join(outputDirectory, fileName) });
         }
