@@ -1,7 +1,6 @@
-import { execFileSync } from 'node:child_process';
-
 import { sql } from 'kysely';
 
+import { readPageSize } from '../../tests/support/exports/pdfInspection';
 import { writeTestPhoto } from '../../tests/support/register/photoFixtures';
 import {
   createTestAppServices,
@@ -45,7 +44,7 @@ test('scales an image down to maxEdgeLength', async () => {
 });
 
 test('prints at the requested page size', async () => {
-  const { printer, disk } = createTestAppServices();
+  const { printer, files } = createTestAppServices();
 
   const path = await printer.printToFile({
     html: '<!doctype html><p>Año</p>',
@@ -53,5 +52,5 @@ test('prints at the requested page size', async () => {
     pageHeight: 595,
   });
 
-  expect(execFileSync('pdfinfo', [disk.getSystemPath(path)]).toString()).toMatch(/84[12][.\d]* x 59[45]/);
+  expect(readPageSize(await files.readBytes(path))).toEqual({ width: 842, height: 595 });
 });

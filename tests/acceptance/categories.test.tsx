@@ -13,7 +13,7 @@ async function submitNewCategory(code: string, name: string) {
   await pressButton('Save');
 }
 
-function findRow(name: string) {
+function findCategoryRow(name: string) {
   return screen.findByRole('button', { name });
 }
 
@@ -22,7 +22,7 @@ test('an added category appears in the list', async () => {
 
   await submitNewCategory('fin', 'Finance');
 
-  expect(await findRow('FIN · Finance')).toBeOnTheScreen();
+  expect(await findCategoryRow('FIN · Finance')).toBeOnTheScreen();
 });
 
 test('a double tap on Save does not report the new code as taken', async () => {
@@ -33,7 +33,7 @@ test('a double tap on Save does not report the new code as taken', async () => {
 
   await pressButtonTwice('Save');
 
-  expect(await findRow('FIN · Finance')).toBeOnTheScreen();
+  expect(await findCategoryRow('FIN · Finance')).toBeOnTheScreen();
   expect(screen.queryByText(/is already the code/)).not.toBeOnTheScreen();
 });
 
@@ -72,7 +72,7 @@ test('a category can be renamed', async () => {
   await fillField('Name', 'Correspondence');
   await pressButton('Save');
 
-  expect(await findRow('GEN · Correspondence')).toBeOnTheScreen();
+  expect(await findCategoryRow('GEN · Correspondence')).toBeOnTheScreen();
 });
 
 test('a category can be deactivated', async () => {
@@ -84,7 +84,7 @@ test('a category can be deactivated', async () => {
   await toggleSwitch('Active');
   await pressButton('Save');
 
-  expect(await findRow('ADM · Administration, deactivated')).toBeOnTheScreen();
+  expect(await findCategoryRow('ADM · Administration, deactivated')).toBeOnTheScreen();
 });
 
 test('a category can be reactivated', async () => {
@@ -97,7 +97,7 @@ test('a category can be reactivated', async () => {
   await toggleSwitch('Active');
   await pressButton('Save');
 
-  expect(await findRow('ADM · Administration')).toBeOnTheScreen();
+  expect(await findCategoryRow('ADM · Administration')).toBeOnTheScreen();
 });
 
 test('the last active category cannot be deactivated, and says why', async () => {

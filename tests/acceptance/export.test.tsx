@@ -20,7 +20,7 @@ import { createIncomingRecord, createOutgoingRecord } from '../support/recordBui
 import { insertPhotoRows, insertTestRecords } from '../support/register/bulkInserts';
 import { createTestServices, type TestServices } from '../support/testServices';
 
-const PRINT_WAIT = { timeout: 60_000 };
+const PRINT_WAIT_OPTIONS = { timeout: 60_000 };
 
 async function openExportTab(services: TestServices) {
   await renderApp(services);
@@ -52,7 +52,7 @@ describe('creating a file', () => {
     await openExportTab(services);
 
     await pressButton('Create PDF');
-    await screen.findByText('Your file is ready', {}, PRINT_WAIT);
+    await screen.findByText('Your file is ready', {}, PRINT_WAIT_OPTIONS);
     await pressButton('Done');
     await pressButton('Share Incoming, March 2026');
 
@@ -192,14 +192,23 @@ describe('the record count', () => {
     expect(await screen.findByText('1 record · 2 photos')).toBeOnTheScreen();
   });
 
-  test('above 2,000 offers a range that fits', async () => {
+  async function openExportTabAboveLimit() {
     const services = await createTestServices();
     await insertTestRecords(services, 2100, (index) => ({
       documentDate: addDays('2026-03-01', Math.floor(index / 300)),
     }));
     await openExportTab(services);
     await screen.findByText(/2,100 records match.*Narrow the date range/);
+  }
+
+  test('above 2,000 disables the button', async () => {
+    await openExportTabAboveLimit();
+
     expect(getCreateButton()).toBeDisabled();
+  });
+
+  test('above 2,000 offers a range that fits', async () => {
+    await openExportTabAboveLimit();
 
     await pressButton('Use 1 Mar 2026 – 6 Mar 2026');
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createCategory } from '../../src/domain/categories/categories';
-import { findRow, getList, listRowTitles, openRow, queryRow } from '../support/app/listActions';
+import { findRow, getList, listRowTitles, openRow, renderLetters } from '../support/app/listActions';
 import { renderApp } from '../support/app/renderApp';
 import { changeAppState, openTab, pressButton, pressControl } from '../support/app/userActions';
 import { rejectCall } from '../support/browser/pageActions';
@@ -58,14 +58,16 @@ test('a record becomes overdue at midnight while the Ledger is open', async () =
   await waitFor(() => expect(row).toHaveTextContent(/Overdue/));
 });
 
-test('a voided record is struck through, and is not overdue', async () => {
-  const services = await createTestServices();
-  await insertLetters(services, 1, () => ({ deadline: '2026-03-10', voidReason: 'Entered twice' }));
-
-  await renderApp(services);
+test('a voided record is struck through', async () => {
+  await renderLetters([{ voidReason: 'Entered twice' }]);
 
   expect(await screen.findByText('Letter 1')).toHaveStyle({ textDecorationLine: 'line-through' });
-  expect(queryRow('Letter 1')).toHaveAccessibleName(
+});
+
+test('a voided record past its deadline is not overdue', async () => {
+  await renderLetters([{ deadline: '2026-03-10', voidReason: 'Entered twice' }]);
+
+  expect(await findRow('Letter 1')).toHaveAccessibleName(
     'Letter 1, IN-2026-GEN-0001, from City Council, 2 Mar, Voided',
   );
 });
@@ -102,10 +104,7 @@ test('the chosen direction stays after a visit to another tab', async () => {
 });
 
 test('the status filter lists the records of every chosen status', async () => {
-  const services = await createTestServices();
-  const statuses = ['pending', 'in_progress', 'completed'] as const;
-  await insertLetters(services, 3, (index) => ({ status: statuses[index] }));
-  await renderApp(services);
+  await renderLetters([{ status: 'pending' }, { status: 'in_progress' }, { status: 'completed' }]);
 
   await pressButton('Status');
   await pressControl('checkbox', 'Pending');

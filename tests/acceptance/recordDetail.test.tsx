@@ -127,12 +127,20 @@ describe('status', () => {
     expect(await findCurrentStatus('Archived')).toBeOnTheScreen();
   });
 
-  test('the next action moves one step forward, with a haptic', async () => {
+  test('the next action moves one step forward', async () => {
     await openIncomingRecord();
 
     await pressButton('Mark in progress');
 
     expect(await findCurrentStatus('In progress')).toBeOnTheScreen();
+  });
+
+  test('a status change plays one haptic', async () => {
+    await openIncomingRecord();
+
+    await pressButton('Mark in progress');
+
+    await findCurrentStatus('In progress');
     expect(services.system.hapticCount).toBe(1);
   });
 

@@ -27,6 +27,11 @@ async function overrideNumber(registerNo: string) {
   await fillField('Issue number', registerNo);
 }
 
+/** The first entry of the history in Record detail. Unlike the number itself, the form does not show it. */
+function findRegistrationEntry(registerNo: string) {
+  return screen.findByLabelText(new RegExp(`^Registered: ${registerNo},`));
+}
+
 async function listStoredNumbers(services: TestServices) {
   return (await listStoredRecords(services)).map(({ registerNo }) => registerNo);
 }
@@ -38,7 +43,7 @@ describe('the automatic number', () => {
 
     await saveRecordForm();
 
-    expect(screen.getAllByText('IN-2026-GEN-0001')).not.toHaveLength(0);
+    expect(await findRegistrationEntry('IN-2026-GEN-0001')).toBeOnTheScreen();
     expect(await listStoredRecords(services)).toMatchObject([
       { documentDate: '2026-03-02', status: 'pending' },
     ]);
@@ -52,7 +57,7 @@ describe('the automatic number', () => {
 
     await saveRecordForm();
 
-    expect(screen.getAllByText('OUT-2026-ADM-0002')).not.toHaveLength(0);
+    expect(await findRegistrationEntry('OUT-2026-ADM-0002')).toBeOnTheScreen();
   });
 
   test('is previewed for the chosen category and year', async () => {
@@ -76,7 +81,7 @@ describe('the automatic number', () => {
 
     await saveRecordForm();
 
-    expect(screen.getAllByText('OUT-2026-GEN-0009')).not.toHaveLength(0);
+    expect(await findRegistrationEntry('OUT-2026-GEN-0009')).toBeOnTheScreen();
   });
 
   test('is not assigned when the user rejects an unexpected year', async () => {
@@ -125,7 +130,7 @@ describe('the manual override', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/number/);
+    expect(await screen.findByRole('alert')).toHaveTextContent('Enter a number.');
   });
 
   test('stays locked when its warning is cancelled', async () => {

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { setRemindersEnabled } from '../../src/domain/reminders/reminderPlan';
 import { renderApp } from '../support/app/renderApp';
+import { toggleSwitch } from '../support/app/settingsActions';
 import { changeAppState, findDialog, openTab, pressButton } from '../support/app/userActions';
 import { createIncomingRecord } from '../support/recordBuilders';
 import { createTestServices, type TestServices } from '../support/testServices';
@@ -28,16 +29,16 @@ function waitForFirstReminder({ notifications }: TestServices, date: string | un
   return waitFor(() => expect(notifications.scheduled[0]?.date).toBe(date));
 }
 
-async function switchReminders({ isOn }: { isOn: boolean }) {
+async function toggleReminders() {
   await openTab('Settings');
   await pressButton(/^Deadline reminders/);
-  fireEvent(await screen.findByRole('switch', { name: 'Deadline reminders' }), 'valueChange', isOn);
+  await toggleSwitch('Deadline reminders');
 }
 
 test('turning reminders on schedules them and shows the next one', async () => {
   const services = await renderApp(await createServicesWithDeadline());
 
-  await switchReminders({ isOn: true });
+  await toggleReminders();
 
   expect(await screen.findByText('Next reminder: 20 Mar')).toBeOnTheScreen();
   await waitForFirstReminder(services, '2026-03-20');
@@ -57,7 +58,7 @@ test('the app asks for no permission before the user opts in', async () => {
 test('turning reminders off cancels them', async () => {
   const services = await renderWithRemindersOn();
 
-  await switchReminders({ isOn: false });
+  await toggleReminders();
 
   await waitForFirstReminder(services, undefined);
 });
@@ -95,7 +96,7 @@ test('a denied permission is explained, with a button to the system settings', a
   services.notifications.isPromptAccepted = false;
   await renderApp(services);
 
-  await switchReminders({ isOn: true });
+  await toggleReminders();
   await pressButton('Open Settings');
 
   expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
@@ -106,7 +107,7 @@ test('granting the permission in the system settings starts the reminders', asyn
   const services = await createServicesWithDeadline();
   services.notifications.isPromptAccepted = false;
   await renderApp(services);
-  await switchReminders({ isOn: true });
+  await toggleReminders();
   await screen.findByText('Notifications are off');
 
   services.notifications.isPermissionGranted = true;
@@ -121,7 +122,7 @@ test('a failed scheduling can be retried', async () => {
     .spyOn(services.notifications, 'replaceSchedule')
     .mockRejectedValue(new Error('Failed'));
   await renderApp(services);
-  await switchReminders({ isOn: true });
+  await toggleReminders();
   await screen.findByText(/could not be planned/);
   replaceSchedule.mockRestore();
 
@@ -135,7 +136,7 @@ test('a choice that cannot be saved is reported', async () => {
   const services = await renderApp();
   services.disk.isFull = true;
 
-  await switchReminders({ isOn: true });
+  await toggleReminders();
 
   expect(await findDialog()).toHaveTextContent(/out of storage/);
 });

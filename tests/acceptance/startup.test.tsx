@@ -18,6 +18,12 @@ async function launchWithDamagedDatabase() {
   return services;
 }
 
+async function launchWithNewerDatabase() {
+  const services = await createTestServices();
+  await sql`pragma user_version = 99`.execute(services.database);
+  return renderApp(services);
+}
+
 test('leaves a database that it cannot open unchanged', async () => {
   const services = await launchWithDamagedDatabase();
 
@@ -36,12 +42,14 @@ test('shares the database file from the error screen', async () => {
 });
 
 test('asks for an update when the database is newer than the app', async () => {
-  const services = await createTestServices();
-  await sql`pragma user_version = 99`.execute(services.database);
-
-  await renderApp(services);
+  await launchWithNewerDatabase();
 
   expect(await screen.findByText(/saved by a newer version of the app/)).toBeOnTheScreen();
+});
+
+test('keeps the schema version of a database that is newer than the app', async () => {
+  const services = await launchWithNewerDatabase();
+
   expect(await getSchemaVersion(services.database)).toBe(99);
 });
 

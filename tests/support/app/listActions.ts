@@ -1,7 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
+import type { NewRecord } from '../../../src/domain/records/insertRecords';
+import { insertLetters } from '../register/bulkInserts';
+import { createTestServices } from '../testServices';
+import { renderApp } from './renderApp';
 import { fillField, openTab, pressControl } from './userActions';
+
+/** Launches the app with "Letter 1" to "Letter N", one for each element of `records`. */
+export async function renderLetters(records: Partial<NewRecord>[]) {
+  const services = await createTestServices();
+  await insertLetters(services, records.length, (index) => ({ ...records[index] }));
+  return renderApp(services);
+}
 
 /** A row's label starts with the record's title. */
 function matchRow(title: string): RegExp {

@@ -70,7 +70,7 @@ function buildOverride({ format, direction, documentDate, categoryCode, serial, 
   return isLowerCase ? registerNo.toLowerCase() : registerNo;
 }
 
-function noteAssignment({ assignedNumbers }: Run, { id, direction, registerNo }: RegisterRecord) {
+function addAssignedNumber({ assignedNumbers }: Run, { id, direction, registerNo }: RegisterRecord) {
   assignedNumbers.push({ recordId: id, direction, registerNo, kind: 'inUse', replacementNo: null });
 }
 
@@ -96,7 +96,7 @@ async function applyOperation(run: Run, operation: Operation) {
   const override = buildOverride(operation);
 
   async function addRecord(manualNumber?: string) {
-    noteAssignment(
+    addAssignedNumber(
       run,
       await createIncomingRecord(services, { direction, documentDate, categoryId, manualNumber }),
     );
@@ -108,7 +108,7 @@ async function applyOperation(run: Run, operation: Operation) {
     const record = await updateRecord(services, { recordId: target.recordId, input, numberChange });
     if (numberChange.kind === 'manual' && record.registerNo === target.registerNo) return;
     Object.assign(target, { kind: 'renumbered', replacementNo: record.registerNo });
-    noteAssignment(run, record);
+    addAssignedNumber(run, record);
   }
 
   switch (operation.kind) {

@@ -1,27 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import type { NewRecord } from '../../src/domain/records/insertRecords';
-import { findRow, listRowTitles, longPressRow, toggleRow } from '../support/app/listActions';
-import { renderApp } from '../support/app/renderApp';
-import {
-  answerDialog,
-  fillField,
-  findDialog,
-  openTab,
-  pressButton,
-  pressControl,
-} from '../support/app/userActions';
+import { findRow, listRowTitles, longPressRow, renderLetters, toggleRow } from '../support/app/listActions';
+import { answerDialog, fillField, findDialog, pressButton, pressControl } from '../support/app/userActions';
 import { stubPrinter } from '../support/exports/exportFixtures';
-import { insertLetters } from '../support/register/bulkInserts';
 import { listTitles } from '../support/register/registerReads';
-import { createTestServices } from '../support/testServices';
-
-async function renderLetters(records: Partial<NewRecord>[]) {
-  const services = await createTestServices();
-  await insertLetters(services, records.length, (index) => ({ ...records[index] }));
-  return renderApp(services);
-}
 
 async function selectAllLetters(recordCount: number) {
   await longPressRow(`Letter ${recordCount}`);
@@ -169,35 +152,4 @@ test('labels are printed for the selected records only', async () => {
 
   await screen.findByText('Your file is ready');
   expect(printToFile.mock.calls[0]?.[0].html.match(/Letter \d/g)).toEqual(['Letter 1', 'Letter 3']);
-});
-
-test('an archive location shows its count and opens its records', async () => {
-  await renderLetters([
-    { archiveLocation: 'Box 7' },
-    { archiveLocation: 'Box 8' },
-    { archiveLocation: 'Box 7', direction: 'out' },
-  ]);
-  await openTab('Search');
-  await pressButton('Browse by archive location');
-
-  await pressButton('Box 7, 2 records');
-
-  await waitFor(() => expect(listRowTitles()).toEqual(['Letter 3', 'Letter 1']));
-});
-
-test('a box list is created and shared as a PDF', async () => {
-  const services = await renderLetters([{ archiveLocation: 'Box 7' }]);
-  stubPrinter(services);
-  await pressButton('Overview');
-  await pressButton('Browse by archive location');
-  await pressButton('Box 7, 1 record');
-
-  await pressButton('Create box list PDF');
-  await pressButton('Share');
-
-  await waitFor(() =>
-    expect(services.shareSheet.sharedFiles).toMatchObject([
-      { name: expect.stringMatching(/^Box.list.+7.*\.pdf$/) },
-    ]),
-  );
 });
