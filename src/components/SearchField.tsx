@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 
 import { MAX_QUERY_LENGTH } from '../domain/search/searchQuery';
 import { useLocalization } from '../i18n/useLocalization';
+import { useMaxFontScale } from '../ui/fontScale';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { createThemedStyles, useColors } from '../ui/theme';
@@ -43,6 +44,7 @@ export function SearchField({ onSearch }: { onSearch: (query: string) => void })
         placeholder={t('search.placeholder')}
         placeholderTextColor={colors.textTertiary}
         cursorColor={colors.accent}
+        maxFontSizeMultiplier={useMaxFontScale('body')}
         value={text}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"

@@ -2,6 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FixedArea } from './fontScale';
 import { createThemedStyles } from './theme';
 import { contentColumn, spacing } from './tokens';
 
@@ -24,7 +25,7 @@ export function BottomBar({ children }: { children: ReactNode }) {
         style={[styles.scrollView, { maxHeight: windowHeight * MAX_WINDOW_FRACTION }]}
         contentContainerStyle={styles.content}
       >
-        {children}
+        <FixedArea>{children}</FixedArea>
       </ScrollView>
     </View>
   );

@@ -1,8 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { Text } from './Text';
-import { BAR_MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from './tokens';
+import { MIN_TOUCH_SIZE, spacing } from './tokens';
 import { Touchable } from './Touchable';
+
+/** A native header keeps its height and its title's size, whatever the system's text size. */
+const MAX_FONT_SCALE = 1.2;
 
 interface HeaderButtonProps {
   label: string;
@@ -17,7 +20,7 @@ export function HeaderButton({ label, onPress, isPrimary = false, isDisabled = f
       <Text
         variant={isPrimary ? 'bodyStrong' : 'bodyMedium'}
         color={isDisabled ? 'textTertiary' : 'accent'}
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {label}
       </Text>

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ColorName } from './colors';
+import { useFontScale } from './fontScale';
 import { useColors } from './theme';
 import { typography, type TextVariant } from './tokens';
 
@@ -25,13 +26,13 @@ export function Icon({ glyph: Glyph, size = DEFAULT_SIZE, color = 'textSecondary
 
 /** An icon beside text, which grows with the system's text size. */
 export function InlineIcon({ size = DEFAULT_SIZE, ...iconProps }: IconProps) {
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_INLINE_SCALE);
+  const scale = Math.min(useFontScale(), MAX_INLINE_SCALE);
   return <Icon {...iconProps} size={size * scale} />;
 }
 
 /** An icon at the start of wrapping text of `variant`, centred on the first line at every text size. */
 export function FirstLineIcon({ variant, ...iconProps }: IconProps & { variant: TextVariant }) {
-  const height = typography[variant].lineHeight * useWindowDimensions().fontScale;
+  const height = typography[variant].lineHeight * useFontScale();
   return (
     <View style={{ height, justifyContent: 'center' }}>
       <InlineIcon {...iconProps} />

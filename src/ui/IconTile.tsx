@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TONES, type Tone } from './colors';
+import { useIsLargeText } from './fontScale';
 import { Icon, type IconGlyph } from './Icon';
 import { useColors } from './theme';
 import { radius } from './tokens';
@@ -17,9 +18,11 @@ interface IconTileProps {
   size?: keyof typeof SIZES;
 }
 
+/** Decorative. With large text, a tile beside a row's text gives up its room, so that words stay whole. */
 export function IconTile({ glyph, tone = 'accent', size = 'small' }: IconTileProps) {
   const { edgeLength, iconSize, borderRadius } = SIZES[size];
   const backgroundColor = useColors()[TONES[tone].background];
+  if (useIsLargeText() && size !== 'large') return null;
   return (
     <View style={[styles.tile, { width: edgeLength, height: edgeLength, borderRadius, backgroundColor }]}>
       <Icon glyph={glyph} size={iconSize} color={TONES[tone].foreground} />

@@ -5,9 +5,10 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useLocalization } from '../i18n/useLocalization';
 import { TONES } from './colors';
+import { useFontScale } from './fontScale';
 import { InlineIcon, type IconGlyph } from './Icon';
 import { Text } from './Text';
-import { createThemedStyles, useColors, useIsLargeText } from './theme';
+import { createThemedStyles, useColors } from './theme';
 import { MIN_TOUCH_SIZE, radius, spacing, type TextVariant } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -46,13 +47,13 @@ export function Pill({
   const { t } = useLocalization();
   const styles = useStyles();
   const colors = useColors();
-  const isLargeText = useIsLargeText();
+  const fontScale = useFontScale();
   const { width: windowWidth } = useWindowDimensions();
   const { foreground, background } = TONES[tone];
   const color = isSelected || tone === 'danger' ? foreground : 'textSecondary';
   const isClearable = isSelected && onClear !== undefined;
   return (
-    <View style={[styles.pill, { maxWidth: isLargeText ? windowWidth - 2 * spacing.lg : MAX_WIDTH }]}>
+    <View style={[styles.pill, { maxWidth: Math.min(MAX_WIDTH * fontScale, windowWidth - 2 * spacing.lg) }]}>
       <View
         style={[
           styles.outline,
@@ -66,7 +67,7 @@ export function Pill({
         style={[styles.body, isClearable && styles.clearableBody]}
       >
         {icon && <InlineIcon glyph={icon} size={16} color={color} />}
-        <Text variant={variant} color={color} numberOfLines={isLargeText ? 2 : 1} style={styles.label}>
+        <Text variant={variant} color={color} numberOfLines={fontScale > 1 ? 2 : 1} style={styles.label}>
           {label}
         </Text>
         {opensSheet && !isClearable && <InlineIcon glyph={ChevronDown} size={16} color={color} />}

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
+import { useFontScale } from './fontScale';
 import { InlineIcon, type IconGlyph } from './Icon';
 import { Text } from './Text';
-import { createThemedStyles, useIsLargeText } from './theme';
+import { createThemedStyles } from './theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -17,9 +18,10 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  // Enlarged labels may not fit equal segments, so each segment takes the width that it needs.
+  const isEnlarged = useFontScale() > 1;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, isLargeText && styles.wrappingTrack]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isEnlarged && styles.wrappingTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'textPrimary' : 'textSecondary';
@@ -31,11 +33,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
             aria-checked={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              !isLargeText && styles.equalSegment,
-              isSelected && styles.selectedSegment,
-            ]}
+            style={[styles.segment, !isEnlarged && styles.equalSegment, isSelected && styles.selectedSegment]}
           >
             {option.icon && <InlineIcon glyph={option.icon} size={16} color={color} />}
             <Text variant="detailStrong" color={color} align="center" style={styles.label}>

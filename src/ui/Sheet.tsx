@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '../i18n/useLocalization';
+import { FixedArea, MaxFontScaleContext } from './fontScale';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { contentColumn, radius, spacing } from './tokens';
@@ -87,7 +88,11 @@ function SheetPanel({
       ) : (
         children
       )}
-      {footer !== undefined && <View style={styles.content}>{footer}</View>}
+      {footer !== undefined && (
+        <View style={styles.content}>
+          <FixedArea>{footer}</FixedArea>
+        </View>
+      )}
     </Animated.View>
   );
 }
@@ -119,7 +124,10 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps) {
             onPress={() => panelProps.onClose()}
             style={StyleSheet.absoluteFill}
           />
-          <SheetPanel {...panelProps} />
+          {/* A sheet scrolls, even when a fixed area opens it. */}
+          <MaxFontScaleContext value={undefined}>
+            <SheetPanel {...panelProps} />
+          </MaxFontScaleContext>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FixedArea } from './fontScale';
 import { Text } from './Text';
-import { BAR_MAX_FONT_SCALE, contentColumn, MIN_TOUCH_SIZE, spacing } from './tokens';
+import { contentColumn, MIN_TOUCH_SIZE, spacing } from './tokens';
 
 interface TabScreenProps {
   title: string;
@@ -20,22 +21,19 @@ export function TabScreen({ title, isTitleHidden = false, actions, controls, chi
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <View style={styles.header}>
-        {!isTitleHidden && (
-          <View style={styles.titleRow}>
-            <Text
-              role="heading"
-              variant="display"
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            {actions}
-          </View>
-        )}
-        {controls}
-      </View>
+      <FixedArea>
+        <View style={styles.header}>
+          {!isTitleHidden && (
+            <View style={styles.titleRow}>
+              <Text role="heading" variant="display" style={styles.title}>
+                {title}
+              </Text>
+              {actions}
+            </View>
+          )}
+          {controls}
+        </View>
+      </FixedArea>
       {children}
     </View>
   );

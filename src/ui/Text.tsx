@@ -1,8 +1,9 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from './colors';
+import { useMaxFontScale } from './fontScale';
 import { useColors } from './theme';
-import { MAX_FONT_SCALES, typography, type TextVariant } from './tokens';
+import { typography, type TextVariant } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,7 +24,7 @@ export function Text({
   const textDecorationLine = isStruckThrough ? 'line-through' : 'none';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={useMaxFontScale(variant)}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align ?? 'left', textDecorationLine },

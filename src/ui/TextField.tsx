@@ -4,9 +4,10 @@ import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'rea
 import { countCodePoints } from '../i18n/countCodePoints';
 import { useLocalization } from '../i18n/useLocalization';
 import { FieldError } from './FieldError';
+import { useMaxFontScale } from './fontScale';
 import { Text } from './Text';
 import { useColors } from './theme';
-import { MAX_FONT_SCALES, ROW_INSET, spacing, typography, type TextVariant } from './tokens';
+import { ROW_INSET, spacing, typography, type TextVariant } from './tokens';
 
 const COUNTER_THRESHOLD = 0.8;
 
@@ -30,7 +31,7 @@ function LengthCounter({ value, limit }: { value: string; limit: number }) {
   if (length < limit * COUNTER_THRESHOLD) return null;
   return (
     <Text variant="caption" color={length > limit ? 'danger' : 'textTertiary'}>
-      {`${formatNumber(length)} / ${formatNumber(limit)}`}
+      {`${formatNumber(length)}\u00a0/\u00a0${formatNumber(limit)}`}
     </Text>
   );
 }
@@ -74,7 +75,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.textTertiary}
         cursorColor={colors.accent}
-        maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+        maxFontSizeMultiplier={useMaxFontScale(variant)}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         // iOS misplaces the text of a single-line input that has a line height.
         style={[

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
@@ -12,11 +12,6 @@ export function useIsDarkTheme(): boolean {
 
 export function useColors(): Colors {
   return useIsDarkTheme() ? DARK_COLORS : LIGHT_COLORS;
-}
-
-/** True when the system text size is so large that side-by-side content should stack. */
-export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= 1.5;
 }
 
 /** Returns a hook that gives the styles for the current theme. Each theme's styles are built once. */

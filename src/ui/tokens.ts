@@ -39,17 +39,6 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Styles that are large or wide already grow less than body text, so that words and numbers stay whole. */
-export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  display: 1.5,
-  heading: 1.6,
-  number: 1.6,
-  numberLarge: 1.3,
-};
-
-/** For text in a bar that never scrolls away, which would otherwise leave no room for the content. */
-export const BAR_MAX_FONT_SCALE = 1.3;
-
 /** The content container of a screen's list or scroll view. */
 export const screenContent = {
   ...contentColumn,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { useIsLargeText } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/fontScale';
 import { ROW_INSET, spacing } from '../../ui/tokens';
 import { BackupStatusLine } from './BackupStatusLine';
 

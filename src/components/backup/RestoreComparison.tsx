@@ -4,9 +4,9 @@ import type { RegisterSummary } from '../../domain/backup/registerSummary';
 import { useLocalization } from '../../i18n/useLocalization';
 import type { RestorePreview } from '../../queries/restore';
 import { Card } from '../../ui/Card';
+import { useIsLargeText } from '../../ui/fontScale';
 import { rowStyles } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme';
 
 interface ComparisonRowProps {
   label: string;

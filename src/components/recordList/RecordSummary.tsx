@@ -6,9 +6,9 @@ import type { RecordListItem } from '../../domain/lists/recordPages';
 import { isOverdue, isVoided } from '../../domain/records/statusRules';
 import type { MatchedLine } from '../../domain/search/matchedLines';
 import { useLocalization } from '../../i18n/useLocalization';
+import { useIsLargeText } from '../../ui/fontScale';
 import { InlineIcon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { OverdueChip, StatusChip, VoidedChip } from '../StatusChip';
 import { describeMatchedField } from './describeRecord';
@@ -45,7 +45,7 @@ export function RecordSummary({ record, today, dateText, words, matchedLines }: 
         />
         <View style={styles.date}>
           {hasPhotos && <InlineIcon glyph={Paperclip} size={13} color="textTertiary" />}
-          <Text variant="caption" color="textTertiary">
+          <Text variant="caption" color="textTertiary" style={styles.dateText}>
             {hasPhotos ? `${formatNumber(record.photoCount)} · ${dateText}` : dateText}
           </Text>
         </View>
@@ -64,7 +64,7 @@ export function RecordSummary({ record, today, dateText, words, matchedLines }: 
           words={words}
           variant="detail"
           color={isRecordVoided ? 'textTertiary' : 'textSecondary'}
-          numberOfLines={words ? undefined : 1}
+          numberOfLines={isOrganizationShortened ? 1 : undefined}
           style={[styles.fill, isOrganizationShortened && styles.truncatedOrganization]}
         />
         <View style={styles.chips}>
@@ -92,7 +92,8 @@ const styles = StyleSheet.create({
   summary: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
   fill: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
-  date: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  date: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  dateText: { flexShrink: 1 },
   truncatedOrganization: { flexBasis: 104 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6, marginLeft: 'auto' },
 });

@@ -3,11 +3,12 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { useLocalization } from '../../i18n/useLocalization';
 import { Button } from '../../ui/Button';
+import { FixedArea } from '../../ui/fontScale';
 import { Icon, type IconGlyph } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, useColors } from '../../ui/theme';
-import { BAR_MAX_FONT_SCALE, contentColumn, radius, spacing } from '../../ui/tokens';
+import { contentColumn, radius, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useBottomInset } from './useBottomInset';
@@ -28,38 +29,45 @@ export function SelectionBar({ selectedCount, isSaving, actions, onSelectAll, on
   const countText = t('ledger.selection.count', { count: selectedCount });
   useAnnouncement(countText);
   return (
-    <View style={[styles.bar, { paddingBottom: bottomInset + spacing.md }]}>
-      <View style={styles.summary}>
-        <IconButton label={t('ledger.selection.cancel')} icon={X} color="textSecondary" onPress={onCancel} />
-        <Text variant="bodyStrong" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.count}>
-          {countText}
-        </Text>
-        {isSaving && <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />}
-        <Button
-          label={t('ledger.selection.selectAll')}
-          variant="plain"
-          size="small"
-          isDisabled={isSaving}
-          onPress={onSelectAll}
-        />
+    <FixedArea>
+      <View style={[styles.bar, { paddingBottom: bottomInset + spacing.md }]}>
+        <View style={styles.summary}>
+          <IconButton
+            label={t('ledger.selection.cancel')}
+            icon={X}
+            color="textSecondary"
+            onPress={onCancel}
+          />
+          <Text variant="bodyStrong" style={styles.count}>
+            {countText}
+          </Text>
+          {isSaving && <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />}
+          <Button
+            label={t('ledger.selection.selectAll')}
+            variant="plain"
+            size="small"
+            isDisabled={isSaving}
+            onPress={onSelectAll}
+          />
+        </View>
+        <View style={styles.actions}>
+          {actions.map(({ label, icon, onPress }) => (
+            <Touchable
+              key={label}
+              label={label}
+              disabled={isSaving}
+              onPress={() => onPress()}
+              style={styles.action}
+            >
+              <Icon glyph={icon} color="accent" />
+              <Text variant="chip" color="accent" align="center">
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
       </View>
-      <View style={styles.actions}>
-        {actions.map(({ label, icon, onPress }) => (
-          <Touchable
-            key={label}
-            label={label}
-            disabled={isSaving}
-            onPress={() => onPress()}
-            style={styles.action}
-          >
-            <Icon glyph={icon} color="accent" />
-            <Text variant="chip" color="accent" align="center" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-              {label}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
-    </View>
+    </FixedArea>
   );
 }
 

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Category } from '../../domain/categories/categories';
 import { useLocalization } from '../../i18n/useLocalization';
 import { TONES } from '../../ui/colors';
+import { useIsLargeText } from '../../ui/fontScale';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-import { useColors, useIsLargeText } from '../../ui/theme';
+import { useColors } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 
 interface CategoryRowProps {

@@ -14,6 +14,7 @@ import { useLocalization } from '../../i18n/useLocalization';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecordPages } from '../../queries/recordLists';
 import { useLinkRecords } from '../../queries/records';
+import { FixedArea } from '../../ui/fontScale';
 import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
 import { screenContent, spacing } from '../../ui/tokens';
@@ -44,12 +45,14 @@ function LinkPicker({ record }: { record: RegisterRecord }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.screen}>
-      <View style={styles.controls}>
-        <Text variant="detail" color="textSecondary" numberOfLines={3}>
-          {t(`detail.links.instruction.${record.direction}`, { title: record.title })}
-        </Text>
-        <SearchField onSearch={(query) => setWords(parseSearchWords(query))} />
-      </View>
+      <FixedArea>
+        <View style={styles.controls}>
+          <Text variant="detail" color="textSecondary" numberOfLines={3}>
+            {t(`detail.links.instruction.${record.direction}`, { title: record.title })}
+          </Text>
+          <SearchField onSearch={(query) => setWords(parseSearchWords(query))} />
+        </View>
+      </FixedArea>
       <QueryContent query={candidateQuery}>
         {({ records, filter }) => (
           <CandidateList

@@ -12,6 +12,7 @@ import type { Direction } from '../../domain/records/record';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useLogOutline } from '../../queries/numberLog';
 import { EmptyState } from '../../ui/EmptyState';
+import { FixedArea } from '../../ui/fontScale';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { screenContent, spacing } from '../../ui/tokens';
 import { LogFilters } from './LogFilters';
@@ -46,17 +47,19 @@ export function NumberLogScreen() {
 
   return (
     <View style={styles.screen}>
-      <View style={styles.controls}>
-        <DirectionSwitch value={direction} onChange={(value) => setSelection({ direction: value, year })} />
-        {outline && (
-          <LogFilters
-            outline={outline}
-            sectionKey={sectionKey}
-            onYearChange={(value) => setSelection({ direction, year: value })}
-            onSectionChange={(value) => setSelection({ direction, year, sectionKey: value })}
-          />
-        )}
-      </View>
+      <FixedArea>
+        <View style={styles.controls}>
+          <DirectionSwitch value={direction} onChange={(value) => setSelection({ direction: value, year })} />
+          {outline && (
+            <LogFilters
+              outline={outline}
+              sectionKey={sectionKey}
+              onYearChange={(value) => setSelection({ direction, year: value })}
+              onSectionChange={(value) => setSelection({ direction, year, sectionKey: value })}
+            />
+          )}
+        </View>
+      </FixedArea>
       <QueryContent query={outlineQuery}>
         {(loadedOutline) =>
           loadedOutline ? (

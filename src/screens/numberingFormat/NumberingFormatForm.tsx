@@ -13,9 +13,9 @@ import { createNumberFormatSchema } from '../../domain/numbering/numberingSchema
 import type { Direction } from '../../domain/records/record';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useSaveNumberFormats } from '../../queries/numbering';
+import { useIsLargeText } from '../../ui/fontScale';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { ScrollScreen } from '../../ui/ScrollScreen';
-import { useIsLargeText } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
 import { FormatOptions } from './FormatOptions';
 import { FormatPresets } from './FormatPresets';

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../i18n/useLocalization';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { BAR_MAX_FONT_SCALE } from '../../ui/tokens';
 
 interface PhotoPagerProps {
   index: number;
@@ -24,7 +23,7 @@ export function PhotoPager({ index, photoCount, onChange }: PhotoPagerProps) {
         isDisabled={index === 0}
         onPress={() => onChange(index - 1)}
       />
-      <Text role="heading" variant="bodyStrong" color="onPhoto" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+      <Text role="heading" variant="bodyStrong" color="onPhoto">
         {t('photos.viewer.position', { position: index + 1, total: photoCount })}
       </Text>
       <IconButton

@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAttachments } from '../../queries/attachments';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { FixedArea } from '../../ui/fontScale';
 import { PhotoBrowser } from './PhotoBrowser';
 
 export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewer'>) {
@@ -22,10 +23,10 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
             <Button label={t('common.close')} onPress={navigation.goBack} />
           </EmptyState>
         ) : (
-          <>
+          <FixedArea>
             {isFocused && <StatusBar style="light" />}
             <PhotoBrowser recordId={recordId} attachments={attachments} initialAttachmentId={attachmentId} />
-          </>
+          </FixedArea>
         )
       }
     </QueryContent>

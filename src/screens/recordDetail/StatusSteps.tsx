@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { RECORD_STATUSES, type RecordStatus } from '../../domain/records/record';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Card } from '../../ui/Card';
+import { useIsLargeText } from '../../ui/fontScale';
 import { StepMarker } from '../../ui/StepMarker';
-import { useIsLargeText } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
