@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { dismissBackupReminder, getBackupStatus } from '../domain/backup/backupStatus';
+import { dismissBackupReminder } from '../domain/backup/backupReminder';
+import { getBackupStatus } from '../domain/backup/backupStatus';
 import { createBackup, type BackupFile } from '../domain/backup/createBackup';
 import { confirmSharedBackup, saveBackup, shareBackup } from '../domain/backup/saveBackup';
 import { useJob } from './useJob';

@@ -1,7 +1,7 @@
 import type { Localization } from '../../i18n/localization';
 import { DomainError } from '../errors/domainError';
 import type { ExportFile } from '../exports/exportFile';
-import { formatDateRange } from '../exports/exportTitle';
+import { formatDateRange } from '../exports/describeFilter';
 import type { JobControl } from '../jobs/jobControl';
 import { listRecordsOldestFirst } from '../lists/recordPages';
 import { countRecords } from '../lists/selectRecords';

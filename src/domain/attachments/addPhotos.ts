@@ -1,7 +1,8 @@
-import type { FileStore, StoragePath } from '../../services/files';
+import type { StoragePath } from '../../services/files';
 import { discardFiles } from '../cleanup/discardFiles';
 import { getCurrentInstant } from '../dates/calendarDates';
 import { DomainError, isStorageFullError } from '../errors/domainError';
+import { requireFreeSpace } from '../jobs/freeSpace';
 import { reportProgress, throwIfCancelled, type JobControl } from '../jobs/jobControl';
 import type { RegisterServices } from '../register/registerServices';
 import type { Attachment } from './attachment';
@@ -11,22 +12,12 @@ import { logPhotoChanges } from './photoHistory';
 
 /** Above the size of a stored photo with its thumbnail, even one of noise. */
 const REQUIRED_BYTE_COUNT_PER_PHOTO = 4_000_000;
-/** Stays free, so that photos never take the space that the database needs to save a record. */
-const RESERVED_BYTE_COUNT = 10_000_000;
 
 interface AddPhotosInput {
   /** Null for the form's draft. */
   recordId: string | null;
   /** Temporary files, which are deleted whatever the outcome. */
   sourcePaths: StoragePath[];
-}
-
-async function requireFreeSpace(files: FileStore, photoCount: number) {
-  const availableByteCount = await files.getAvailableByteCount();
-  const requiredByteCount = RESERVED_BYTE_COUNT + photoCount * REQUIRED_BYTE_COUNT_PER_PHOTO;
-  if (availableByteCount !== null && availableByteCount < requiredByteCount) {
-    throw new DomainError('photos.errors.storageFull');
-  }
 }
 
 function insertAttachments(
@@ -75,7 +66,8 @@ export async function addPhotos(
   try {
     // The transaction checks again. This check refuses before the slow conversions.
     await requireFreePhotoSlots(services.database, { recordId, photoCount });
-    await requireFreeSpace(services.files, photoCount);
+    const byteCount = photoCount * REQUIRED_BYTE_COUNT_PER_PHOTO;
+    await requireFreeSpace(services, { byteCount, errorKey: 'photos.errors.storageFull' });
     for (const sourcePath of sourcePaths) {
       await reportProgress(control, { completedCount: photos.length, totalCount: photoCount });
       photos.push(await storePhoto(services, sourcePath));

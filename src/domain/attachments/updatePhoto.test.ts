@@ -16,10 +16,16 @@ beforeEach(async () => {
   attachmentId = (await addTestPhoto(services, recordId)).id;
 });
 
-test('setting the caption trims it and keeps the kind', async () => {
+test('the caption is trimmed', async () => {
+  await updatePhoto(services, { attachmentId, caption: '  Envelope ' });
+
+  expect(await listAttachments(services.database, recordId)).toMatchObject([{ caption: 'Envelope' }]);
+});
+
+test('setting the caption keeps the kind', async () => {
   await updatePhoto(services, { attachmentId, kind: 'receipt' });
 
-  await updatePhoto(services, { attachmentId, caption: '  Signed by the courier ' });
+  await updatePhoto(services, { attachmentId, caption: 'Signed by the courier' });
 
   expect(await listAttachments(services.database, recordId)).toMatchObject([
     { kind: 'receipt', caption: 'Signed by the courier' },

@@ -15,13 +15,7 @@ import { linkRecords } from '../records/recordLinks';
 import { updateRecord } from '../records/updateRecord';
 import { voidRecord } from '../records/voidRecord';
 import { saveTextSetting } from '../settings/settings';
-import {
-  getBackupStatus,
-  getChangeCounts,
-  isReminderVisible,
-  recordBackup,
-  type BackupStatus,
-} from './backupStatus';
+import { getBackupStatus, getChangeCounts, recordBackup } from './backupStatus';
 
 async function createBackedUpRegister() {
   const services = await createTestServices();
@@ -105,34 +99,5 @@ describe('change count', () => {
       'recordHistory',
       'suggestions',
     ]);
-  });
-});
-
-describe('reminder', () => {
-  const status: BackupStatus = {
-    lastBackupAt: '2025-01-01T09:00:00.000Z',
-    changeCount: 3,
-    firstChangeAt: '2026-03-01T09:00:00.000Z',
-    reminderDismissedAt: null,
-  };
-
-  test.each([
-    ['2026-03-14', false],
-    ['2026-03-15', true],
-  ])('appears 14 days after the first unsaved change: on %s it is %s', (today, expected) => {
-    expect(isReminderVisible(status, today)).toBe(expected);
-  });
-
-  test('never appears without changes, however old the backup', () => {
-    expect(isReminderVisible({ ...status, changeCount: 0, firstChangeAt: null }, '2030-01-01')).toBe(false);
-  });
-
-  test.each([
-    ['2026-03-29', false],
-    ['2026-03-30', true],
-  ])('returns 14 days after a dismissal: on %s it is %s', (today, expected) => {
-    expect(isReminderVisible({ ...status, reminderDismissedAt: '2026-03-16T09:00:00.000Z' }, today)).toBe(
-      expected,
-    );
   });
 });

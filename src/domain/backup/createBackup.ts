@@ -8,6 +8,7 @@ import { discardFiles } from '../cleanup/discardFiles';
 import { getCurrentInstant, getLocalDate } from '../dates/calendarDates';
 import { DomainError } from '../errors/domainError';
 import { isDamagedDatabaseError, passesCheck } from '../integrity/databaseDamage';
+import { requireFreeSpace } from '../jobs/freeSpace';
 import type { JobControl } from '../jobs/jobControl';
 import { limitProgress } from '../jobs/limitProgress';
 import { getDatabasePath } from '../register/registerDirectories';
@@ -16,7 +17,6 @@ import { writePhotoEntries } from './archiveEntries';
 import { BACKUP_FORMAT_VERSION, createBackupFileTables, type BackupDatabase } from './backupFormat';
 import { getChangeCounts, type SnapshotState } from './backupStatus';
 import { computeContentChecksum } from './contentChecksum';
-import { requireSpaceForCopy } from './freeSpace';
 import { summarizeRegister, type RegisterSummary } from './registerSummary';
 import { matchesChecksum } from './verifyBackup';
 
@@ -39,7 +39,7 @@ async function requireSpaceForBackup(services: RegisterServices) {
   const databaseInfo = await files.getInfo(getDatabasePath(registerDirectory));
   const photosInfo = await files.getInfo(joinPath(registerDirectory, PHOTOS_DIRECTORY_NAME));
   const byteCount = (databaseInfo?.byteCount ?? 0) + (photosInfo?.byteCount ?? 0);
-  await requireSpaceForCopy(services, { byteCount, errorKey: 'backup.errors.noSpaceForBackup' });
+  await requireFreeSpace(services, { byteCount, errorKey: 'backup.errors.noSpaceForBackup' });
 }
 
 async function prepareSnapshot(snapshot: RegisterDatabase) {

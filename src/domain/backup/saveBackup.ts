@@ -1,12 +1,12 @@
 import { joinPath } from '../../services/files';
 import { discardFiles } from '../cleanup/discardFiles';
 import { DomainError } from '../errors/domainError';
+import { requireFreeSpace } from '../jobs/freeSpace';
 import type { JobControl } from '../jobs/jobControl';
 import type { AppServices, RegisterServices } from '../register/registerServices';
 import { BINARY_MIME_TYPE } from './backupFormat';
 import { recordBackup } from './backupStatus';
 import { BACKUP_DIRECTORY, type BackupFile } from './createBackup';
-import { requireSpaceForCopy } from './freeSpace';
 import { matchesChecksum } from './verifyBackup';
 
 export function discardBackupFile({ files }: AppServices) {
@@ -20,7 +20,7 @@ export async function saveBackup(
   control: JobControl = {},
 ): Promise<'saved' | 'cancelled'> {
   const { path, byteCount, contentChecksum } = backupFile;
-  await requireSpaceForCopy(services, { byteCount, errorKey: 'backup.errors.noSpaceForCheck' });
+  await requireFreeSpace(services, { byteCount, errorKey: 'backup.errors.noSpaceForCheck' });
   const savedFile = await services.documentPicker.saveFile({ path, mimeType: BINARY_MIME_TYPE });
   if (!savedFile) return 'cancelled';
 

@@ -15,3 +15,7 @@ export function listDatePresets(today: CalendarDate, registerRange: DateRange | 
   ];
   return registerRange ? [...presets, { name: 'allDates', range: registerRange }] : presets;
 }
+
+export function isSameRange(left: DateRange, right: DateRange): boolean {
+  return left.from === right.from && left.to === right.to;
+}

@@ -1,6 +1,6 @@
 import type { Localization } from '../../i18n/localization';
 import type { Category } from '../categories/categories';
-import { describeStatuses, formatDateRange } from '../exports/exportTitle';
+import { describeStatuses, formatDateRange } from '../exports/describeFilter';
 import { getFieldLabel } from '../records/fieldLabels';
 import { DIRECTIONS, type RegisterRecord } from '../records/record';
 import type { RecordFilter } from '../records/recordFilter';

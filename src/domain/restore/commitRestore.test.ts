@@ -35,12 +35,19 @@ async function issueNumber(services: TestServices) {
   return (await createIncomingRecord(services)).registerNo;
 }
 
-test('a new install gets identical photos and continues with the next serial', async () => {
+test('a new install gets identical photos', async () => {
   const { services, bytes } = await createOutdatedBackup();
 
   const restored = await restoreAndRestart(await createTestServices(), bytes);
 
   expect(await hashFiles(restored, 'photos')).toEqual(await hashFiles(services, 'photos'));
+});
+
+test('a new install continues with the next serial', async () => {
+  const { bytes } = await createOutdatedBackup();
+
+  const restored = await restoreAndRestart(await createTestServices(), bytes);
+
   expect(await issueNumber(restored)).toBe('IN-2026-GEN-0004');
 });
 

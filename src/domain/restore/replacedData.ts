@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 
 import { joinPath, type FileStore, type StoragePath } from '../../services/files';
 import { PHOTOS_DIRECTORY_NAME } from '../attachments/attachment';
-import { requireSpaceForCopy } from '../backup/freeSpace';
 import type { RegisterSummary } from '../backup/registerSummary';
 import { DomainError } from '../errors/domainError';
 import { EXPORTS_DIRECTORY_NAME } from '../exports/exportFile';
 import { isDamagedDatabaseError, passesCheck } from '../integrity/databaseDamage';
+import { requireFreeSpace } from '../jobs/freeSpace';
 import type { JobControl } from '../jobs/jobControl';
 import { processFiles } from '../jobs/processFiles';
 import {
@@ -89,7 +89,7 @@ export function stageReplacedData(
 ): Promise<StagedRestore> {
   const directory = getRegisterDirectory(generation);
   return stageRestore(services, async () => {
-    await requireSpaceForCopy(services, { byteCount, errorKey: 'backup.errors.noSpaceForRestore' });
+    await requireFreeSpace(services, { byteCount, errorKey: 'backup.errors.noSpaceForRestore' });
     await copyDatabase(services, directory);
     await copyFiles(services.files, directory, control);
     return { savedAt };

@@ -3,10 +3,10 @@ import { joinPath } from '../../services/files';
 import type { PickedFile } from '../../services/sharing';
 import { verifyBackupHeader } from '../backup/backupHeader';
 import { getChangeCounts, recordBackup } from '../backup/backupStatus';
-import { requireSpaceForCopy } from '../backup/freeSpace';
 import { listPhotoPaths, requireSafePhotoPaths } from '../backup/photoPaths';
 import { verifyBackup } from '../backup/verifyBackup';
 import { discardFiles } from '../cleanup/discardFiles';
+import { requireFreeSpace } from '../jobs/freeSpace';
 import type { JobControl } from '../jobs/jobControl';
 import { limitProgress } from '../jobs/limitProgress';
 import { STAGING_DIRECTORY } from '../register/registerDirectories';
@@ -20,7 +20,7 @@ async function extractBackup(services: AppServices, { path, byteCount }: BackupS
   const { files, sqlite } = services;
   // A large file that is no backup gets that message, not one about space.
   await verifyBackupHeader(files, path);
-  await requireSpaceForCopy(services, { byteCount, errorKey: 'backup.errors.noSpaceForRestore' });
+  await requireFreeSpace(services, { byteCount, errorKey: 'backup.errors.noSpaceForRestore' });
   const { createdAt, schemaVersion } = await verifyBackup(
     services,
     { path, onPhoto: (name, bytes) => files.writeBytes(joinPath(STAGING_DIRECTORY, name), bytes) },

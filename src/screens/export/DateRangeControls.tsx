@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DateButton } from '../../components/DateButton';
 import type { CalendarDate, DateRange } from '../../domain/dates/calendarDates';
-import { listDatePresets } from '../../domain/exports/datePresets';
-import { isSameRange } from '../../domain/exports/exportTitle';
+import { isSameRange, listDatePresets } from '../../domain/exports/datePresets';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useRegisterDateRange } from '../../queries/exports';
 import { rowStyles } from '../../ui/ListRow';

@@ -3,7 +3,7 @@ import { CategoryFilterSheet } from '../../components/filters/CategoryFilterShee
 import { StatusFilterSheet } from '../../components/filters/StatusFilterSheet';
 import { EXPORT_FORMATS, type ExportFormat } from '../../domain/exports/exportFile';
 import { RECORD_LIMITS_BY_FORMAT } from '../../domain/exports/exportPlan';
-import { describeStatuses } from '../../domain/exports/exportTitle';
+import { describeStatuses } from '../../domain/exports/describeFilter';
 import type { RecordStatus } from '../../domain/records/record';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useCategories } from '../../queries/categories';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { DateRange } from '../../domain/dates/calendarDates';
 import type { ExportPlan } from '../../domain/exports/exportPlan';
-import { formatDateRange } from '../../domain/exports/exportTitle';
+import { formatDateRange } from '../../domain/exports/describeFilter';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

@@ -2,12 +2,14 @@ import type { MessageKey } from '../../i18n/localization';
 import { DomainError } from '../errors/domainError';
 import type { AppServices } from '../register/registerServices';
 
-/** Covers page overhead and journals, and leaves the live database room to save a record. */
+/** Covers page overhead and journals. */
 const OVERHEAD_FACTOR = 1.05;
+
+/** Stays free, so that no job takes the space that the database needs to save a record. */
 const RESERVED_BYTE_COUNT = 10_000_000;
 
-/** The message of `errorKey` receives `required` and `available`. */
-export async function requireSpaceForCopy(
+/** Refuses a job that would write `byteCount`. The message of `errorKey` receives `required` and `available`. */
+export async function requireFreeSpace(
   { files, localization }: AppServices,
   { byteCount, errorKey }: { byteCount: number; errorKey: MessageKey },
 ) {
