@@ -1,5 +1,6 @@
 import { commitRestore } from '../../src/domain/restore/commitRestore';
-import { listReplacedData, stageReplacedData } from '../../src/domain/restore/replacedData';
+import { listReplacedData } from '../../src/domain/restore/replacedData';
+import { stageReplacedData } from '../../src/domain/restore/stageReplacedData';
 import { createIncomingRecord } from '../support/recordBuilders';
 import { createBackupBytes, restoreBackupBytes, seedSmallRegister } from '../support/register/backupFixtures';
 import { restartTestServices } from '../support/testServices';

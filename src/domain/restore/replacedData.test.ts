@@ -16,7 +16,8 @@ import {
 import { getDatabasePath, REGISTERS_DIRECTORY } from '../register/registerDirectories';
 import { commitRestore } from './commitRestore';
 import { needsNumberConfirmation } from './numberConfirmation';
-import { discardReplacedData, listReplacedData, stageReplacedData } from './replacedData';
+import { discardReplacedData, listReplacedData } from './replacedData';
+import { stageReplacedData } from './stageReplacedData';
 
 /** An empty backup has replaced three records, two photos and an export. */
 async function restoreWrongBackup() {
