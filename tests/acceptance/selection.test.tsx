@@ -1,7 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { findRow, listRowTitles, longPressRow, renderLetters, toggleRow } from '../support/app/listActions';
+import {
+  findRow,
+  listRowTitles,
+  longPressRow,
+  queryRow,
+  renderLetters,
+  toggleRow,
+} from '../support/app/listActions';
 import { answerDialog, fillField, findDialog, pressButton, pressControl } from '../support/app/userActions';
 import { stubPrinter } from '../support/exports/exportFixtures';
 import { listTitles } from '../support/register/registerReads';
@@ -109,9 +116,11 @@ test('a filtered list shows the next records after every loaded one has left it'
     documentDate: index === 0 ? '2026-02-10' : '2026-03-02',
     deadline: '2026-03-10',
   }));
-  await renderLetters(letters);
+  await renderLetters([...letters, { title: 'Not overdue' }]);
+  await findRow('Not overdue');
   await pressButton('Overdue 51');
-  await screen.findByRole('button', { name: 'Clear Overdue 51' });
+  // The unfiltered rows stay until the filtered ones are read, and that replacement ends a selection.
+  await waitFor(() => expect(queryRow('Not overdue')).not.toBeOnTheScreen());
   await longPressRow('Letter 51');
   await pressButton('Select March 2026');
   await screen.findByText('50 selected');
