@@ -5,14 +5,8 @@ import { pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/previewTest';
 
 async function getPhotoWidth(page: Page) {
-  return (
-    (
-      await page
-        .getByRole('img', { name: /^Photo 1 of 2/ })
-        .first()
-        .boundingBox()
-    )?.width ?? 0
-  );
+  const photo = page.getByRole('img', { name: /^Photo 1 of 2/ }).first();
+  return (await photo.boundingBox())?.width ?? 0;
 }
 
 test.beforeEach(async ({ page, services, launchApp }) => {
