@@ -76,7 +76,9 @@ export function selectRecords(database: RegisterDatabase, filter: RecordFilter) 
   if (dueRange?.from) query = query.where('records.deadline', '>=', dueRange.from);
   if (recordIds) query = query.where(matchRecordIds(recordIds));
   if (search) {
-    for (const word of search.words) query = query.where(matchWord(word, search));
+    // SQLite stops at the first condition that fails, and a longer word matches fewer records.
+    const words = [...search.words].sort((left, right) => right.length - left.length);
+    for (const word of words) query = query.where(matchWord(word, search));
   }
   return query;
 }
