@@ -8,7 +8,7 @@ export function isBlankValue(text: string): boolean {
 
 const DITTO_SYMBOLS = /^(([〃"＂“”„″]|''|’’) *)+$/;
 /** "Do" and "ID" without punctuation are a surname and initials. */
-const DITTO_WORD = /^(同[上前]|- ?do ?-|do\.|ditto\.?|[ií]d(em\.?|\.)|(same )?as above)$/i;
+const DITTO_WORD = /^(同[上前]|- ?do ?-|do\.|ditto\.?|(í|i\u0301?)d(em\.?|\.)|(same )?as above)$/i;
 const DITTO_LENGTH_LIMIT = 'same as above'.length;
 
 /** True for what people type instead of repeating the cell above. */

@@ -70,6 +70,15 @@ test('a column that counts the rows is left out before a column with an equivale
   expect(await suggestMapping(file)).toBe('in: ignore registerNo documentDate organization title');
 });
 
+test.each(['Date Rec’d', "Date rcv'd"])(
+  '%s is the received date, not an earlier date column',
+  async (header) => {
+    const file = buildTextFile([`Date replied,${header},From,Subject`, '2026-03-09,2026-03-02,Board,One']);
+
+    expect(await suggestMapping(file)).toBe('in: appendToNotes documentDate organization title');
+  },
+);
+
 test('a received date with a long header is preferred to the letter date', async () => {
   const file = buildTextFile([
     'Fecha y hora de recepción,Fecha del oficio,Remitente,Asunto',

@@ -15,14 +15,26 @@ async function planLines(lines: string[]) {
   };
 }
 
-test.each(['"', '""""', '”', "''", '〃', '〃 〃', '同上', 'Ditto', 'ídem', 'Id.', 'do.', '-do-', '- Do -'])(
-  '%s repeats the value above',
-  async (mark) => {
-    const { values } = await planLines([...FIRST_LINES, `2,2026-03-03,${mark},Two`]);
+test.each([
+  '"',
+  '""""',
+  '”',
+  "''",
+  '〃',
+  '〃 〃',
+  '同上',
+  'Ditto',
+  'ídem',
+  'I\u0301dem',
+  'Id.',
+  'do.',
+  '-do-',
+  '- Do -',
+])('%s repeats the value above', async (mark) => {
+  const { values } = await planLines([...FIRST_LINES, `2,2026-03-03,${mark},Two`]);
 
-    expect(values[1]?.organization).toBe('Board');
-  },
-);
+  expect(values[1]?.organization).toBe('Board');
+});
 
 test.each(['DO', 'Do', 'ID', 'Ditto Ltd'])('%s is a name', async (name) => {
   const { values } = await planLines([...FIRST_LINES, `2,2026-03-03,${name},Two`]);

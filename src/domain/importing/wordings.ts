@@ -15,7 +15,7 @@ const CANONICAL_WORDS = new Map([
 export function listWords(text: string): string[] {
   const words =
     normalizeSearchText(text.replace(/([a-z])([A-Z][a-zA-Z])/g, '$1 $2'))
-      .replace(/'s\b/g, '')
+      .replace(/'s\b|'(?=d\b)/g, '')
       .replace(/\bn\.o\b/g, 'no')
       .replace(/([\u4e00-\u9fff])\s+(?=[\u4e00-\u9fff])/g, '$1')
       .match(/[\u4e00-\u9fff]+|[a-z\d]+|#|[^\s\p{P}\p{S}]+/gu) ?? [];
