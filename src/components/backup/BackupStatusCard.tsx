@@ -22,6 +22,7 @@ export function BackupStatusCard() {
         variant="secondary"
         size="small"
         onPress={() => navigation.navigate('Backup')}
+        style={styles.button}
       />
     </Card>
   );
@@ -29,6 +30,7 @@ export function BackupStatusCard() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, padding: ROW_INSET },
-  // With less width than this beside it, the button moves to its own line.
-  status: { flexBasis: 160, flexGrow: 1 },
+  // With less width than this beside it, the button moves to its own line and fills it.
+  status: { flexBasis: 160, flexGrow: 100 },
+  button: { flexGrow: 1 },
 });

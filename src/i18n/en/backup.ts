@@ -89,7 +89,7 @@ export const backup = {
       'The register on this phone cannot be read, so some numbers it issued may be unknown. You can raise the next numbers afterwards.',
     kept: {
       title: 'Current data is kept',
-      description: 'It stays on this phone until you delete it, so you can undo the restore.',
+      description: 'It stays on this phone until you delete it.',
     },
     numbers: { title: 'No number is reused', description: 'Numbers in this phone’s log stay taken.' },
   },

@@ -92,7 +92,7 @@ export const backup: Catalog['backup'] = {
       'No se puede leer el registro de este teléfono, así que quizá se desconozcan algunos números que asignó. Después puede subir los próximos números.',
     kept: {
       title: 'Los datos actuales se conservan',
-      description: 'Quedan en este teléfono hasta que los elimine, así que puede deshacer la restauración.',
+      description: 'Quedan en este teléfono hasta que los elimine.',
     },
     numbers: {
       title: 'Ningún número se reutiliza',

@@ -74,7 +74,7 @@ export const backup: CatalogWithoutSingular['backup'] = {
     },
     fewerRecords_other: '本机比要恢复的数据多 {{count, number}} 条记录。',
     currentUnreadable: '无法读取本机的登记簿，部分已分配的编号可能无从得知。恢复后可以调高下一个编号。',
-    kept: { title: '当前数据会保留', description: '删除之前会一直保留在本机，您可以随时撤销恢复。' },
+    kept: { title: '当前数据会保留', description: '在您删除之前，会一直保留在本机。' },
     numbers: { title: '编号不会重复使用', description: '本机编号日志中的编号仍视为已用。' },
   },
   replaced: {

@@ -1,6 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
 import FilePen from 'lucide-react-native/icons/file-pen';
-import FileX from 'lucide-react-native/icons/file-x';
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import { useState } from 'react';
 
 import { QueryContent } from '../../components/QueryContent';
@@ -32,7 +32,7 @@ function FormSequence({ request, startingDraft, onBack }: FormSequenceProps) {
   if (!firstDraft) {
     return (
       <EmptyState
-        icon={FileX}
+        icon={FileQuestionMark}
         title={t('detail.unknown.absent.title')}
         description={t('records.errors.notFound')}
       >
