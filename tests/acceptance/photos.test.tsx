@@ -235,7 +235,7 @@ describe('the viewer', () => {
     await pressButton('Delete photo');
     await answerDialog('Delete');
 
-    await screen.findByLabelText(/^Photo removed/);
+    await screen.findByLabelText(/^Photo 1 removed/);
     expect(await listPhotoFileNames(services)).toEqual([]);
   });
 

@@ -60,6 +60,8 @@ export interface RecordHistoryTable {
   field: string | null;
   oldValue: string | null;
   newValue: string | null;
+  /** For a change to a photo, its 1-based position among the record's photos at that time. */
+  photoPosition: number | null;
 }
 
 /** An outgoing record that answers an incoming one. */

@@ -40,7 +40,7 @@ function insertAttachments(
     await logPhotoChanges(transaction, {
       recordId,
       occurredAt: createdAt,
-      changes: attachments.map(() => ({ kind: 'photo_added' })),
+      changes: attachments.map(({ sortIndex }) => ({ kind: 'photo_added', sortIndex })),
     });
     return attachments;
   });

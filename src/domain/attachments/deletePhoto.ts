@@ -11,7 +11,7 @@ export async function deletePhoto(services: RegisterServices, attachmentId: stri
     await logPhotoChanges(transaction, {
       recordId: attachment.recordId,
       occurredAt: getCurrentInstant(services.clock),
-      changes: [{ kind: 'photo_removed', oldValue: attachment.caption }],
+      changes: [{ kind: 'photo_removed', oldValue: attachment.caption, sortIndex: attachment.sortIndex }],
     });
     return attachment;
   });

@@ -12,7 +12,11 @@ export async function attachDraftPhotos(
   await logPhotoChanges(transaction, {
     recordId,
     occurredAt,
-    changes: attachments.map(({ caption }) => ({ kind: 'photo_added', newValue: caption })),
+    changes: attachments.map(({ caption, sortIndex }) => ({
+      kind: 'photo_added',
+      newValue: caption,
+      sortIndex,
+    })),
   });
 }
 

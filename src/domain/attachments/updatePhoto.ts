@@ -36,7 +36,11 @@ export async function updatePhoto(
     await logPhotoChanges(transaction, {
       recordId: attachment.recordId,
       occurredAt: getCurrentInstant(clock),
-      changes: changedFields.map((changedField) => ({ kind: 'field_changed', ...changedField })),
+      changes: changedFields.map((changedField) => ({
+        kind: 'field_changed',
+        ...changedField,
+        sortIndex: attachment.sortIndex,
+      })),
     });
   });
 }

@@ -14,6 +14,7 @@ function getSentence(overrides: Partial<HistoryEntry>, direction: Direction = 'i
     field: null,
     oldValue: null,
     newValue: null,
+    photoPosition: null,
     ...overrides,
   };
   return describeHistoryEntry(localization, entry, direction).sentence;
@@ -50,9 +51,17 @@ test('a value that looks like a placeholder stays text', () => {
 });
 
 test('a change of photo kind uses the names of the kinds', () => {
-  expect(getSentence({ field: 'photoKind', oldValue: 'other', newValue: 'archive_proof' })).toBe(
-    'Kind of photo changed from “Other” to “Archive proof”',
-  );
+  expect(
+    getSentence({ field: 'photoKind', oldValue: 'other', newValue: 'archive_proof', photoPosition: 2 }),
+  ).toBe('Kind of photo 2 changed from “Other” to “Archive proof”');
+});
+
+test.each<[Partial<HistoryEntry>, string]>([
+  [{ kind: 'photo_added' }, 'Photo 3 added'],
+  [{ kind: 'photo_removed', oldValue: 'Envelope' }, 'Photo 3 removed: Envelope'],
+  [{ field: 'photoCaption', oldValue: 'A', newValue: 'B' }, 'Caption of photo 3 changed from “A” to “B”'],
+])('the entry %j names its photo', (overrides, expectedSentence) => {
+  expect(getSentence({ ...overrides, photoPosition: 3 })).toBe(expectedSentence);
 });
 
 test('voiding gives its reason', () => {

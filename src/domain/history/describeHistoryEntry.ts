@@ -16,8 +16,11 @@ export interface HistoryDescription {
   sentence: string;
 }
 
-function getHistoryFieldLabel(t: Translate, field: HistoryField, direction: Direction): string {
-  if (field === 'photoKind' || field === 'photoCaption') return t(`history.fields.${field}`);
+function getHistoryFieldLabel(t: Translate, entry: HistoryEntry, direction: Direction): string {
+  const field = entry.field as HistoryField;
+  if (field === 'photoKind' || field === 'photoCaption') {
+    return t(`history.fields.${field}`, { position: entry.photoPosition ?? '' });
+  }
   return getFieldLabel(t, field === 'categoryId' ? 'category' : field, direction);
 }
 
@@ -49,14 +52,14 @@ export function describeHistoryEntry(
   const { t } = localization;
   if (entry.kind === 'field_changed') {
     const field = entry.field as HistoryField;
-    const label = getHistoryFieldLabel(t, field, direction);
+    const label = getHistoryFieldLabel(t, entry, direction);
     const change = {
       oldText: formatFieldValue(localization, field, entry.oldValue),
       newText: formatFieldValue(localization, field, entry.newValue),
     };
     return { title: label, change, note: null, sentence: t('history.changeSentence', { label, ...change }) };
   }
-  const title = t(`history.events.${entry.kind}`);
+  const title = t(`history.events.${entry.kind}`, { position: entry.photoPosition ?? '' });
   // The value of a reinstatement is the reason for voiding, which the earlier entry shows.
   const note = entry.kind === 'reinstated' ? null : entry.newValue || entry.oldValue || null;
   return { title, change: null, note, sentence: note ? t('history.eventSentence', { title, note }) : title };

@@ -13,7 +13,7 @@ export async function appendHistory(transaction: RegisterTransaction, entries: r
   await insertJsonRows(
     transaction,
     'recordHistory',
-    entries.map((entry) => ({ field: null, oldValue: null, newValue: null, ...entry })),
+    entries.map((entry) => ({ field: null, oldValue: null, newValue: null, photoPosition: null, ...entry })),
   );
 }
 

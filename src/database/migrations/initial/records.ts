@@ -52,6 +52,7 @@ async function createHistoryTable(database: MigrationDatabase) {
     .addColumn('field', 'text')
     .addColumn('oldValue', 'text')
     .addColumn('newValue', 'text')
+    .addColumn('photoPosition', 'integer')
     .execute();
   await database.schema.createIndex('historyByRecord').on('recordHistory').column('recordId').execute();
 
