@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
-import { listSelectableIds } from '../../domain/lists/recordSelection';
+import { extendSelection } from '../../domain/lists/recordSelection';
 import type { RecordFilter } from '../../domain/records/recordFilter';
 import { useServices } from '../../queries/useServices';
 import { useErrorDialog } from '../useDialogs';
@@ -39,8 +39,7 @@ export function useRecordSelection() {
 
   async function selectMatching(filter: RecordFilter) {
     try {
-      const matchingIds = await listSelectableIds(database, filter);
-      setSelectedIds((previousIds) => new Set([...previousIds, ...matchingIds]));
+      setSelectedIds(await extendSelection(database, { selectedIds, filter }));
     } catch (error) {
       showError(error);
     }
