@@ -43,6 +43,23 @@ export function splitByMatches(text: string, words: readonly string[]): TextSegm
   return segments;
 }
 
+/** Part of a word at a cut. A longer run is a script without spaces, which may be cut anywhere. */
+const TRAILING_FRAGMENT = /\s\S{1,12}$/u;
+const LEADING_FRAGMENT = /^\S{1,12}\s/u;
+
+function takeHead(characters: string[], length: number): string {
+  const head = characters.slice(0, length).join('');
+  const splitsWord = /\S/.test(characters[length] ?? '');
+  return (splitsWord ? head.replace(TRAILING_FRAGMENT, '') : head).trimEnd();
+}
+
+function takeTail(characters: string[], length: number): string {
+  const startIndex = characters.length - length;
+  const tail = characters.slice(startIndex).join('');
+  const splitsWord = /\S/.test(characters[startIndex - 1] ?? '');
+  return (splitsWord ? tail.replace(LEADING_FRAGMENT, '') : tail).trimStart();
+}
+
 /** Replaces the text that is more than `contextLength` characters from a match with an ellipsis. */
 export function shortenContext(segments: TextSegment[], contextLength: number): TextSegment[] {
   return segments.map((segment, index) => {
@@ -50,8 +67,9 @@ export function shortenContext(segments: TextSegment[], contextLength: number): 
     const headLength = index === 0 ? 0 : contextLength;
     const tailLength = index === segments.length - 1 ? 0 : contextLength;
     if (segment.isMatch || characters.length <= headLength + tailLength) return segment;
-    const head = characters.slice(0, headLength).join('');
-    const tail = characters.slice(characters.length - tailLength).join('');
-    return { text: `${head.trimEnd()}…${tail.trimStart()}`, isMatch: false };
+    return {
+      text: `${takeHead(characters, headLength)}…${takeTail(characters, tailLength)}`,
+      isMatch: false,
+    };
   });
 }
