@@ -9,11 +9,11 @@ test.each([
 });
 
 test.each([
-  [0, '0 KB'],
-  [1, '1 KB'],
-  [240_000, '240 KB'],
-  [1_230_000, '1.2 MB'],
-  [2_500_000_000, '2.5 GB'],
+  [0, '0\u00a0KB'],
+  [1, '1\u00a0KB'],
+  [240_000, '240\u00a0KB'],
+  [1_230_000, '1.2\u00a0MB'],
+  [2_500_000_000, '2.5\u00a0GB'],
 ])('formats %d bytes as %s', (byteCount, expectedText) => {
   expect(createFormatters('en-GB').formatByteCount(byteCount)).toBe(expectedText);
 });

@@ -15,7 +15,7 @@ export interface Formatters {
   /** 18 Mar 2026, 09:41, in the device's time zone. */
   formatInstant: (instant: string) => string;
   formatNumber: (value: number) => string;
-  /** 1.2 MB */
+  /** 1.2 MB, with a no-break space. */
   formatByteCount: (byteCount: number) => string;
 }
 
@@ -49,7 +49,7 @@ export function createFormatters(localeTag: string): Formatters {
       amount /= 1000;
       unitIndex += 1;
     }
-    return `${numberFormat.format(amount)} ${BYTE_UNITS[unitIndex]}`;
+    return `${numberFormat.format(amount)}\u00a0${BYTE_UNITS[unitIndex]}`;
   }
 
   return {

@@ -64,7 +64,7 @@ test('refuses to start without enough free space', async () => {
 
   await expect(createBackup(services)).rejects.toMatchObject({
     code: 'backup.errors.noSpaceForBackup',
-    values: { available: '2 MB' },
+    values: { available: '2\u00a0MB' },
   });
 });
 
