@@ -7,6 +7,7 @@ const DERIVED_CODE_LENGTH = 3;
 
 /** Reads "FIN", "Finance" and "FIN · Finance". Either part may be empty. */
 export function splitCategoryText({ category, categoryName }: DraftValues): CategoryInput {
+  if (category === '') return { code: '', name: categoryName };
   if (isCategoryCode(category)) return { code: category, name: categoryName };
   const [, code = '', name = ''] = /^(\S+) [-–·:] (.+)$/.exec(category) ?? [];
   if (isCategoryCode(code)) return { code, name };

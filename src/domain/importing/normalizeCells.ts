@@ -1,4 +1,4 @@
-import { countValues, hasSameValues, hasValue, type Sheet, type SheetRow } from '../spreadsheets/sheet';
+import { hasSameValues, hasValue, type Sheet, type SheetRow } from '../spreadsheets/sheet';
 import { isDittoMark, isFooterLabel } from './cellMarkers';
 import { matchHeader } from './headerMeanings';
 import type { HeaderMeaning } from './headerWordings';
@@ -15,30 +15,35 @@ function isAppExport(headers: string[]): boolean {
 }
 
 function replaceNoBreakSpaces(row: SheetRow): SheetRow {
+  if (row.cells.join('').search(NO_BREAK_SPACES) < 0) return row;
   return { ...row, cells: row.cells.map((cell) => cell.replace(NO_BREAK_SPACES, ' ')) };
 }
 
-/** Returns the function that gives each ditto mark the last value of its column. Call it in row order. */
-function createDittoResolver(leadingRows: SheetRow[]) {
+/** A ditto mark looks past headings, subtotals and repeated headers. */
+function canBeRecord(row: SheetRow, leadingRows: SheetRow[]): boolean {
+  const values = row.cells.filter(hasValue);
+  if (values.length === 1 || isFooterLabel(values[0] ?? '')) return false;
+  return !leadingRows.some((leadingRow) => hasSameValues(row, leadingRow));
+}
+
+/** Gives each ditto mark the last value of its column, or no value where there is none. */
+function replaceDittoMarks(rows: SheetRow[], leadingRows: SheetRow[]): SheetRow[] {
   const lastValues: string[] = [];
-
-  /** A ditto mark looks past headings, repeated headers and subtotals. */
-  function isRecord(row: SheetRow): boolean {
-    if (countValues(row) === 1 || isFooterLabel(row.cells.find(hasValue) ?? '')) return false;
-    return !leadingRows.some((leadingRow) => hasSameValues(row, leadingRow));
-  }
-
-  return (row: SheetRow): SheetRow => {
+  return rows.map((row) => {
     const dittoMarks: SheetRow['dittoMarks'] = [];
+    const isRecord = canBeRecord(row, leadingRows);
     const cells = row.cells.map((cell, columnIndex) => {
-      if (!isDittoMark(cell)) return cell;
+      if (!hasValue(cell)) return cell;
+      if (!isDittoMark(cell)) {
+        if (isRecord) lastValues[columnIndex] = cell;
+        return cell;
+      }
       const text = lastValues[columnIndex] ?? '';
       if (text) dittoMarks.push({ mark: cell, text });
       return text;
     });
-    if (isRecord(row)) cells.forEach((cell, index) => (lastValues[index] = cell || lastValues[index] || ''));
-    return { ...row, cells, dittoMarks };
-  };
+    return { rowNumber: row.rowNumber, cells, dittoMarks };
+  });
 }
 
 /** Replaces no-break spaces and ditto marks, except in an export of the app, whose values are literal. */
@@ -47,6 +52,6 @@ export function normalizeCells(sheet: Sheet): Sheet {
   if (isAppExport(headers)) return sheet;
   const rows = sheet.rows.map(replaceNoBreakSpaces);
   const leadingRows = rows.slice(0, rowIndex + rowCount);
-  const recordRows = rows.slice(leadingRows.length).map(createDittoResolver(leadingRows));
+  const recordRows = replaceDittoMarks(rows.slice(leadingRows.length), leadingRows);
   return { ...sheet, rows: [...leadingRows, ...recordRows] };
 }

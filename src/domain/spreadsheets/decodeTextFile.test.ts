@@ -43,6 +43,12 @@ test.each(LEGACY_FILES)('reads a file as %s once that is chosen', async (encodin
   expect(await readCells({ ...buildLegacyFile(hex), encoding })).toEqual([cells]);
 });
 
+test('does not offer an encoding in which the sample is invalid', async () => {
+  await expect(readCells(buildLegacyFile(LEGACY_FILES[0][2]))).rejects.toMatchObject({
+    choices: expect.not.arrayContaining([expect.objectContaining({ encoding: 'utf-8' })]),
+  });
+});
+
 test('asks about a file whose only accented letter is its last byte, several chunks in', async () => {
   const lastLine = Buffer.from('\n2026-03-02,Lab,Invoice of the staff café', 'latin1');
   const bytes = Buffer.concat([buildLetterFile(10_000).bytes, lastLine]);

@@ -16,6 +16,8 @@ export class UnknownEncodingError extends Error {
   }
 }
 
+/** A decoder puts it where the bytes are invalid in its encoding. */
+const REPLACEMENT_CHARACTER = '\ufffd';
 const SAMPLE_BYTE_COUNT = 4096;
 const SAMPLE_CELL_COUNT = 4;
 const SAMPLE_CELL_LENGTH = 24;
@@ -27,7 +29,7 @@ function findCellExcerpt(cell: string): string[] {
 }
 
 function decodeSample(bytes: Uint8Array, encoding: TextEncoding): string {
-  const cells = new TextDecoder(encoding).decode(bytes).split(/[\r\n\t,;|"<>]/);
+  const cells = new TextDecoder(encoding).decode(bytes, { stream: true }).split(/[\r\n\t,;|"<>]/);
   const excerpts = new Set(cells.flatMap(findCellExcerpt).filter(Boolean));
   return [...excerpts].slice(0, SAMPLE_CELL_COUNT).join(' · ');
 }
@@ -38,7 +40,11 @@ export function createDecodingError(bytes: Uint8Array): Error {
   const firstNonAsciiIndex = bytes.findIndex((byte) => byte > 0x7f);
   const startIndex = Math.max(firstNonAsciiIndex - SAMPLE_CELL_LENGTH, 0);
   const sample = bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT);
+  const choices = TEXT_ENCODINGS.map((encoding) => ({
+    encoding,
+    sampleText: decodeSample(sample, encoding),
+  }));
   return new UnknownEncodingError(
-    TEXT_ENCODINGS.map((encoding) => ({ encoding, sampleText: decodeSample(sample, encoding) })),
+    choices.filter(({ sampleText }) => !sampleText.includes(REPLACEMENT_CHARACTER)),
   );
 }

@@ -28,7 +28,7 @@ export const importing = {
   rowCount_other: '{{count, number}} rows',
   encoding: {
     title: 'Which line reads correctly?',
-    description: 'The file does not say how its letters are saved. Tap the line where they all look right.',
+    description: 'The file does not name its encoding. Tap the first line where every letter looks right.',
   },
   sheet: {
     sheets: 'Sheet',

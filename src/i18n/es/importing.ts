@@ -31,7 +31,7 @@ export const importing: Catalog['importing'] = {
   encoding: {
     title: '¿Qué línea se lee bien?',
     description:
-      'El archivo no indica cómo están guardadas sus letras. Toque la línea en la que todas se vean bien.',
+      'El archivo no indica su codificación. Toque la primera línea en la que todas las letras se vean bien.',
   },
   sheet: {
     sheets: 'Hoja',

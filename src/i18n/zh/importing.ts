@@ -29,7 +29,7 @@ export const importing: CatalogWithoutSingular['importing'] = {
   rowCount_other: '{{count, number}} 行',
   encoding: {
     title: '哪一行显示正常？',
-    description: '此文件未标明文字编码。请轻点没有乱码的一行。',
+    description: '此文件未标明文字编码。请轻点第一个没有乱码的选项。',
   },
   sheet: {
     sheets: '工作表',
