@@ -7,6 +7,7 @@ import { listRecordsOldestFirst } from '../lists/recordPages';
 import { countRecords } from '../lists/selectRecords';
 import { exportTablePdf } from '../pdf/exportTablePdf';
 import { PDF_RECORD_LIMIT } from '../pdf/pdfLimits';
+import { getVoidRemark } from '../pdf/recordFields';
 import type { TableColumn, TableRow } from '../pdf/table';
 import type { RegisterRecord } from '../records/record';
 import { isVoided } from '../records/statusRules';
@@ -34,7 +35,7 @@ function buildRow({ t, formatDate }: Localization, record: RegisterRecord): Tabl
       t(`common.statuses.${record.status}`),
     ],
     isStruckThrough: isVoided(record),
-    remark: record.voidReason === null ? undefined : t('pdf.voidRemark', { reason: record.voidReason }),
+    remark: getVoidRemark(t, record),
   };
 }
 
