@@ -35,37 +35,6 @@ jest.mock('@exodus/bytes/encoding.js', () => {
 const CLEAN_FILE = readSampleFile('incoming-clean.csv');
 const PROBLEM_FILE = readSampleFile('incoming-row-problems.csv');
 
-async function chooseFile(file: TestFile, seededServices?: TestServices) {
-  const services = await renderApp(seededServices);
-  services.documentPicker.queuedFiles.push(file);
-  await openTab('Settings');
-  await pressButton('Import a spreadsheet');
-  await pressButton('Choose a file');
-  return services;
-}
-
-async function continueTo(heading: string | RegExp) {
-  await pressButton('Continue');
-  await screen.findByRole('heading', { name: heading });
-}
-
-async function openColumns(file: TestFile, seededServices?: TestServices) {
-  const services = await chooseFile(file, seededServices);
-  await continueTo('Check the columns');
-  return services;
-}
-
-async function openPreview(file: TestFile, seededServices?: TestServices) {
-  const services = await openColumns(file, seededServices);
-  await continueTo(/ready$|^Nothing to add$/);
-  return services;
-}
-
-async function runImport() {
-  await pressButton(/^Import [\d,]+ records?$/);
-  await screen.findByRole('heading', { name: /imported$/ });
-}
-
 test('a clean file reaches the Ledger without a change to the suggestions', async () => {
   await openPreview(readSampleFile('incoming-tab-utf16.txt'));
 
