@@ -2,25 +2,18 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { countRecords } from '../../src/domain/lists/selectRecords';
 import { TEMPORARY_DIRECTORY } from '../../src/services/files';
-import { renderApp } from '../support/app/renderApp';
 import { toggleSwitch } from '../support/app/settingsActions';
-import {
-  answerDialog,
-  goBackThroughSystem,
-  openTab,
-  pressButton,
-  pressControl,
-} from '../support/app/userActions';
+import { answerDialog, goBackThroughSystem, pressButton, pressControl } from '../support/app/userActions';
 import { interceptSql } from '../support/browser/sqlFaults';
+import { chooseFile, continueTo, openColumns, openPreview, runImport } from '../support/importActions';
 import { importFile, listRecordFields } from '../support/importRuns';
 import {
   buildTextFile,
   buildWorkbookFile,
   buildWorksheet,
   readSampleFile,
-  type TestFile,
 } from '../support/spreadsheetFiles';
-import { createTestServices, type TestServices } from '../support/testServices';
+import { createTestServices } from '../support/testServices';
 
 // The library trusts the global TextDecoder when it finds Node's Buffer. This preset has Expo's
 // UTF-8-only decoder, as a phone does, so the library loads without Buffer, as it does on a phone.

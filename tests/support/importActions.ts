@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from './app/renderApp';
+import { openTab, pressButton } from './app/userActions';
 import type { TestFile } from './spreadsheetFiles';
 import type { TestServices } from './testServices';
-import { openTab, pressButton } from './app/userActions';
 
 export async function chooseFile(file: TestFile, seededServices?: TestServices) {
   const services = await renderApp(seededServices);
