@@ -4,6 +4,9 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { radius } from './tokens';
 
+/** Steps stand side by side, so a larger name would not fit. */
+const MAX_FONT_SCALE = 1.5;
+
 interface StepMarkerProps {
   label: string;
   index: number;
@@ -21,6 +24,7 @@ export function StepMarker({ label, index, currentIndex, activeColor = 'accent' 
         variant="chip"
         color={index === currentIndex ? activeColor : 'textTertiary'}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         adjustsFontSizeToFit
       >
         {label}
