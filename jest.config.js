@@ -47,8 +47,9 @@ function createPlatformProject(displayName, { watchPlugins, ...preset }) {
 module.exports = {
   testTimeout: 300_000,
   maxWorkers: '100%',
-  // A worker's heap grows with each React Native suite, so Jest replaces the worker past this size.
-  workerIdleMemoryLimit: '1500MB',
+  // With `--expose-gc`, which `npm test` passes, this option collects garbage after each suite. Otherwise a
+  // worker keeps the contexts of finished suites, and takes longer to exit than the 500 ms that Jest allows.
+  logHeapUsage: true,
   projects: [
     {
       ...sharedOptions,
