@@ -3,9 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findRow, getList, longPressRow, openRow, searchFor, toggleRow } from '../support/app/listActions';
 import { renderApp } from '../support/app/renderApp';
 import { fillField, pressControl } from '../support/app/userActions';
-import { holdForever } from '../support/browser/pageActions';
 import { interceptSql } from '../support/browser/sqlFaults';
 import { insertLetters } from '../support/register/bulkInserts';
+import { holdUntilCleanup } from '../support/testCleanup';
 import { createTestServices, type TestServices } from '../support/testServices';
 
 let services: TestServices;
@@ -22,6 +22,12 @@ async function watchRenders(title: string) {
   return { hasRendered: () => row.props !== initialProps };
 }
 
+/** A held statement blocks every later one, so any mutation that follows it stays pending too. */
+function holdSqlUntilCleanup(pattern: RegExp) {
+  const hold = holdUntilCleanup();
+  interceptSql(services, pattern, () => hold);
+}
+
 async function loadNextPage(expectedRecordCount: number) {
   fireEvent(getList(), 'endReached');
   await waitFor(() => expect(getList().props.data).toHaveLength(expectedRecordCount));
@@ -35,7 +41,7 @@ async function completeRecord(title: string) {
 }
 
 test('the Ledger shows its rows while a count is still running', async () => {
-  interceptSql(services, /as "recordCount"/, holdForever);
+  holdSqlUntilCleanup(/as "recordCount"/);
 
   await renderApp(services);
 
@@ -43,7 +49,7 @@ test('the Ledger shows its rows while a count is still running', async () => {
 });
 
 test('a search shows its rows while their count is still running', async () => {
-  interceptSql(services, /as "recordCount".*searchText glob/s, holdForever);
+  holdSqlUntilCleanup(/as "recordCount".*searchText glob/s);
   await renderApp(services);
 
   await searchFor('letter');
@@ -75,12 +81,13 @@ test('a status change reads one row, not the three loaded pages', async () => {
 });
 
 test('a status change shows on its record before the lists beneath it are read again', async () => {
+  const hold = holdUntilCleanup();
   const onListRead = jest.fn();
   interceptSql(services, /"photoCount"|as "recordCount"/, onListRead);
   await renderApp(services);
   await openRow('Letter 160');
   await screen.findByRole('radio', { name: 'Pending', checked: true });
-  onListRead.mockImplementation(holdForever);
+  onListRead.mockReturnValue(hold);
 
   await pressControl('radio', 'Completed');
 
