@@ -7,17 +7,19 @@ function buildPatterns(separator: string) {
   const padding = `[^\\S\\n${separator}]*`;
   const cellStart = `(^|[\\n${separator}])${padding}`;
   const cellEnd = `${padding}(?:[\\n${separator}]|$)`;
-  const textAfterLineBreak = `\\n[^"]*[^"\\s${separator}]"${cellEnd}`;
-  const bareQuote = `"(?=${cellEnd})(?!${textAfterLineBreak})`;
+  const bareQuote = `"(?=${cellEnd})`;
   return {
     paddedCell: new RegExp(`${cellStart}(${QUOTED_CELL})${padding}`, 'g'),
     bareQuoteOrQuotedCell: new RegExp(`${cellStart}(?:${bareQuote}|(${QUOTED_CELL}))${padding}`, 'g'),
   };
 }
 
-function hasEqualRowLengths(text: string, separator: string): boolean {
+/** The rows whose length differs from the header's. Infinity when `text` is not valid CSV. */
+function countIrregularRows(text: string, separator: string): number {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: separator, skipEmptyLines: true });
-  return errors.length === 0 && data.every((cells) => cells.length === data[0]?.length);
+  if (errors.length > 0) return Infinity;
+  const headerLength = data.find((cells) => cells.length > 1)?.length;
+  return data.filter((cells) => cells.length !== headerLength).length;
 }
 
 /**
@@ -34,9 +36,9 @@ export function normalizeQuotes(text: string, separator: string): string {
   });
   if (!hasBareQuote) return escapedText;
 
-  // `a,",",b` is two ditto marks, or a cell that holds a comma. A program writes rows of equal length.
+  // `a,",",b` is two ditto marks, or a cell that holds a comma. The reading with more regular rows wins.
   const unescapedText = text.replace(paddedCell, '$1$2');
   const isStandard =
-    hasEqualRowLengths(unescapedText, separator) && !hasEqualRowLengths(escapedText, separator);
+    countIrregularRows(unescapedText, separator) < countIrregularRows(escapedText, separator);
   return isStandard ? unescapedText : escapedText;
 }

@@ -78,7 +78,7 @@ describe('a quotation mark', () => {
     [['A,x,"', 'B,y,"', 'C,z,z']],
     [['A,x,"', '",y,z']],
     [['",","']],
-    [['A,"', 'B,",y', 'C']],
+    [['A,x,"', 'B,Pipe 5",y']],
     [['A,",x', 'B,Pipe 5",y']],
   ])('alone in an unquoted cell is text in %j', async (lines) => {
     expect(await parseLines(lines)).toEqual(lines.map((line) => line.split(',')));
@@ -95,6 +95,17 @@ describe('a quotation mark', () => {
     'opens the quoted cell %j',
     async (text) => {
       expect(await parseLines([`A,"${text}",x`])).toEqual([['A', text.trim(), 'x']]);
+    },
+  );
+
+  test.each([', and more', '\nOne\n', '\nSaid "urgent" twice'])(
+    'opens the quoted cell %j in a file with a title and a short row',
+    async (text) => {
+      const lines = ['Incoming', 'From,Subject,Notes', `A,x,"${text.replaceAll('"', '""')}"`, 'B,y'];
+
+      const rows = await parseDelimitedText(lines.join('\n'), 'comma');
+
+      expect(rows[2]?.cells).toEqual(['A', 'x', text.trim()]);
     },
   );
 
