@@ -57,3 +57,19 @@ test('asks about a file whose only accented letter is its last byte, several chu
     buildExpectedError({ encoding: 'windows-1252', sampleText: 'café' }),
   );
 });
+
+describe('a UTF-8 file with a damaged character', () => {
+  const bytes = Buffer.from('From,Subject\nMüller,Café').subarray(0, -1);
+
+  test('is offered as UTF-8', async () => {
+    await expect(readCells({ name: 'register.csv', bytes })).rejects.toMatchObject({
+      choices: expect.arrayContaining([expect.objectContaining({ encoding: 'utf-8' })]),
+    });
+  });
+
+  test('is read without a question when it has a byte order mark', async () => {
+    const file = { name: 'register.csv', bytes: Buffer.concat([Buffer.from('\ufeff'), bytes]) };
+
+    expect(await readCells(file)).toEqual([['Müller', 'Caf\ufffd']]);
+  });
+});

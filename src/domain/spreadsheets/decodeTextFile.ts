@@ -15,8 +15,9 @@ export async function decodeTextFile(
   chosenEncoding: TextEncoding | undefined,
 ): Promise<{ text: string; encoding: TextEncoding }> {
   const firstBytes = await files.readByteRange(file.path, { offset: 0, byteCount: 3 });
-  const encoding = chosenEncoding ?? getBOMEncoding(firstBytes) ?? 'utf-8';
-  const decoder = new TextDecoder(encoding, { fatal: !chosenEncoding });
+  const knownEncoding = chosenEncoding ?? getBOMEncoding(firstBytes);
+  const encoding = knownEncoding ?? 'utf-8';
+  const decoder = new TextDecoder(encoding, { fatal: !knownEncoding });
   const textChunks: string[] = [];
   for (let offset = 0; offset < file.byteCount; offset += CHUNK_BYTE_COUNT) {
     const chunk = await files.readByteRange(file.path, { offset, byteCount: CHUNK_BYTE_COUNT });

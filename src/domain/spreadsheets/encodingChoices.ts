@@ -18,6 +18,7 @@ export class UnknownEncodingError extends Error {
 
 /** A decoder puts it where the bytes are invalid in its encoding. */
 const REPLACEMENT_CHARACTER = '\ufffd';
+const VALID_NON_ASCII_LETTER = /(?![a-z])\p{L}/iu;
 const SAMPLE_BYTE_COUNT = 4096;
 const SAMPLE_CELL_COUNT = 4;
 const SAMPLE_CELL_LENGTH = 24;
@@ -34,6 +35,12 @@ function decodeSample(bytes: Uint8Array, encoding: TextEncoding): string {
   return [...excerpts].slice(0, SAMPLE_CELL_COUNT).join(' · ');
 }
 
+/** A UTF-8 file can have a damaged character, as when a program cuts a cell at a byte limit. */
+function isPlausible({ encoding, sampleText }: EncodingChoice): boolean {
+  if (encoding === 'utf-8' && VALID_NON_ASCII_LETTER.test(sampleText)) return true;
+  return !sampleText.includes(REPLACEMENT_CHARACTER);
+}
+
 /** `bytes` is the chunk that is not valid Unicode. With a zero byte it is not text in any legacy encoding. */
 export function createDecodingError(bytes: Uint8Array): Error {
   if (bytes.includes(0)) return new DomainError('spreadsheets.errors.unreadable');
@@ -44,7 +51,5 @@ export function createDecodingError(bytes: Uint8Array): Error {
     encoding,
     sampleText: decodeSample(sample, encoding),
   }));
-  return new UnknownEncodingError(
-    choices.filter(({ sampleText }) => !sampleText.includes(REPLACEMENT_CHARACTER)),
-  );
+  return new UnknownEncodingError(choices.filter(isPlausible));
 }
