@@ -56,7 +56,6 @@ test('a ditto mark repeats a part of a split date', async () => {
 
 test.each([
   ['another ditto mark', 'do.,2026-03-03,Two'],
-  ['an empty cell', ',2026-03-03,Two'],
   ['a heading', 'April,,'],
   ['a repeated header', 'From,Date,Subject'],
   ['a subtotal', 'Total,,1'],
@@ -69,6 +68,22 @@ test.each([
   ]);
 
   expect(values.at(-1)).toMatchObject({ title: 'End', organization: 'Board' });
+});
+
+test('a ditto mark below an empty cell takes nothing from an older record', async () => {
+  const { values } = await planLines([
+    ...FIRST_LINES,
+    '2,2026-03-03,Lab,Two',
+    '3,2026-03-04,Lab,End,〃,〃,〃',
+  ]);
+
+  expect(values[2]).toMatchObject({ handler: '', deadline: null, status: 'pending' });
+});
+
+test('a ditto mark repeats a sender that is named like a subtotal', async () => {
+  const { values } = await planLines(['From,Date,Subject', 'Total,2026-03-03,Invoice', '〃,〃,Reminder']);
+
+  expect(values[1]).toMatchObject({ organization: 'Total', documentDate: '2026-03-03' });
 });
 
 test('a ditto mark without a value above it is an empty cell', async () => {

@@ -2,7 +2,7 @@ import { hasSameValues, hasValue, type Sheet, type SheetRow } from '../spreadshe
 import { isDittoMark, isFooterLabel } from './cellMarkers';
 import { matchHeader } from './headerMeanings';
 import type { HeaderMeaning } from './headerWordings';
-import { locateHeader } from './locateHeader';
+import { containsDate, locateHeader } from './locateHeader';
 
 const NO_BREAK_SPACES = /[\u00a0\u2007\u202f]/g;
 
@@ -20,28 +20,25 @@ function replaceNoBreakSpaces(row: SheetRow): SheetRow {
 }
 
 /** A ditto mark looks past headings, subtotals and repeated headers. */
-function canBeRecord(row: SheetRow, leadingRows: SheetRow[]): boolean {
+function canBeRecord(sheet: Sheet, row: SheetRow, leadingRows: SheetRow[]): boolean {
   const values = row.cells.filter(hasValue);
-  if (values.length === 1 || isFooterLabel(values[0] ?? '')) return false;
+  const isFooter = isFooterLabel(values[0] ?? '') && !containsDate(sheet, row);
+  if (values.length <= 1 || isFooter) return false;
   return !leadingRows.some((leadingRow) => hasSameValues(row, leadingRow));
 }
 
-/** Gives each ditto mark the last value of its column, or no value where there is none. */
-function replaceDittoMarks(rows: SheetRow[], leadingRows: SheetRow[]): SheetRow[] {
-  const lastValues: string[] = [];
-  return rows.map((row) => {
+/** Gives each ditto mark in `sheet.rows` the value of the record above it, which may be empty. */
+function replaceDittoMarks(sheet: Sheet, leadingRows: SheetRow[]): SheetRow[] {
+  let cellsAbove: string[] = [];
+  return sheet.rows.map((row) => {
     const dittoMarks: SheetRow['dittoMarks'] = [];
-    const isRecord = canBeRecord(row, leadingRows);
     const cells = row.cells.map((cell, columnIndex) => {
-      if (!hasValue(cell)) return cell;
-      if (!isDittoMark(cell)) {
-        if (isRecord) lastValues[columnIndex] = cell;
-        return cell;
-      }
-      const text = lastValues[columnIndex] ?? '';
+      if (!hasValue(cell) || !isDittoMark(cell)) return cell;
+      const text = cellsAbove[columnIndex] ?? '';
       if (text) dittoMarks.push({ mark: cell, text });
       return text;
     });
+    if (canBeRecord(sheet, { ...row, cells }, leadingRows)) cellsAbove = cells;
     return { rowNumber: row.rowNumber, cells, dittoMarks };
   });
 }
@@ -52,6 +49,6 @@ export function normalizeCells(sheet: Sheet): Sheet {
   if (isAppExport(headers)) return sheet;
   const rows = sheet.rows.map(replaceNoBreakSpaces);
   const leadingRows = rows.slice(0, rowIndex + rowCount);
-  const recordRows = replaceDittoMarks(rows.slice(leadingRows.length), leadingRows);
+  const recordRows = replaceDittoMarks({ ...sheet, rows: rows.slice(leadingRows.length) }, leadingRows);
   return { ...sheet, rows: [...leadingRows, ...recordRows] };
 }
