@@ -88,6 +88,14 @@ test('a received date with a long header is preferred to the letter date', async
   expect(await suggestMapping(file)).toBe('in: documentDate letterDate organization title');
 });
 
+test('page numbers after the register number do not replace it', async () => {
+  const rows = ['1,12', '2,12', '3,13'].map((numbers) => `${numbers},2026-03-02,Board,Notice`);
+
+  const values = await planValues(buildTextFile(['No.,Folio,Date,From,Subject', ...rows]));
+
+  expect(values.map(({ registerNo }) => registerNo)).toEqual(['1', '2', '3']);
+});
+
 test('a column of five-digit numbers is not taken for the date', async () => {
   const file = buildTextFile(['Ticket ID,Opened,From,Title', '45001,2026-03-02,Board,One']);
 

@@ -1,3 +1,4 @@
+import { hasValue } from '../spreadsheets/sheet';
 import type { Direction } from '../records/record';
 import type { HeaderMeaning } from './headerWordings';
 import { DATE_FIELDS, type ColumnTarget, type ColumnTargets, type ImportField } from './importFields';
@@ -53,12 +54,19 @@ function isRowIndex({ headerMatch, sampleValues }: TableColumn): boolean {
     : matchesMostValues(sampleValues, isNextIndex);
 }
 
-/** True for "No." in "No., Folio": both headers can name the register number, and the second one does. */
-function isIndexBeforeNumber({ columns }: ImportTable, column: TableColumn): boolean {
-  const nextColumn = columns[columns.indexOf(column) + 1];
-  const isNumberNext =
-    nextColumn?.headerMatch?.meaning === 'plainNumber' && nextColumn.sampleValues.length > 0;
-  return isNumberNext && isRowIndex(column);
+/** Below 1, because a letter to several recipients repeats its number. */
+const MIN_DISTINCT_NUMBER_FRACTION = 0.8;
+
+function hasDistinctValues({ rows }: ImportTable, { index }: TableColumn): boolean {
+  const values = rows.map(({ cells }) => cells[index] ?? '').filter(hasValue);
+  return values.length > 0 && new Set(values).size >= values.length * MIN_DISTINCT_NUMBER_FRACTION;
+}
+
+/** True for "No." in "No., Folio", unless the folios repeat, as the pages of a logbook do. */
+function isIndexBeforeNumber(table: ImportTable, column: TableColumn): boolean {
+  const nextColumn = table.columns[table.columns.indexOf(column) + 1];
+  const isNumberNext = nextColumn?.headerMatch?.meaning === 'plainNumber';
+  return isNumberNext && isRowIndex(column) && hasDistinctValues(table, nextColumn);
 }
 
 function findColumn(
