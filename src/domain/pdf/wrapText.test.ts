@@ -17,6 +17,14 @@ function wrapToWidthOf(text: string, lineSample: string) {
   return wrapText(text, { font, width: estimateTextWidth(lineSample, font) + 0.01 });
 }
 
+test('changes nothing but white space in text without lowercase words', () => {
+  const uppercaseArbitrary = textArbitrary.map((text) => text.toUpperCase());
+  const property = fc.property(uppercaseArbitrary, widthArbitrary, (text, width) => {
+    expect(wrapText(text, { font, width }).join('').replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
+  });
+  fc.assert(property, { seed: 1 });
+});
+
 test('changes nothing but white space and hyphens', () => {
   const removeSeparators = (text: string) => text.replace(/[\s-]/g, '');
   const property = fc.property(textArbitrary, widthArbitrary, (text, width) => {
