@@ -10,7 +10,8 @@ import {
   openTab,
   pressButton,
 } from '../support/app/userActions';
-import { createSeededServices, setBackupState } from '../support/register/backupFixtures';
+import { setBackupState } from '../support/register/backupFixtures';
+import { createSeededServices } from '../support/register/backupScenarios';
 import type { TestServices } from '../support/testServices';
 
 async function startBackup(services: TestServices) {

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { joinPath } from '../../src/services/files';
 import { openSettingsScreen } from '../support/app/settingsActions';
 import { pressButton } from '../support/app/userActions';
-import { createSeededServices, seedSmallRegister } from '../support/register/backupFixtures';
+import { seedSmallRegister } from '../support/register/backupFixtures';
+import { createSeededServices } from '../support/register/backupScenarios';
 import { createTestServices, type TestServices } from '../support/testServices';
 
 async function runCheck(services: TestServices) {

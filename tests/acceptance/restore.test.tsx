@@ -7,7 +7,7 @@ import {
 } from '../../src/domain/register/registerDirectories';
 import { launchApp, renderApp, restartApp } from '../support/app/renderApp';
 import { answerDialog, fillField, openTab, pressButton } from '../support/app/userActions';
-import { createOutdatedBackup } from '../support/register/backupFixtures';
+import { createOutdatedBackup } from '../support/register/backupScenarios';
 import { createTestAppServices, type TestAppServices } from '../support/testServices';
 
 async function chooseBackup(services: TestAppServices, bytes: Uint8Array) {

@@ -1,10 +1,10 @@
 import { createIncomingRecord } from '../../../tests/support/recordBuilders';
 import {
-  createOutdatedBackup,
   restoreBackupBytes,
   SMALL_REGISTER_TITLES,
   stageBackupBytes,
 } from '../../../tests/support/register/backupFixtures';
+import { createOutdatedBackup } from '../../../tests/support/register/backupScenarios';
 import { damageRootPage } from '../../../tests/support/register/databaseDamage';
 import { hashFiles, listRecordTitles } from '../../../tests/support/register/registerReads';
 import {

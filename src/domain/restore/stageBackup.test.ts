@@ -3,10 +3,10 @@ import { sql } from 'kysely';
 import {
   createBackupBytes,
   createEditedBackup,
-  createSeededServices,
   restoreBackupBytes,
   stageBackupBytes,
 } from '../../../tests/support/register/backupFixtures';
+import { createSeededServices } from '../../../tests/support/register/backupScenarios';
 import { damageRootPage } from '../../../tests/support/register/databaseDamage';
 import { listTemporaryFileNames } from '../../../tests/support/register/photoFixtures';
 import { createTestServices, restartTestServices } from '../../../tests/support/testServices';

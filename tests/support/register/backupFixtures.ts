@@ -12,7 +12,6 @@ import { commitRestore } from '../../../src/domain/restore/commitRestore';
 import type { RestoreServices } from '../../../src/domain/restore/readRegister';
 import { stageBackup } from '../../../src/domain/restore/stageBackup';
 import { createIncomingRecord } from '../recordBuilders';
-import { createTestServices } from '../testServices';
 import { executeScript } from './databaseDamage';
 import { addTestPhotos } from './photoFixtures';
 
@@ -68,18 +67,4 @@ export async function setBackupState({ database }: RegisterServices, state: Upda
     .updateTable('backupState')
     .set({ counterChangeCount: 0, ...state })
     .execute();
-}
-
-export async function createSeededServices() {
-  const services = await createTestServices();
-  await seedSmallRegister(services);
-  return services;
-}
-
-/** The backup holds serials 1 to 3. The register has since issued 4. */
-export async function createOutdatedBackup() {
-  const services = await createSeededServices();
-  const bytes = await createBackupBytes(services);
-  await createIncomingRecord(services, { title: 'After the backup' });
-  return { services, bytes };
 }
