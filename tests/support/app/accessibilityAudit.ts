@@ -33,8 +33,3 @@ export function listUnlabelledControls(): string[] {
     .filter((control) => !hasRoleAndLabel(control))
     .map(describeControl);
 }
-
-/** Whole-app tests call this before each press and at their end, so it sees every screen that they visit. */
-export function expectLabelledControls() {
-  expect(listUnlabelledControls()).toEqual([]);
-}

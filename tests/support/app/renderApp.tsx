@@ -9,7 +9,7 @@ import {
   type TestAppServices,
   type TestServices,
 } from '../testServices';
-import { expectLabelledControls } from './accessibilityAudit';
+import { auditScreen } from './auditScreen';
 
 /** With a cold Jest cache, the first launch transforms React Native and most of the app. */
 const LAUNCH_TIMEOUT_MS = 240_000;
@@ -37,7 +37,7 @@ export async function launchApp(services: TestAppServices) {
   registerCleanup(unmountAsync);
   registerCleanup(() => {
     const isMounted = toJSON() !== null;
-    if (isMounted) expectLabelledControls();
+    if (isMounted) auditScreen();
   });
   await waitFor(() => expect(services.system.isSplashScreenVisible).toBe(false), {
     timeout: LAUNCH_TIMEOUT_MS,

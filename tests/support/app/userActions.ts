@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Platform, type AppStateStatus } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
-import { expectLabelledControls } from './accessibilityAudit';
+import { auditScreen } from './auditScreen';
 
 type Name = string | RegExp;
 
@@ -24,7 +24,7 @@ async function pressElement(element: ReactTestInstance) {
 /** Waits for an enabled control with this role and accessible name, then presses it. */
 export async function pressControl(role: string, name: Name) {
   const control = await screen.findByRole(role, { name, disabled: false });
-  expectLabelledControls();
+  auditScreen();
   await pressElement(control);
 }
 
