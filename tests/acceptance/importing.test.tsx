@@ -4,9 +4,9 @@ import { countRecords } from '../../src/domain/lists/selectRecords';
 import { TEMPORARY_DIRECTORY } from '../../src/services/files';
 import { toggleSwitch } from '../support/app/settingsActions';
 import { answerDialog, goBackThroughSystem, pressButton, pressControl } from '../support/app/userActions';
-import { interceptSql } from '../support/browser/sqlFaults';
 import { chooseFile, continueTo, openColumns, openPreview, runImport } from '../support/importActions';
 import { importFile, listRecordFields } from '../support/importRuns';
+import { interceptSql } from '../support/serviceFaults';
 import {
   buildTextFile,
   buildWorkbookFile,

@@ -4,10 +4,9 @@ import { createCategory } from '../../src/domain/categories/categories';
 import { findRow, getList, listRowTitles, openRow, renderLetters } from '../support/app/listActions';
 import { renderApp } from '../support/app/renderApp';
 import { changeAppState, openTab, pressButton, pressControl } from '../support/app/userActions';
-import { rejectCall } from '../support/browser/pageActions';
-import { interceptSql } from '../support/browser/sqlFaults';
 import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
 import { insertLetters } from '../support/register/bulkInserts';
+import { interceptSql, rejectCall } from '../support/serviceFaults';
 import { createTestServices } from '../support/testServices';
 
 test('check 1: a first launch shows an empty Incoming list with an Add button, and the GEN category exists', async () => {

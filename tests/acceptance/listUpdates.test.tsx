@@ -3,8 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findRow, getList, longPressRow, openRow, searchFor, toggleRow } from '../support/app/listActions';
 import { renderApp } from '../support/app/renderApp';
 import { fillField, pressControl } from '../support/app/userActions';
-import { interceptSql } from '../support/browser/sqlFaults';
 import { insertLetters } from '../support/register/bulkInserts';
+import { interceptSql } from '../support/serviceFaults';
 import { holdUntilCleanup } from '../support/testCleanup';
 import { createTestServices, type TestServices } from '../support/testServices';
 

@@ -6,8 +6,8 @@ import { updateRecord } from '../../src/domain/records/updateRecord';
 import { findRow, listRowTitles, searchFor } from '../support/app/listActions';
 import { renderApp } from '../support/app/renderApp';
 import { fillField, pressButton, pressControl } from '../support/app/userActions';
-import { interceptSql } from '../support/browser/sqlFaults';
 import { createIncomingRecord, createOutgoingRecord } from '../support/recordBuilders';
+import { interceptSql } from '../support/serviceFaults';
 import { createTestServices, type TestServices } from '../support/testServices';
 
 const SEARCH_SQL = /searchText glob/;

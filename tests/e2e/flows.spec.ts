@@ -2,11 +2,11 @@ import { expect } from '@playwright/test';
 
 import { drawLetter } from '../../dev/sampleData/drawLetter';
 import { buildAppLink } from '../../src/domain/links/appLinks';
-import { fillField, getControl, holdForever, openTab, pressButton } from '../support/browser/pageActions';
+import { fillField, getControl, openTab, pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/previewTest';
-import { interceptSql } from '../support/browser/sqlFaults';
 import { readPdfText } from '../support/exports/pdfInspection';
 import { createIncomingRecord } from '../support/recordBuilders';
+import { holdForever, interceptSql } from '../support/serviceFaults';
 
 test('a photo from the camera is shown on its record', async ({ page, services, launchApp }) => {
   const record = await createIncomingRecord(services);

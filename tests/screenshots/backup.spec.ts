@@ -4,20 +4,12 @@ import { seedSampleData } from '../../dev/sampleData/seedSampleData';
 import { getDatabasePath } from '../../src/domain/register/registerDirectories';
 import type { MessageKey, Translate } from '../../src/i18n/localization';
 import { joinPath } from '../../src/services/files';
-import {
-  answerDialog,
-  getControl,
-  goBack,
-  holdForever,
-  openTab,
-  pressButton,
-  rejectCall,
-} from '../support/browser/pageActions';
+import { answerDialog, getControl, goBack, openTab, pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
-import { interceptSql } from '../support/browser/sqlFaults';
 import { createIncomingRecord } from '../support/recordBuilders';
 import { createBackupBytes, seedSmallRegister, setBackupState } from '../support/register/backupFixtures';
 import { damageRootPage } from '../support/register/databaseDamage';
+import { holdForever, interceptSql, rejectCall } from '../support/serviceFaults';
 
 const LAST_BACKUP_AT = '2026-02-12T09:00:00.000Z';
 

@@ -2,11 +2,11 @@ import { seedSampleData } from '../../dev/sampleData/seedSampleData';
 import { addDays } from '../../src/domain/dates/calendarDates';
 import { saveExportFile } from '../../src/domain/exports/saveExportFile';
 import type { RegisterServices } from '../../src/domain/register/registerServices';
-import { getControl, holdForever, openTab, pressButton, rejectCall } from '../support/browser/pageActions';
+import { getControl, openTab, pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
-import { interceptSql } from '../support/browser/sqlFaults';
 import { writeTemporaryFile } from '../support/exports/exportFixtures';
 import { insertPhotoRows, insertTestRecords } from '../support/register/bulkInserts';
+import { holdForever, interceptSql, rejectCall } from '../support/serviceFaults';
 
 const HISTORY = [
   {

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { Translate } from '../../src/i18n/localization';
-import { answerDialog, getControl, holdForever, pressButton } from '../support/browser/pageActions';
+import { answerDialog, getControl, pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
-import { interceptSql } from '../support/browser/sqlFaults';
+import { holdForever, interceptSql } from '../support/serviceFaults';
 import {
   buildLetterFile,
   buildTextFile,

@@ -6,18 +6,11 @@ import { updateRecord } from '../../src/domain/records/updateRecord';
 import { voidRecord } from '../../src/domain/records/voidRecord';
 import type { RegisterServices } from '../../src/domain/register/registerServices';
 import type { Translate } from '../../src/i18n/localization';
-import {
-  fillField,
-  getControl,
-  holdForever,
-  openTab,
-  pressButton,
-  rejectCall,
-} from '../support/browser/pageActions';
+import { fillField, getControl, openTab, pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
-import { interceptSql } from '../support/browser/sqlFaults';
 import { createIncomingRecord } from '../support/recordBuilders';
 import { insertLetters } from '../support/register/bulkInserts';
+import { holdForever, interceptSql, rejectCall } from '../support/serviceFaults';
 
 const LIST_PAGE_SQL = /"photoCount"/;
 

@@ -5,11 +5,11 @@ import { deleteRecord } from '../../src/domain/records/deleteRecord';
 import { voidRecord } from '../../src/domain/records/voidRecord';
 import type { RegisterServices } from '../../src/domain/register/registerServices';
 import type { MessageKey, Translate } from '../../src/i18n/localization';
-import { fillField, getControl, openTab, pressButton, rejectCall } from '../support/browser/pageActions';
+import { fillField, getControl, openTab, pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
-import { interceptSql } from '../support/browser/sqlFaults';
 import { createIncomingRecord } from '../support/recordBuilders';
 import { createAdmCategory, renumberRecord } from '../support/register/numberingSetup';
+import { interceptSql, rejectCall } from '../support/serviceFaults';
 
 const LONGEST_NAME = 'Intergovernmental procurement 政府采购 والمشتريات الحكومية 2026';
 

@@ -6,8 +6,9 @@ import { deletePhotoFiles } from '../../src/domain/attachments/photoFiles';
 import { voidRecord } from '../../src/domain/records/voidRecord';
 import type { Translate } from '../../src/i18n/localization';
 import { seedLetterPhoto, seedOpenedRecord } from '../support/browser/detailScenes';
-import { answerDialog, getControl, holdForever, pressButton } from '../support/browser/pageActions';
+import { answerDialog, getControl, pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
+import { holdForever } from '../support/serviceFaults';
 
 /** Opens the photo whose kind is Cover. */
 function openCoverPhoto(page: Page, t: Translate) {

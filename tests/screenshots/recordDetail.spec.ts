@@ -7,10 +7,10 @@ import { RECORD_LIMITS } from '../../src/domain/records/record';
 import { updateRecord } from '../../src/domain/records/updateRecord';
 import { voidRecord } from '../../src/domain/records/voidRecord';
 import { seedLetterPhoto, seedOpenedRecord } from '../support/browser/detailScenes';
-import { answerDialog, fillField, getControl, pressButton, rejectCall } from '../support/browser/pageActions';
+import { answerDialog, fillField, getControl, pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
-import { interceptSql } from '../support/browser/sqlFaults';
 import { createOutgoingRecord, repeatToLength } from '../support/recordBuilders';
+import { interceptSql, rejectCall } from '../support/serviceFaults';
 
 test('incoming record', async ({ page, services, t, launchApp, capture }) => {
   const record = await seedOpenedRecord(services);

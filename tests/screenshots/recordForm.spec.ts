@@ -8,17 +8,10 @@ import { RECORD_LIMITS } from '../../src/domain/records/record';
 import type { RegisterServices } from '../../src/domain/register/registerServices';
 import type { Translate } from '../../src/i18n/localization';
 import { seedOpenedRecord } from '../support/browser/detailScenes';
-import {
-  answerDialog,
-  fillField,
-  getControl,
-  pickDate,
-  pressButton,
-  rejectCall,
-} from '../support/browser/pageActions';
+import { answerDialog, fillField, getControl, pickDate, pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
-import { interceptSql } from '../support/browser/sqlFaults';
 import { createIncomingRecord, createOutgoingRecord, repeatToLength } from '../support/recordBuilders';
+import { interceptSql, rejectCall } from '../support/serviceFaults';
 
 async function seedLetters(services: RegisterServices) {
   await createCategory(services, { code: 'ADM', name: 'Administration' });

@@ -2,8 +2,9 @@ import { expect, type Page } from '@playwright/test';
 
 import { seedSampleData } from '../../dev/sampleData/seedSampleData';
 import type { Translate } from '../../src/i18n/localization';
-import { getControl, openTab, pressButton, rejectCall } from '../support/browser/pageActions';
+import { getControl, openTab, pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
+import { rejectCall } from '../support/serviceFaults';
 
 async function openReminders(page: Page, t: Translate) {
   await openTab(page, t('common.tabs.settings'));

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
-import { INJECTED_FAILURE, openTab, pressButton, rejectCall } from '../support/browser/pageActions';
+import { openTab, pressButton } from '../support/browser/pageActions';
 import { test } from '../support/browser/sceneTest';
+import { INJECTED_FAILURE, rejectCall } from '../support/serviceFaults';
 
 test('register cannot be opened', async ({ page, services, launchApp, capture, t }) => {
   services.sqlite.openDialect = rejectCall;

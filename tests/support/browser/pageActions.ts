@@ -3,9 +3,6 @@ import type { Page } from '@playwright/test';
 type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
 
-/** The message of an error that a test causes on purpose. */
-export const INJECTED_FAILURE = 'Injected failure';
-
 /** A string matches the whole name. Of several visible matches, the last is the one on top. */
 export function getControl(page: Page, role: Role, name: Name) {
   return page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
@@ -37,14 +34,4 @@ export async function pickDate(page: Page, fieldLabel: Name, date: string) {
   await page.getByRole('button', { name: fieldLabel }).first().click();
   await page.getByTestId('date-picker').getByRole('textbox').fill(date);
   await page.getByTestId('date-picker').getByRole('button', { name: 'OK' }).click();
-}
-
-/** Replaces a service method to keep the app in its in-progress state. */
-export function holdForever(): Promise<never> {
-  return new Promise(() => undefined);
-}
-
-/** Replaces a service method to show the app's error state. */
-export function rejectCall(): Promise<never> {
-  return Promise.reject(new Error(INJECTED_FAILURE));
 }

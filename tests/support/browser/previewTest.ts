@@ -11,7 +11,7 @@ import { closeDatabase } from '../../../src/database/openDatabase';
 import { openRegister } from '../../../src/domain/register/openRegister';
 import type { RegisterServices } from '../../../src/domain/register/registerServices';
 import type { Translate } from '../../../src/i18n/localization';
-import { INJECTED_FAILURE } from './pageActions';
+import { INJECTED_FAILURE } from '../serviceFaults';
 import { TEXT_SCALE } from './textScale';
 
 const FIRST_LOAD_TIMEOUT_MS = 240_000;

@@ -1,6 +1,19 @@
 import type { CompiledQuery, DatabaseConnection, Dialect } from 'kysely';
 
-import type { Services } from '../../../src/services/services';
+import type { Services } from '../../src/services/services';
+
+/** The message of an error that a test causes on purpose. */
+export const INJECTED_FAILURE = 'Injected failure';
+
+/** Replaces a service method to keep the app in its in-progress state. */
+export function holdForever(): Promise<never> {
+  return new Promise(() => undefined);
+}
+
+/** Replaces a service method to show the app's error state. */
+export function rejectCall(): Promise<never> {
+  return Promise.reject(new Error(INJECTED_FAILURE));
+}
 
 /**
  * Runs `intercept` (such as `holdForever` or `rejectCall`) before each statement that matches `pattern`.
