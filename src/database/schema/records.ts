@@ -35,6 +35,11 @@ export interface RecordTable {
   statusChangedAt: string;
   /** Normalized title, numbers (former ones too), organization, handler and signer. */
   searchText: string;
+  /** The parts of the Bloom filter of `searchText`. */
+  signature0: number;
+  signature1: number;
+  signature2: number;
+  signature3: number;
   /** Normalized notes and archive location. */
   extendedSearchText: string;
   /** Normalized sender and sender's number, for the duplicate warning. Null without a sender's number. */

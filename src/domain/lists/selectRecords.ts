@@ -4,6 +4,7 @@ import { selectJsonValues } from '../../database/jsonRows';
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
 import { DIRECTIONS, OPEN_STATUSES, RECORD_STATUSES } from '../records/record';
 import type { RecordFilter, RecordSearch } from '../records/recordFilter';
+import { computeSearchSignature, SIGNATURE_COLUMNS } from '../search/searchSignature';
 
 /** Literal values, because SQLite uses a partial index only when the query repeats its condition. */
 const IS_OPEN = sql<SqlBool>`records.status in (${sql.join(OPEN_STATUSES.map((status) => sql.lit(status)))})
@@ -13,11 +14,19 @@ function isLimitedToOpen(filter: RecordFilter): boolean {
   return filter.isOpen === true || filter.dueRange !== undefined;
 }
 
+/** Conditions that hold for every record whose `searchText` contains `word`, and for few others. */
+function matchSignature(word: string) {
+  const signature = computeSearchSignature(word);
+  return SIGNATURE_COLUMNS.filter((column) => signature[column] !== 0).map(
+    (column) => sql<SqlBool>`(${sql.ref(column)} & ${signature[column]}) = ${signature[column]}`,
+  );
+}
+
 /** GLOB scans faster than `instr`. Brackets make its wildcards literal. */
 function matchWord(word: string, { isExtended }: RecordSearch) {
   const pattern = `*${word.replace(/[*?[]/g, '[$&]')}*`;
   const isInMainText = sql<SqlBool>`records.searchText glob ${pattern}`;
-  if (!isExtended) return isInMainText;
+  if (!isExtended) return sql<SqlBool>`(${sql.join([...matchSignature(word), isInMainText], sql` and `)})`;
   return sql<SqlBool>`(${isInMainText} or records.extendedSearchText glob ${pattern})`;
 }
 

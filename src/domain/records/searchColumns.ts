@@ -1,6 +1,7 @@
 import { selectJsonValues } from '../../database/jsonRows';
 import type { RegisterDatabase } from '../../database/schema/registerSchema';
 import { normalizeSearchText } from '../search/normalizeSearchText';
+import { computeSearchSignature } from '../search/searchSignature';
 import type { RecordInput } from './record';
 
 export type SenderReference = Pick<RecordInput, 'organization' | 'externalDocNo'>;
@@ -21,16 +22,18 @@ export function buildSearchColumns(
   record: RecordInput & { registerNo: string },
   formerNumbers: readonly string[],
 ) {
+  const searchText = joinSearchValues([
+    record.title,
+    record.registerNo,
+    ...formerNumbers,
+    record.externalDocNo,
+    record.organization,
+    record.handler,
+    record.signer,
+  ]);
   return {
-    searchText: joinSearchValues([
-      record.title,
-      record.registerNo,
-      ...formerNumbers,
-      record.externalDocNo,
-      record.organization,
-      record.handler,
-      record.signer,
-    ]),
+    searchText,
+    ...computeSearchSignature(searchText),
     extendedSearchText: joinSearchValues([record.notes, record.archiveLocation]),
     senderReferenceKey: getSenderReferenceKey(record),
   };

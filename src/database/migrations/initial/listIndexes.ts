@@ -4,7 +4,8 @@ import type { MigrationDatabase } from '../createStrictTable';
 
 const SORT_KEY = ['documentDate', 'registrationOrder'];
 const FILTER_KEY = ['direction', 'status', 'categoryId', ...SORT_KEY];
-const SEARCH_KEY = [...SORT_KEY, 'direction', 'searchText'];
+const SEARCH_KEY = [...SORT_KEY, 'direction'];
+const SIGNATURE = ['signature0', 'signature1', 'signature2', 'signature3'];
 
 /**
  * `selectRecords` names one of these for each filter. Columns after the sort key make an index
@@ -15,9 +16,13 @@ export async function createListIndexes(database: MigrationDatabase) {
     return database.schema.createIndex(name).on('records').columns(columns);
   }
 
-  await createIndex('recordsBySearchText', SEARCH_KEY).execute();
+  await createIndex('recordsBySearchText', [...SEARCH_KEY, ...SIGNATURE, 'searchText']).execute();
   // A separate index, because the notes would lengthen the scan of every plain search.
-  await createIndex('recordsByExtendedSearchText', [...SEARCH_KEY, 'extendedSearchText']).execute();
+  await createIndex('recordsByExtendedSearchText', [
+    ...SEARCH_KEY,
+    'searchText',
+    'extendedSearchText',
+  ]).execute();
   await createIndex('recordsByStatus', [...FILTER_KEY, 'voidReason', 'handler']).execute();
   await createIndex('recordsByHandler', ['handler', ...FILTER_KEY, 'voidReason']).execute();
   await createIndex('recordsByLocation', ['archiveLocation', ...SORT_KEY]).execute();
