@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { dismissBackupReminder } from '../domain/backup/backupReminder';
 import { getBackupStatus } from '../domain/backup/backupStatus';
 import { createBackup, type BackupFile } from '../domain/backup/createBackup';
 import { confirmSharedBackup, saveBackup, shareBackup } from '../domain/backup/saveBackup';
+import { dismissBackupReminder } from '../domain/reminders/backupReminder';
 import { useJob } from './useJob';
 import { useRegisterMutation } from './useRegisterMutation';
 import { useRegisterQuery } from './useRegisterQuery';

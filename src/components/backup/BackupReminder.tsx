@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { isReminderVisible } from '../../domain/backup/backupReminder';
+import { isReminderVisible } from '../../domain/reminders/backupReminder';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useBackupStatus, useDismissBackupReminder } from '../../queries/backup';
 import { useToday } from '../../queries/useToday';

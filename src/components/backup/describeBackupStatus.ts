@@ -2,9 +2,9 @@ import Shield from 'lucide-react-native/icons/shield';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-import { countDaysSince, isBackupDue } from '../../domain/backup/backupReminder';
 import type { BackupStatus } from '../../domain/backup/backupStatus';
 import { getLocalDate, type CalendarDate } from '../../domain/dates/calendarDates';
+import { countDaysSince, isBackupDue } from '../../domain/reminders/backupReminder';
 import type { Localization } from '../../i18n/localization';
 import type { Tone } from '../../ui/colors';
 import type { IconGlyph } from '../../ui/Icon';

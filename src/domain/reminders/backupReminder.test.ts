@@ -1,5 +1,5 @@
+import type { BackupStatus } from '../backup/backupStatus';
 import { isReminderVisible } from './backupReminder';
-import type { BackupStatus } from './backupStatus';
 
 const status: BackupStatus = {
   lastBackupAt: '2025-01-01T09:00:00.000Z',

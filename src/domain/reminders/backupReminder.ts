@@ -1,6 +1,6 @@
+import type { BackupStatus } from '../backup/backupStatus';
 import { countDaysBetween, getCurrentInstant, getLocalDate, type CalendarDate } from '../dates/calendarDates';
 import type { RegisterServices } from '../register/registerServices';
-import type { BackupStatus } from './backupStatus';
 
 const REMINDER_DAY_COUNT = 14;
 
